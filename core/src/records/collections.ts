@@ -1,0 +1,35 @@
+import type { CatalogueManifest, CataloguePage } from './catalogue';
+import type { IntegrationRun } from './integrationRun';
+import type { MediaItem } from './media';
+import type { Order } from './order';
+import type { Organisation } from './organisation';
+import type { Outlet } from './outlet';
+import type { Plan } from './plan';
+import type { Product } from './product';
+import type { StockCount } from './stockCount';
+import type { Task } from './task';
+import type { Template } from './template';
+import type { Device, User } from './user';
+import type { Visit } from './visit';
+import type { WorkerStats } from './workerStats';
+
+/** The record type of each Firestore collection that a client can read. */
+export interface CollectionRecords {
+  organisations: Organisation;
+  users: User;
+  devices: Device;
+  outlets: Outlet;
+  products: Product;
+  cataloguePages: CatalogueManifest | CataloguePage;
+  templates: Template;
+  plans: Plan;
+  tasks: Task;
+  visits: Visit;
+  mediaItems: MediaItem;
+  orders: Order;
+  stockCounts: StockCount;
+  workerStats: WorkerStats;
+  integrationRuns: IntegrationRun;
+}
+
+export type CollectionName = keyof CollectionRecords;

@@ -1,0 +1,33 @@
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+const EMULATOR_TESTS = '**/*.emulator.test.ts';
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{core,client,importers,functions,mobile,web,dev}/**/*.test.ts'],
+          exclude: [...defaultExclude, EMULATOR_TESTS],
+        },
+      },
+      {
+        test: {
+          name: 'rules',
+          include: ['firestore/**/*.test.ts'],
+          testTimeout: 30_000,
+          hookTimeout: 60_000,
+        },
+      },
+      {
+        test: {
+          name: 'emulator',
+          include: [EMULATOR_TESTS],
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+        },
+      },
+    ],
+  },
+});
