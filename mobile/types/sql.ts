@@ -1,0 +1,20 @@
+export type SqlValue = string | number | null;
+
+export interface SqlExecutor {
+  /** Runs one statement and returns the number of rows that it changed. */
+  run(sql: string, parameters?: SqlValue[]): Promise<number>;
+  getAll<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+  /** Runs a script of several statements without parameters. */
+  execute(script: string): Promise<void>;
+}
+
+/** One connection to a SQLite file. `createSqlDatabase` adds ordering and transactions. */
+export interface SqlConnection extends SqlExecutor {
+  close(): Promise<void>;
+}
+
+export interface SqlDriver {
+  open(fileName: string): Promise<SqlConnection>;
+  /** The database must be closed. */
+  delete(fileName: string): Promise<void>;
+}
