@@ -1,0 +1,51 @@
+import { getBarcodeKey } from '@shelfroute/core/barcode';
+import type { Outlet } from '@shelfroute/core/records/outlet';
+import type { Product } from '@shelfroute/core/records/product';
+import type { User } from '@shelfroute/core/records/user';
+import { getSearchTerms, matchesSearchTerms, toSearchText } from '@shelfroute/core/search';
+
+/** Returns a predicate factory that computes the search text of each record object only once. */
+function createMatcherFactory<Record extends object>(
+  getFields: (record: Record) => (string | null)[],
+) {
+  const searchTexts = new WeakMap<Record, string>();
+
+  return (query: string) => {
+    const terms = getSearchTerms(query);
+    return (record: Record): boolean => {
+      if (terms.length === 0) return true;
+      if (!searchTexts.has(record)) searchTexts.set(record, toSearchText(...getFields(record)));
+      return matchesSearchTerms(searchTexts.get(record) ?? '', terms);
+    };
+  };
+}
+
+const createOutletMatcher = createMatcherFactory<Outlet>((outlet) => [
+  outlet.name,
+  outlet.address,
+  outlet.external_code,
+  outlet.legal_name,
+  outlet.tax_number,
+]);
+const createProductMatcher = createMatcherFactory<Product>((product) => [
+  product.name,
+  product.sku,
+  product.barcode,
+  product.external_code,
+]);
+const createUserMatcher = createMatcherFactory<User>((user) => [user.full_name, user.email]);
+
+export function searchOutlets(outlets: readonly Outlet[], query: string): Outlet[] {
+  return outlets.filter(createOutletMatcher(query));
+}
+
+/** Also matches a barcode that differs from `query` only in leading zeros. */
+export function searchProducts(products: readonly Product[], query: string): Product[] {
+  const matchesText = createProductMatcher(query);
+  const barcodeKey = getBarcodeKey(query);
+  return products.filter((product) => matchesText(product) || product.barcode === barcodeKey);
+}
+
+export function searchUsers(users: readonly User[], query: string): User[] {
+  return users.filter(createUserMatcher(query));
+}
