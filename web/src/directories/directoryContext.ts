@@ -1,0 +1,30 @@
+import type { Outlet } from '@shelfroute/core/records/outlet';
+import type { Product } from '@shelfroute/core/records/product';
+import { createContext, use, useState, useSyncExternalStore } from 'react';
+
+import type { DirectoryState, DirectoryStore } from './directoryStore';
+import type { NamedRecord } from './namedRecords';
+
+export interface DirectoryStores {
+  outlets: DirectoryStore<Outlet>;
+  products: DirectoryStore<Product>;
+}
+
+export type Directory<Record> = DirectoryState<Record> & { refetch: () => void };
+
+export const DirectoryStoresContext = createContext<DirectoryStores | null>(null);
+
+export function useDirectory<Record extends NamedRecord>(
+  selectStore: (stores: DirectoryStores) => DirectoryStore<Record>,
+): Directory<Record> {
+  const stores = use(DirectoryStoresContext);
+  if (!stores) throw new Error('useDirectory must be called inside DirectoryProvider');
+  const store = selectStore(stores);
+  const { data, error } = useSyncExternalStore(store.subscribe, store.getState);
+
+  // While a replaced store reloads, the previous records stay, so that open forms survive.
+  const [previousData, setPreviousData] = useState(data);
+  if (data && data !== previousData) setPreviousData(data);
+
+  return { data: data ?? previousData, error, refetch: store.reconnect };
+}

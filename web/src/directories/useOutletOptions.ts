@@ -1,0 +1,24 @@
+import type { Outlet } from '@shelfroute/core/records/outlet';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
+
+import { searchOutlets } from './searchRecords';
+import { isActiveOutlet, useOutlets } from './useOutlets';
+
+export interface OutletPickerProps {
+  label: string;
+  description?: string;
+  error?: ReactNode;
+  /** Decides which outlets are offered. By default, those that are approved and not archived. */
+  isSelectable?: (outlet: Outlet) => boolean;
+}
+
+/** Returns the selectable outlets that match `search`, beside the directory that they come from. */
+export function useOutletOptions(search: string, isSelectable = isActiveOutlet) {
+  const directory = useOutlets();
+  const deferredSearch = useDeferredValue(search);
+  const matches = useMemo(
+    () => searchOutlets(directory.data ?? [], deferredSearch).filter(isSelectable),
+    [directory.data, deferredSearch, isSelectable],
+  );
+  return { directory, matches };
+}
