@@ -1,0 +1,34 @@
+/** The outstanding sign-in code of the user with this id. */
+export interface SignInCode {
+  id: string;
+  salt: string;
+  code_hash: string;
+  failed_attempt_count: number;
+  expires_at: number;
+}
+
+/** The request count of one key in its present window. */
+export interface RateLimitWindow {
+  id: string;
+  request_count: number;
+  expires_at: number;
+}
+
+/** Lists the statistics of one worker in one region that are out of date. */
+export interface StatisticsMarker {
+  id: string;
+  org_id: string;
+  worker_id: string;
+  region: string;
+  /** The day that contains each of these instants must be recomputed. */
+  instants: number[];
+  /** Random for each write, because a write that changes no value keeps the update time. */
+  nonce: string;
+}
+
+/** The record type of each Firestore collection that no client can read. */
+export interface ServerRecords {
+  signInCodes: SignInCode;
+  rateLimits: RateLimitWindow;
+  statisticsMarkers: StatisticsMarker;
+}
