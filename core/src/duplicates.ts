@@ -56,7 +56,7 @@ function splitWords(name: string): string[] {
 
 /** Whether `short` truncates `long` (`pharm`) or is its consonants (`mkt`). */
 function isAbbreviation(short: string, long: string): boolean {
-  if (short.length < 2 || short[0] !== long[0] || /\d/.test(short)) return false;
+  if (short.length < 2 || short[0] !== long[0]) return false;
   if (long.startsWith(short)) return true;
   return !/[aeiouаеиоуыэюя]/.test(short.slice(1)) && new RegExp([...short].join('.*')).test(long);
 }
@@ -70,14 +70,12 @@ function isTypo(short: string, long: string): boolean {
 
 function areWordsSimilar(first: string, second: string): boolean {
   const [short, long] = first.length <= second.length ? [first, second] : [second, first];
-  return short === long || isAbbreviation(short, long) || isTypo(short, long);
+  if (short === long) return true;
+  return !/\d/.test(short) && (isAbbreviation(short, long) || isTypo(short, long));
 }
 
-function getDistinctiveWords(words: string[]): string[] {
-  return words.filter(
-    (word) =>
-      !CATEGORY_WORDS.some((category) => word === category || isAbbreviation(word, category)),
-  );
+function isCategoryWord(word: string): boolean {
+  return CATEGORY_WORDS.some((category) => isAbbreviation(word, category));
 }
 
 function containsAllWords(words: string[], expectedWords: string[]): boolean {
@@ -87,6 +85,11 @@ function containsAllWords(words: string[], expectedWords: string[]): boolean {
   );
 }
 
+/** Whether `shortName` only omits words of `fullName` and keeps a distinctive one. */
+function isShortForm(shortName: string[], fullName: string[]): boolean {
+  return shortName.some((word) => !isCategoryWord(word)) && containsAllWords(fullName, shortName);
+}
+
 /** Compares names ignoring case, punctuation, word order, abbreviations and single typos. */
 export function areNamesSimilar(firstName: string, secondName: string): boolean {
   const first = splitWords(firstName);
@@ -94,8 +97,8 @@ export function areNamesSimilar(firstName: string, secondName: string): boolean 
   return (
     (first.length > 0 && first.join('') === second.join('')) ||
     (containsAllWords(first, second) && containsAllWords(second, first)) ||
-    containsAllWords(first, getDistinctiveWords(second)) ||
-    containsAllWords(second, getDistinctiveWords(first))
+    isShortForm(first, second) ||
+    isShortForm(second, first)
   );
 }
 

@@ -31,6 +31,8 @@ export const taskResultSchema = z.object({
   outcome: z.enum(VISIT_OUTCOMES),
   /** Null when the device clock was wrong. */
   duration_s: z.int().min(0).nullable(),
+  /** The negation of `isOnTime`; stored so that it can be queried. */
+  is_late: z.boolean(),
   order_total_cents: z.int().min(0),
   out_of_stock_count: z.int().min(0),
 });
