@@ -1,0 +1,55 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { Card } from './Card';
+
+const PULSE_DURATION_MS = 700;
+
+/** Pulsing cards in the shape of list rows. */
+export function Skeleton({ rowCount = 4 }: { rowCount?: number }) {
+  const { t } = useTranslation();
+  const [opacity] = useState(() => new Animated.Value(1));
+
+  useEffect(() => {
+    const fadeTo = (toValue: number) =>
+      Animated.timing(opacity, { toValue, duration: PULSE_DURATION_MS, useNativeDriver: true });
+    const pulse = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
+    pulse.start();
+    return () => pulse.stop();
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={[styles.list, { opacity }]}
+    >
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Card key={index} style={styles.row}>
+          <View style={styles.tile} />
+          <View style={styles.lines}>
+            <View style={[styles.line, styles.titleLine]} />
+            <View style={styles.line} />
+          </View>
+        </Card>
+      ))}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  tile: {
+    width: sizes.iconTile,
+    height: sizes.iconTile,
+    borderRadius: radii.control,
+    backgroundColor: colors.mutedTint,
+  },
+  lines: { flex: 1, gap: spacing.sm },
+  line: { width: '80%', height: 12, borderRadius: 6, backgroundColor: colors.mutedTint },
+  titleLine: { width: '55%', backgroundColor: colors.border },
+});

@@ -1,0 +1,55 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ViewableMedia } from '../types/device';
+import type { MediaTarget } from '../types/media';
+
+export type TabParamList = {
+  Today: undefined;
+  Outlets: undefined;
+  Census: undefined;
+  Sync: undefined;
+  ReviewVisits: undefined;
+  Statistics: undefined;
+  Profile: undefined;
+};
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  ComingDays: undefined;
+  TaskDetail: { taskId: string };
+  StartUnplannedVisit: { outletId: string };
+  Visit: { visitId: string };
+  Questionnaire: { visitId: string; showsErrors?: boolean };
+  Stock: { visitId: string };
+  Order: { visitId: string };
+  OrderSummary: { visitId: string };
+  Scanner: { visitId: string; step: 'stock' | 'order' };
+  NotPossible: { visitId: string };
+
+  Media: { visitId: string };
+  Camera: { target: MediaTarget; mode: 'photo' | 'video'; maxCount?: number };
+  AudioRecorder: { visitId: string };
+  MediaPreview: { items: ViewableMedia[]; initialIndex: number; canDelete?: boolean };
+  PinSetup: undefined;
+
+  OutletHistory: { outletId: string };
+  PastVisit: { visitId: string };
+  NewOutlet: undefined;
+  ReviewVisit: { visitId: string };
+};
+
+export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+declare global {
+  // React Navigation reads the types of `useNavigation` from this namespace.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParamList {}
+  }
+}
