@@ -1,0 +1,1 @@
+export * from '@shelfroute/functions/index';

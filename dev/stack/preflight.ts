@@ -1,0 +1,27 @@
+import { execa } from 'execa';
+import { createServer } from 'node:net';
+
+import type { Ports } from '../ports';
+import { listenOnPort } from './network';
+
+export async function checkEmulatorPrerequisites(): Promise<void> {
+  await Promise.all([
+    execa('firebase', ['--version']).catch(() => {
+      throw new Error('The Firebase CLI is not on PATH: run "npm install -g firebase-tools".');
+    }),
+    execa('java', ['-version']).catch(() => {
+      throw new Error('Java is not on PATH: the Firestore emulator needs a Java runtime.');
+    }),
+  ]);
+}
+
+export async function checkPortsAreFree(ports: Partial<Ports>): Promise<void> {
+  for (const [name, port] of Object.entries(ports)) {
+    const server = await listenOnPort(createServer(), port).catch(() => {
+      throw new Error(
+        `Port ${port} (${name}) is in use: stop its process or set SHELFROUTE_PORT_OFFSET.`,
+      );
+    });
+    await new Promise((resolve) => server.close(resolve));
+  }
+}
