@@ -10,7 +10,6 @@ import type {
   Haptics,
   MapProps,
   Permissions,
-  Picture,
   SecureStorage,
   VideoPlayerProps,
 } from './device';
@@ -19,8 +18,6 @@ import type {
 export interface DeviceDependencies {
   permissions: Permissions;
   Camera: ComponentType<CameraProps>;
-  /** Resolves with the URI of a downscaled JPEG copy of `picture`. */
-  compressPhoto(picture: Picture): Promise<string>;
   useAudioRecorder(): AudioRecorder;
   useAudioPlayback(uri: string): AudioPlayback;
   VideoPlayer: ComponentType<VideoPlayerProps>;

@@ -14,20 +14,15 @@ export interface Permissions {
   openSettings(): Promise<void>;
 }
 
-export interface Picture {
-  uri: string;
-  width: number;
-  height: number;
-}
-
 export interface CameraHandle {
-  takePicture(): Promise<Picture>;
+  /** Resolves with the URI of a compressed JPEG. */
+  takePhoto(): Promise<string>;
   /** Resolves when the recording ends: by `stopRecording`, a limit or an interruption. */
   recordVideo(): Promise<{ uri: string; contentType: MediaContentType }>;
   stopRecording(): void;
 }
 
-/** The viewfinder fills its parent and holds the camera for as long as it is mounted. */
+/** The viewfinder fills its parent and holds the camera while mounted. Remount it to change `mode`. */
 export interface CameraProps {
   ref?: Ref<CameraHandle>;
   mode: 'photo' | 'video';
@@ -39,13 +34,13 @@ export interface CameraProps {
 }
 
 export interface AudioRecorder {
-  isRecording: boolean;
+  /** True while the system has paused the recording, for example during a call. */
+  isInterrupted: boolean;
   durationS: number;
   /** Input level from 0 to 1. */
   level: number;
   start(): Promise<void>;
-  /** Resolves with the URI of the AAC file. */
-  stop(): Promise<string>;
+  stop(): Promise<{ uri: string; durationS: number }>;
 }
 
 export interface AudioPlayback {

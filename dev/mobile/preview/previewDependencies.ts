@@ -1,0 +1,73 @@
+import { expoSqlDriver } from '@shelfroute/mobile/adapters/expoSqlDriver';
+import { ExpoVideoPlayer } from '@shelfroute/mobile/adapters/ExpoVideoPlayer';
+import { useExpoAudioPlayback } from '@shelfroute/mobile/adapters/useExpoAudioPlayback';
+import { SignedUrlMediaStore } from '@shelfroute/mobile/services/SignedUrlMediaStore';
+import type { AppDependencies } from '@shelfroute/mobile/types/dependencies';
+import type { MediaStore } from '@shelfroute/mobile/types/files';
+import { browserLocalPersistence } from 'firebase/auth';
+
+import { FakeMediaStore } from '../../FakeMediaStore';
+import { browserFileStore, uploadBlob } from '../../fakes/browserFileStore';
+import { fakeBackgroundScheduler } from '../../fakes/fakeBackgroundScheduler';
+import { FakeDeviceEvents } from '../../fakes/FakeDeviceEvents';
+import { FakeNotifier } from '../../fakes/FakeNotifier';
+import { createEmulatorClients } from '../emulatorClients';
+import { FakeCamera } from '../fakes/FakeCamera';
+import { FakeMap } from '../fakes/FakeMap';
+import {
+  fakeBiometrics,
+  fakeHaptics,
+  fakeLocation,
+  fakePermissions,
+  fakeSecureStorage,
+  openFakeDirections,
+} from '../fakes/fakeSystem';
+import { useFakeAudioRecorder } from '../fakes/useFakeAudioRecorder';
+import { installOfflineSwitch } from './offlineSwitch';
+import { getPreviewState } from './previewState';
+
+function createSwitchableMediaStore(realStore: MediaStore): MediaStore {
+  const fakeStore = new FakeMediaStore(browserFileStore);
+
+  function getSelectedStore(): MediaStore {
+    const { mediaStore } = getPreviewState();
+    if (mediaStore === 'real') return realStore;
+    fakeStore.mode = mediaStore;
+    return fakeStore;
+  }
+
+  return {
+    put: (localUri, path, options) => getSelectedStore().put(localUri, path, options),
+    remove: (path) => getSelectedStore().remove(path),
+  };
+}
+
+/** Real adapters where a browser can run them, and fakes for the rest. */
+export function createPreviewDependencies(): AppDependencies {
+  const firebase = createEmulatorClients(browserLocalPersistence);
+  const deviceEvents = new FakeDeviceEvents();
+  installOfflineSwitch(firebase.firestore, deviceEvents);
+
+  return {
+    firebase,
+    sqlDriver: expoSqlDriver,
+    fileStore: browserFileStore,
+    mediaStore: createSwitchableMediaStore(new SignedUrlMediaStore(firebase.functions, uploadBlob)),
+    deviceEvents,
+    backgroundScheduler: fakeBackgroundScheduler,
+    notifier: new FakeNotifier(),
+    location: fakeLocation,
+    permissions: fakePermissions,
+    Camera: FakeCamera,
+    useAudioRecorder: useFakeAudioRecorder,
+    useAudioPlayback: useExpoAudioPlayback,
+    VideoPlayer: ExpoVideoPlayer,
+    get Map() {
+      return getPreviewState().hasMap ? FakeMap : null;
+    },
+    openDirections: openFakeDirections,
+    haptics: fakeHaptics,
+    secureStorage: fakeSecureStorage,
+    biometrics: fakeBiometrics,
+  };
+}
