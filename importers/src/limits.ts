@@ -1,0 +1,3 @@
+export const MAX_FILE_SIZE_MB = 30;
+export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1024 * 1024;
+export const MAX_ROW_COUNT = 200_000;
