@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import type { QueryState } from '../hooks/useSubscription';
+import { ErrorState } from './ErrorState';
+import { SkeletonRows } from './SkeletonRows';
+
+interface QueryBoundaryProps<Data> {
+  query: QueryState<Data>;
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the data of a React Query or live query, or else its error or loading state. */
+export function QueryBoundary<Data>({
+  query,
+  skeleton = <SkeletonRows />,
+  children,
+}: QueryBoundaryProps<Data>) {
+  if (query.data !== undefined) return children(query.data);
+  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
+}

@@ -1,0 +1,27 @@
+import type { ScopeFilterValues } from '../hooks/useScopeFilters';
+import { useUrlParameters } from '../hooks/useUrlParameters';
+import { DateRangeFilter } from './DateRangeFilter';
+import { RegionFilter } from './RegionFilter';
+import { WorkerFilter } from './WorkerFilter';
+
+/** The date range, region and worker controls for the result of `useScopeFilters`. */
+export function ScopeFilters({ filters }: { filters: ScopeFilterValues }) {
+  const [, setParameters] = useUrlParameters();
+  return (
+    <>
+      <DateRangeFilter
+        value={filters.range}
+        onChange={({ from, to }) => setParameters({ from, to })}
+      />
+      <RegionFilter
+        value={filters.region}
+        onChange={(region) => setParameters({ region, worker: null })}
+      />
+      <WorkerFilter
+        value={filters.workerId}
+        region={filters.region}
+        onChange={(worker) => setParameters({ worker })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { callFunction } from '@shelfroute/client/callFunction';
+import { createMediaDownloadUrlsContract } from '@shelfroute/core/callables/media';
+import { MINUTE_MS } from '@shelfroute/core/days';
+import { MAX_VISIT_MEDIA_COUNT } from '@shelfroute/core/records/visit';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { chunk } from 'es-toolkit';
+
+import { useDependencies } from './useDependencies';
+
+/** Shorter than the lifetime of a signed URL. */
+const URL_REUSE_MS = 5 * MINUTE_MS;
+
+/** Returns signed download URLs by media id. A file that has not been uploaded has no entry. */
+export function useMediaUrls(mediaIds: readonly string[]) {
+  const { functions } = useDependencies();
+  return useQuery({
+    queryKey: ['mediaUrls', mediaIds],
+    queryFn: async (): Promise<Record<string, string>> => {
+      const responses = await Promise.all(
+        chunk(mediaIds, MAX_VISIT_MEDIA_COUNT).map((media_ids) =>
+          callFunction(functions, createMediaDownloadUrlsContract, { media_ids }),
+        ),
+      );
+      return Object.fromEntries(responses.flatMap(({ urls }) => Object.entries(urls)));
+    },
+    placeholderData: keepPreviousData,
+    staleTime: URL_REUSE_MS,
+    gcTime: URL_REUSE_MS,
+  });
+}

@@ -1,0 +1,26 @@
+import { Button, Group } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from './Notice';
+import { useSignOut } from './useSignOut';
+
+interface AccessNoticeProps {
+  title: string;
+  message: string;
+  onRetry?: () => void;
+}
+
+export function AccessNotice({ title, message, onRetry }: AccessNoticeProps) {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  return (
+    <Notice title={title} message={message}>
+      <Group gap="sm" grow>
+        <Button variant="default" onClick={signOut}>
+          {t('account.signOut')}
+        </Button>
+        {onRetry && <Button onClick={onRetry}>{t('action.retry')}</Button>}
+      </Group>
+    </Notice>
+  );
+}

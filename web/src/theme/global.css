@@ -1,0 +1,9 @@
+body {
+  background: var(--color-background);
+  font-size: var(--mantine-font-size-sm);
+}
+
+/* Money, times and quantities. Inter's tabular set also widens hyphens, so it is not the default. */
+.tabular {
+  font-variant-numeric: tabular-nums;
+}
