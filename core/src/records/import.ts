@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { ErrorCode } from '../errors';
 import { toSearchText } from '../search';
+import { UNASSIGNED_REGION } from './fields';
 import { outletSchema } from './outlet';
 import { productSchema } from './product';
 
@@ -59,7 +60,7 @@ export function combineImportReports(reports: readonly ImportReport[]): ImportRe
 export function getProductImportKey(record: ProductImportRecord): string {
   const { external_code, sku, barcode = '', name = '' } = record;
   if (external_code) return `code:${external_code}`;
-  return sku ? `sku:${sku}` : `name:${barcode}\n${toSearchText(name)}`;
+  return sku ? `sku:${sku}` : `name:${name}\n${barcode}`;
 }
 
 /** Returns what identifies an outlet across imports: its code, else its name and location. */
@@ -67,5 +68,12 @@ export function getOutletImportKey(record: OutletImportRecord): string {
   const { external_code, name, address, lat, lon } = record;
   if (external_code) return `code:${external_code}`;
   const location = address || `${lat ?? ''},${lon ?? ''}`;
-  return `name:${toSearchText(name ?? address ?? '', '\n', location)}`;
+  return `name:${name ?? address ?? ''}\n${location}`;
+}
+
+/** Returns the region of `regions` that `name` spells, in any letter case. */
+export function findRegion(regions: readonly string[], name: string): string | undefined {
+  const candidates = [...regions, UNASSIGNED_REGION];
+  if (candidates.includes(name)) return name;
+  return candidates.find((region) => toSearchText(region) === toSearchText(name));
 }

@@ -1,1 +1,1 @@
-export {};
+export { refreshCatalogue } from './refreshCatalogue';

@@ -1,1 +1,2 @@
-export {};
+export { importOutlets } from './importOutlets';
+export { importProducts } from './importProducts';

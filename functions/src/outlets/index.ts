@@ -1,1 +1,5 @@
-export {};
+export { archiveOutlet } from './archiveOutlet';
+export { onOutletCreated } from './completeCensusOutlet';
+export { mergeOutlets } from './mergeOutlets';
+export { reviewOutlet } from './reviewOutlet';
+export { saveOutlet } from './saveOutlet';

@@ -1,1 +1,1 @@
-export {};
+export { saveProduct } from './saveProduct';

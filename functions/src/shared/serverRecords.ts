@@ -7,6 +7,13 @@ export interface SignInCode {
   expires_at: number;
 }
 
+/** Written when an organisation's catalogue publication starts, to obtain the server's time. */
+export interface CataloguePublication {
+  id: string;
+  /** Random for each write, so that each has its own update time. */
+  nonce: string;
+}
+
 /** The request count of one key in its present window. */
 export interface RateLimitWindow {
   id: string;
@@ -29,6 +36,7 @@ export interface StatisticsMarker {
 /** The record type of each Firestore collection that no client can read. */
 export interface ServerRecords {
   signInCodes: SignInCode;
+  cataloguePublications: CataloguePublication;
   rateLimits: RateLimitWindow;
   statisticsMarkers: StatisticsMarker;
 }

@@ -1,1 +1,3 @@
-export {};
+export { archiveTemplate } from './archiveTemplate';
+export { publishTemplate } from './publishTemplate';
+export { onTemplateCreated } from './updateTemplateTasks';

@@ -1,0 +1,14 @@
+import { refreshCatalogueContract } from '@shelfroute/core/callables/imports';
+
+import { MANAGER_ROLES } from '../shared/access';
+import { defineCallable } from '../shared/defineCallable';
+import { publishCatalogueIfStale } from './publishCatalogue';
+
+export const refreshCatalogue = defineCallable(
+  refreshCatalogueContract,
+  { roles: MANAGER_ROLES, timeoutSeconds: 300 },
+  async (_request, caller) => {
+    await publishCatalogueIfStale(caller.org_id);
+    return {};
+  },
+);

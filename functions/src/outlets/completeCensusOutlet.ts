@@ -1,0 +1,25 @@
+import { UNASSIGNED_REGION } from '@shelfroute/core/records/fields';
+import { onDocumentCreated } from 'firebase-functions/v2/firestore';
+
+import { fetchRecord, runTransaction } from '../shared/collections';
+import { createOutlet } from './createOutlet';
+import { isIncomplete } from './outletAccess';
+import { writeOutletChanges } from './writeOutlets';
+
+/** Adds the server's fields to an outlet that a phone created. A repeated call changes nothing. */
+export async function completeCensusOutlet(outletId: string): Promise<void> {
+  await runTransaction(async (transaction) => {
+    const outlet = await fetchRecord('outlets', outletId, transaction);
+    if (!outlet?.owner_id || !isIncomplete(outlet)) return;
+    const owner = await fetchRecord('users', outlet.owner_id, transaction);
+    const after = createOutlet({ ...outlet, region: owner?.region ?? UNASSIGNED_REGION });
+    writeOutletChanges(transaction, [{ before: undefined, after }]);
+  });
+}
+
+export const onOutletCreated = onDocumentCreated(
+  { document: 'outlets/{outletId}', retry: true },
+  async ({ data }) => {
+    if (data && isIncomplete(data.data())) await completeCensusOutlet(data.id);
+  },
+);

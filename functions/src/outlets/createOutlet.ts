@@ -1,0 +1,29 @@
+import type { Outlet } from '@shelfroute/core/records/outlet';
+
+type RequiredFields = Pick<Outlet, 'id' | 'org_id' | 'name' | 'region' | 'created_by'>;
+
+/** Returns an approved outlet in which every field that `fields` omits has its default. */
+export function createOutlet(fields: RequiredFields & Partial<Outlet>): Outlet {
+  return {
+    type: 'shop',
+    address: '',
+    lat: null,
+    lon: null,
+    contact_name: null,
+    notes: '',
+    owner_id: null,
+    status: 'approved',
+    facade_media_id: null,
+    is_archived: false,
+    merged_into: null,
+    merged_outlet_ids: [],
+    review_comment: null,
+    external_code: null,
+    legal_name: null,
+    tax_number: null,
+    tax_registration_code: null,
+    last_visit_at: null,
+    created_at: Date.now(),
+    ...fields,
+  };
+}
