@@ -5,7 +5,7 @@ import {
   getCatalogueManifestId,
   getCataloguePageId,
 } from '@shelfroute/core/records/catalogue';
-import pLimit from 'p-limit';
+import { mapAsync } from 'es-toolkit';
 
 import { getReference, queryOrganisation, runTransaction } from '../shared/collections';
 import { countRecords } from '../shared/streamRecords';
@@ -15,7 +15,7 @@ import { splitIntoPages } from './splitIntoPages';
 /** A new phone reads each unpublished product separately, so this bounds its extra reads. */
 export const REPUBLISH_CHANGE_COUNT = 25;
 
-const WRITE_CONCURRENCY = 8;
+const WRITE_OPTIONS = { concurrency: 8 };
 
 /** Generations are unique per organisation, and sort as text in the order in which they started. */
 async function startGeneration(orgId: string) {
@@ -31,11 +31,17 @@ async function startGeneration(orgId: string) {
 }
 
 async function writePages(orgId: string, generation: string, pages: string[]): Promise<void> {
-  await pLimit(WRITE_CONCURRENCY).map(pages, (products_json, index) => {
-    const id = getCataloguePageId(orgId, generation, index);
-    const page = { id, org_id: orgId, generation, products_json };
-    return getReference('cataloguePages', id).set(page);
-  });
+  const documents = pages.map((products_json, index) => ({
+    id: getCataloguePageId(orgId, generation, index),
+    org_id: orgId,
+    generation,
+    products_json,
+  }));
+  await mapAsync(
+    documents,
+    (page) => getReference('cataloguePages', page.id).set(page),
+    WRITE_OPTIONS,
+  );
 }
 
 /** Stores `manifest` unless a later generation is published. Returns the generation it found. */
@@ -51,7 +57,7 @@ function writeManifestIfLatest(manifest: CatalogueManifest): Promise<string> {
 async function deletePages(orgId: string, isObsolete: (generation: string) => boolean) {
   const { docs } = await queryOrganisation('cataloguePages', orgId).select('generation').get();
   const obsoletePages = docs.filter((page) => isObsolete(page.get('generation') as string));
-  await pLimit(WRITE_CONCURRENCY).map(obsoletePages, (page) => page.ref.delete());
+  await mapAsync(obsoletePages, (page) => page.ref.delete(), WRITE_OPTIONS);
 }
 
 /**

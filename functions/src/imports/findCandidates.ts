@@ -1,5 +1,4 @@
-import { chunk, groupBy, uniq, uniqBy } from 'es-toolkit';
-import pLimit from 'p-limit';
+import { chunk, groupBy, mapAsync, uniq, uniqBy } from 'es-toolkit';
 
 import { fetchRecords, queryOrganisation, type Records } from '../shared/collections';
 import { countRecords, streamRecords } from '../shared/streamRecords';
@@ -26,7 +25,9 @@ async function fetchCandidates<Name extends ImportCollection, Input extends Impo
       collection.where(field, 'in', values),
     ),
   );
-  const results = await pLimit(QUERY_CONCURRENCY).map(queries, (query) => fetchRecords(query));
+  const results = await mapAsync(queries, (query) => fetchRecords(query), {
+    concurrency: QUERY_CONCURRENCY,
+  });
   return uniqBy(results.flat(), ({ id }) => id);
 }
 

@@ -1,7 +1,6 @@
 import { AppError } from '@shelfroute/core/errors';
 import { combineImportReports, type ImportReport } from '@shelfroute/core/records/import';
-import { chunk, isEqual, isUndefined, omitBy, sortBy } from 'es-toolkit';
-import pLimit from 'p-limit';
+import { chunk, isEqual, isUndefined, mapAsync, omitBy, sortBy } from 'es-toolkit';
 import type { z } from 'zod';
 
 import { deriveId } from '../shared/deriveId';
@@ -74,8 +73,10 @@ export async function runImport<Name extends ImportCollection, Input extends Imp
     });
   }
 
-  const batchReports = await pLimit(BATCH_CONCURRENCY).map(chunk(writes, BATCH_SIZE), (batch) =>
-    writeBatch(target, batch),
+  const batchReports = await mapAsync(
+    chunk(writes, BATCH_SIZE),
+    (batch) => writeBatch(target, batch),
+    { concurrency: BATCH_CONCURRENCY },
   );
   const result = combineImportReports([report, ...batchReports]);
   return { ...result, errors: sortBy(result.errors, ['index']) };
