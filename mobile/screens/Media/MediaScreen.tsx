@@ -1,1 +1,89 @@
-export const MediaScreen = () => null;
+import { MEDIA_KINDS } from '@shelfroute/core/records/media';
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/base/Button';
+import { Header } from '../../components/base/Header';
+import { Screen } from '../../components/base/Screen';
+import { Skeleton } from '../../components/base/Skeleton';
+import { EmptyState, ErrorState } from '../../components/base/States';
+import { CaptureButtons } from '../../components/media/CaptureButtons';
+import { MediaTile } from '../../components/media/MediaTile';
+import { PermissionBanner } from '../../components/media/PermissionBanner';
+import { spacing } from '../../constants/theme';
+import { useMedia } from '../../hooks/useMedia';
+import { useOpenMediaPreview } from '../../hooks/useOpenMediaPreview';
+import type { ScreenProps } from '../../navigation/routes';
+
+const COLUMN_COUNT = 3;
+
+export function MediaScreen({ navigation, route }: ScreenProps<'Media'>) {
+  const { visitId } = route.params;
+  const { t } = useTranslation(['media', 'common', 'domain']);
+  const target = { visitId, questionId: null };
+  const { data: items, error, refetch } = useMedia(target);
+  const openPreview = useOpenMediaPreview(items, true);
+
+  const summary = MEDIA_KINDS.flatMap((kind) => {
+    const count = items?.filter((item) => item.kind === kind).length;
+    return count ? t(`count.${kind}`, { count }) : [];
+  }).join(', ');
+  const hasPhoto = items?.some(({ kind }) => kind === 'photo');
+
+  function renderEmptyList() {
+    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    if (!items) return <Skeleton rowCount={2} />;
+    return <EmptyState icon="image-multiple-outline" title={t('empty')} message={t('emptyHint')} />;
+  }
+
+  const footer = (
+    <>
+      <CaptureButtons visitId={visitId} />
+      {hasPhoto ? (
+        <Button label={t('common:done')} onPress={() => navigation.goBack()} />
+      ) : (
+        <Button
+          label={t('openCamera')}
+          onPress={() => navigation.navigate('Camera', { target, mode: 'photo' })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <Header title={t('domain:step.media')} subtitle={hasPhoto ? summary : t('required')} />
+      }
+      footer={footer}
+      isScrollable={false}
+    >
+      <FlashList
+        data={items}
+        numColumns={COLUMN_COUNT}
+        keyExtractor={({ id }) => id}
+        getItemType={({ kind }) => kind}
+        contentContainerStyle={styles.grid}
+        ListHeaderComponent={
+          <View style={styles.banners}>
+            <PermissionBanner name="camera" message={t('permission.cameraRequired')} />
+            <PermissionBanner name="microphone" message={t('permission.microphoneOptional')} />
+          </View>
+        }
+        ListEmptyComponent={renderEmptyList()}
+        renderItem={({ item, index }) => (
+          <View style={styles.cell}>
+            <MediaTile item={item} index={index} onPress={openPreview} />
+          </View>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  banners: { gap: spacing.sm, padding: spacing.xs },
+  cell: { padding: spacing.xs },
+});

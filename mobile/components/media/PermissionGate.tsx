@@ -1,0 +1,44 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { CAPTURE_PERMISSION_ICONS, type CapturePermission } from '../../constants/permissionIcons';
+import { colors } from '../../constants/theme';
+import { usePermission } from '../../hooks/usePermission';
+import { PermissionState } from '../base/States';
+
+interface Props {
+  name: CapturePermission;
+  /** Why the permission is needed. */
+  message: string;
+  children: ReactNode;
+}
+
+/** Asks for a permission on mount, and renders `children` only while it is granted. */
+export function PermissionGate({ name, message, children }: Props) {
+  const { t } = useTranslation('media');
+  const { state, request, openSettings } = usePermission(name);
+  const isUndetermined = state === 'undetermined';
+
+  useEffect(() => {
+    if (isUndetermined) void request();
+  }, [isUndetermined, request]);
+
+  if (state === 'granted') return children;
+  if (state !== 'denied') return null;
+  return (
+    <ScrollView style={styles.notice} contentContainerStyle={styles.content}>
+      <PermissionState
+        icon={CAPTURE_PERMISSION_ICONS[name]}
+        title={t(`permission.${name}`)}
+        message={message}
+        onOpenSettings={openSettings}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { backgroundColor: colors.background },
+  content: { flexGrow: 1 },
+});

@@ -1,0 +1,59 @@
+import type { Product } from '@shelfroute/core/records/product';
+import { useRef, useState } from 'react';
+
+import { useSnackbar } from '../components/base/Snackbar';
+import { ScanFilter } from '../services/ScanFilter';
+import { useDependencies } from './useDependencies';
+import { useFindProductsByBarcode } from './useProducts';
+
+type ScanState =
+  | { type: 'scanning' | 'typing' }
+  | { type: 'unknown'; barcode: string }
+  | { type: 'picking'; barcode: string; products: Product[] };
+
+/** Resolves scanned and typed barcodes to one product each. */
+export function useProductScan(isPaused: boolean, onProduct: (product: Product) => void) {
+  const { haptics } = useDependencies();
+  const { showError } = useSnackbar();
+  const findProductsByBarcode = useFindProductsByBarcode();
+  const [filter] = useState(() => new ScanFilter());
+  const [state, setState] = useState<ScanState>({ type: 'scanning' });
+  const isLookingUpRef = useRef(false);
+
+  function selectProduct(product: Product) {
+    setState({ type: 'scanning' });
+    onProduct(product);
+  }
+
+  async function lookUpBarcode(barcode: string) {
+    isLookingUpRef.current = true;
+    try {
+      const products = await findProductsByBarcode(barcode);
+      const [firstProduct] = products;
+      haptics.notify(firstProduct ? 'success' : 'error');
+      if (!firstProduct) setState({ type: 'unknown', barcode });
+      else if (products.length === 1) selectProduct(firstProduct);
+      else setState({ type: 'picking', barcode, products });
+    } catch (error) {
+      showError(error);
+    } finally {
+      isLookingUpRef.current = false;
+    }
+  }
+
+  function handleSighting(barcode: string) {
+    const hasDialog = isPaused || state.type === 'typing' || state.type === 'picking';
+    if (filter.acceptSighting(barcode, performance.now(), hasDialog || isLookingUpRef.current)) {
+      void lookUpBarcode(barcode);
+    }
+  }
+
+  return {
+    state,
+    handleSighting,
+    lookUpBarcode,
+    selectProduct,
+    startTyping: () => setState({ type: 'typing' }),
+    resumeScanning: () => setState({ type: 'scanning' }),
+  };
+}
