@@ -33,10 +33,17 @@ export interface StatisticsMarker {
   nonce: string;
 }
 
+/** The last local day on which the nightly job completed for the organisation with this id. */
+export interface NightlyRun {
+  id: string;
+  day: string;
+}
+
 /** The record type of each Firestore collection that no client can read. */
 export interface ServerRecords {
   signInCodes: SignInCode;
   cataloguePublications: CataloguePublication;
+  nightlyRuns: NightlyRun;
   rateLimits: RateLimitWindow;
   statisticsMarkers: StatisticsMarker;
 }

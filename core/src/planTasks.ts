@@ -1,0 +1,35 @@
+import type { Assignment } from './assignment';
+import type { Task } from './records/task';
+import { createTask, getAssignedFields, UNSTARTED_TASK_FIELDS } from './taskEdits';
+
+interface PlanTaskInput {
+  id: string;
+  planId: string;
+  stored: Task | undefined;
+  /** What the plan requires for this id; undefined when it no longer requires a task. */
+  assignment: Assignment | undefined;
+  now: number;
+}
+
+/**
+ * Returns the task that a plan needs under one id, or null to leave the id as it is. A plan
+ * changes only its future planned tasks, and restores only the tasks that it deleted itself.
+ */
+export function reconcilePlanTask({
+  id,
+  planId,
+  stored,
+  assignment,
+  now,
+}: PlanTaskInput): Task | null {
+  if (!stored) return assignment ? { ...createTask(id, assignment, now), plan_id: planId } : null;
+
+  const isFuturePlanned = stored.status === 'planned' && stored.due_from > now;
+  if (stored.plan_id !== planId || !(isFuturePlanned || stored.is_deleted)) return null;
+  if (!assignment) return { ...stored, status: 'cancelled', is_deleted: true };
+  return {
+    ...stored,
+    ...getAssignedFields(assignment, stored.assignee_ids),
+    ...UNSTARTED_TASK_FIELDS,
+  };
+}

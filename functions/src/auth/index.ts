@@ -1,0 +1,2 @@
+export { requestCode } from './requestCode';
+export { verifyCode } from './verifyCode';

@@ -1,0 +1,1 @@
+export { onNightlySchedule } from './onNightlySchedule';

@@ -1,0 +1,2 @@
+export { onOrganisationUpdated } from './onOrganisationUpdated';
+export { updateOrganisation } from './updateOrganisation';

@@ -1,0 +1,21 @@
+import { deletePlanContract } from '@shelfroute/core/callables/tasks';
+
+import { assertAccess, MANAGER_ROLES } from '../shared/access';
+import { fetchOrganisation, fetchRecord, getReference } from '../shared/collections';
+import { defineCallable } from '../shared/defineCallable';
+import { synchronisePlan } from './synchronisePlan';
+
+export const deletePlan = defineCallable(
+  deletePlanContract,
+  { roles: MANAGER_ROLES, timeoutSeconds: 300 },
+  async ({ plan_id }, caller) => {
+    const plan = await fetchRecord('plans', plan_id);
+    if (!plan) return {};
+    assertAccess(caller, plan);
+    const { time_zone } = await fetchOrganisation(caller.org_id);
+    // The plan is deleted last, so that a failed request can be repeated.
+    await synchronisePlan({ ...plan, is_paused: true }, time_zone, Date.now());
+    await getReference('plans', plan_id).delete();
+    return {};
+  },
+);

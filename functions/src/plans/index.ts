@@ -1,0 +1,2 @@
+export { deletePlan } from './deletePlan';
+export { savePlan } from './savePlan';
