@@ -1,18 +1,20 @@
 import { createFormatters, type Formatters } from '@shelfroute/core/formatters';
 import type { Locale } from '@shelfroute/core/records/fields';
-import { useTranslation } from 'react-i18next';
 
 import { useSession } from './useSession';
 
-// Intl formats are slow to construct, and every row of a list calls this hook.
+// Intl formats are slow to create on Hermes, so every list row shares one set.
 const formattersByKey = new Map<string, Formatters>();
 
-/** Returns the display formats for the present language and the organisation's time zone. */
-export function useFormatters(): Formatters {
-  const locale = useTranslation().i18n.resolvedLanguage as Locale;
-  const timeZone = useSession().organisation.time_zone;
+function getFormatters(locale: Locale, timeZone: string): Formatters {
   const key = `${locale} ${timeZone}`;
   const formatters = formattersByKey.get(key) ?? createFormatters(locale, timeZone);
   formattersByKey.set(key, formatters);
   return formatters;
+}
+
+/** Returns the display formats for the user's language and the organisation's time zone. */
+export function useFormatters(): Formatters {
+  const { locale, organisation } = useSession();
+  return getFormatters(locale, organisation.time_zone);
 }

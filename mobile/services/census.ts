@@ -1,0 +1,87 @@
+import { findPossibleDuplicates } from '@shelfroute/core/duplicates';
+import { AppError } from '@shelfroute/core/errors';
+import { toCoordinates } from '@shelfroute/core/geo';
+import { UNASSIGNED_REGION } from '@shelfroute/core/records/fields';
+import type { DeviceMediaItem } from '@shelfroute/core/records/media';
+import {
+  type Outlet,
+  type OutletDetails,
+  outletDetailsSchema,
+} from '@shelfroute/core/records/outlet';
+import { v4 as createUuid } from 'uuid';
+
+import { saveMediaItems } from '../database/mediaItems';
+import { listNearbyOutlets, saveOutlets } from '../database/outlets';
+import { queueMediaItems, queueRecord } from '../database/syncItems';
+import type { CapturedFile } from '../types/records';
+import type { SqlExecutor } from '../types/sql';
+import { getAccount } from './account';
+import { storeCapturedFile } from './mediaFiles';
+import type { UserContext } from './userContext';
+
+export interface CensusEntry {
+  details: OutletDetails;
+  facadePhoto: CapturedFile;
+}
+
+/** The fields that the server adds to a census outlet, until it has. */
+const UNPROCESSED_OUTLET_FIELDS = {
+  is_archived: false,
+  merged_into: null,
+  merged_outlet_ids: [],
+  review_comment: null,
+  external_code: null,
+  legal_name: null,
+  tax_number: null,
+  tax_registration_code: null,
+  last_visit_at: null,
+} satisfies Partial<Outlet>;
+
+export async function findDuplicateOutlets(
+  sql: SqlExecutor,
+  candidate: Pick<OutletDetails, 'name' | 'lat' | 'lon'>,
+) {
+  const position = toCoordinates(candidate.lat, candidate.lon);
+  return position ? findPossibleDuplicates(candidate, await listNearbyOutlets(sql, position)) : [];
+}
+
+function parseDetails(details: OutletDetails): OutletDetails {
+  const { data, error } = outletDetailsSchema.safeParse(details);
+  if (data) return data;
+  throw new AppError('invalid_request', error.message, { field: String(error.issues[0]?.path[0]) });
+}
+
+/** Saves a pending outlet with its facade photo, queues both, and returns the outlet's id. */
+export async function saveCensusOutlet(context: UserContext, entry: CensusEntry): Promise<string> {
+  const details = parseDetails(entry.details);
+  const outletId = createUuid();
+  const photo: DeviceMediaItem = {
+    ...(await storeCapturedFile(context, entry.facadePhoto)),
+    outlet_id: outletId,
+    task_id: null,
+    visit_id: null,
+    question_id: null,
+    lat: details.lat,
+    lon: details.lon,
+  };
+  await context.database.write(['outlets', 'queue'], async (sql) => {
+    const { user } = await getAccount(sql);
+    const outlet: Outlet = {
+      ...details,
+      ...UNPROCESSED_OUTLET_FIELDS,
+      id: outletId,
+      org_id: user.org_id,
+      owner_id: user.id,
+      created_by: user.id,
+      status: 'pending',
+      facade_media_id: photo.id,
+      region: user.region ?? UNASSIGNED_REGION,
+      created_at: Date.now(),
+    };
+    await saveOutlets(sql, [outlet]);
+    await saveMediaItems(sql, [photo]);
+    await queueRecord(sql, { id: outletId, entity: 'outlet', revision: 1, depends_on_id: null });
+    await queueMediaItems(sql, [photo]);
+  });
+  return outletId;
+}
