@@ -1,14 +1,58 @@
 import '@shelfroute/functions/initialise';
 
-import { getReference } from '@shelfroute/functions/shared/collections';
+import { publishCatalogue } from '@shelfroute/functions/catalogue/publishCatalogue';
+import { fetchRecord, MAX_BATCH_SIZE } from '@shelfroute/functions/shared/collections';
+import { buildWorkerStats } from '@shelfroute/functions/statistics/recomputeStatistics';
+import { chunk } from 'es-toolkit';
+import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 
-import { buildOrganisation, buildUser } from '../testing/builders';
-import { DEMO_ORG_ID, TEST_LOGINS } from '../testLogins';
+import { getLocalUrl, getPorts } from '../ports';
+import { openObjectDirectory } from '../stack/backend';
+import { getPortOffset } from '../stack/environment';
+import { getDataDirectory } from '../stack/paths';
+import { ADMIN_LOGIN, DEMO_ORG_ID } from '../testLogins';
+import { buildDemoData } from './demoData';
 
-const regions = ['North', 'Centre', 'South'];
-await getReference('organisations', DEMO_ORG_ID).set(
-  buildOrganisation({ id: DEMO_ORG_ID, regions }),
-);
-for (const login of TEST_LOGINS) {
-  await getReference('users', login.id).set(buildUser({ ...login, org_id: DEMO_ORG_ID }));
+const portOffset = getPortOffset();
+
+async function setTriggersEnabled(isEnabled: boolean): Promise<void> {
+  const action = isEnabled ? 'enableBackgroundTriggers' : 'disableBackgroundTriggers';
+  const url = `${getLocalUrl(getPorts(portOffset).hub)}/functions/${action}`;
+  const response = await fetch(url, { method: 'PUT' });
+  if (!response.ok) throw new Error(`PUT ${url} returned status ${response.status}`);
+}
+
+async function writeRecords(collectionName: string, records: { id: string }[]): Promise<void> {
+  const hasChangeCursor = ['outlets', 'products'].includes(collectionName);
+  const serverFields = hasChangeCursor ? { updated_at: FieldValue.serverTimestamp() } : {};
+  const collection = getFirestore().collection(collectionName);
+  for (const batchRecords of chunk(records, MAX_BATCH_SIZE)) {
+    const batch = getFirestore().batch();
+    for (const record of batchRecords)
+      batch.set(collection.doc(record.id), { ...record, ...serverFields });
+    await batch.commit();
+  }
+}
+
+async function writeDemoData(): Promise<void> {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  const { recordsByCollection, mediaFiles } = buildDemoData(Date.now(), timeZone);
+  const { users, ...otherCollections } = recordsByCollection;
+
+  const objects = openObjectDirectory(getDataDirectory(portOffset));
+  for (const { item, sourcePath } of mediaFiles) {
+    await objects.linkObject(item.storage_path, item.content_type, sourcePath);
+  }
+  for (const [name, records] of Object.entries(otherCollections)) await writeRecords(name, records);
+  await writeRecords('workerStats', buildWorkerStats(recordsByCollection.tasks, timeZone));
+  await publishCatalogue(DEMO_ORG_ID);
+  // Users are written last, so their presence means that the seed is complete.
+  await writeRecords('users', users);
+}
+
+if (!(await fetchRecord('users', ADMIN_LOGIN.id))) {
+  console.log('Seeding the demo organisation…');
+  await setTriggersEnabled(false);
+  await writeDemoData();
+  await setTriggersEnabled(true);
 }

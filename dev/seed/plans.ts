@@ -5,6 +5,11 @@ import type { User } from '@shelfroute/core/records/user';
 
 import { FRIDGE_CHECK, SHELF_AUDIT } from './templates';
 
+export interface Territory {
+  worker: User;
+  outlets: Outlet[];
+}
+
 const OUTLET_COUNT_PER_PLAN = 2;
 
 export const FULL_VISIT = {
@@ -36,13 +41,13 @@ const SCHEDULES = [
 /** The number of outlets at the start of a worker's territory that the plans cover. */
 export const PLANNED_OUTLET_COUNT = SCHEDULES.length * OUTLET_COUNT_PER_PLAN;
 
-export function buildPlans(worker: User, territory: readonly Outlet[], startDay: string): Plan[] {
+export function buildPlans({ worker, outlets }: Territory, startDay: string): Plan[] {
   return SCHEDULES.map((schedule, index) => ({
     id: `demo-plan-${worker.id}-${index}`,
     org_id: worker.org_id,
     region: worker.region ?? '',
     assignee_id: worker.id,
-    outlet_ids: territory
+    outlet_ids: outlets
       .slice(index * OUTLET_COUNT_PER_PLAN, (index + 1) * OUTLET_COUNT_PER_PLAN)
       .map(({ id }) => id),
     start_day: startDay,

@@ -93,3 +93,7 @@ export const TEMPLATES: Template[] = [
   SHELF_AUDIT,
   FRIDGE_CHECK,
 ];
+
+export function findLatestTemplate(templateId: string | null): Template | undefined {
+  return TEMPLATES.find(({ template_id, is_latest }) => is_latest && template_id === templateId);
+}

@@ -1,4 +1,5 @@
 import { execa } from 'execa';
+import { once } from 'node:events';
 import { createServer } from 'node:net';
 
 import type { Ports } from '../ports';
@@ -15,13 +16,21 @@ export async function checkEmulatorPrerequisites(): Promise<void> {
   ]);
 }
 
+export async function isPortFree(port: number): Promise<boolean> {
+  try {
+    const server = await listenOnPort(createServer(), port);
+    await once(server.close(), 'close');
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export async function checkPortsAreFree(ports: Partial<Ports>): Promise<void> {
   for (const [name, port] of Object.entries(ports)) {
-    const server = await listenOnPort(createServer(), port).catch(() => {
-      throw new Error(
-        `Port ${port} (${name}) is in use: stop its process or set SHELFROUTE_PORT_OFFSET.`,
-      );
-    });
-    await new Promise((resolve) => server.close(resolve));
+    if (await isPortFree(port)) continue;
+    throw new Error(
+      `Port ${port} (${name}) is in use: stop its process or set SHELFROUTE_PORT_OFFSET.`,
+    );
   }
 }
