@@ -32,7 +32,7 @@ export type StackParamList = {
   Camera: { target: MediaTarget; mode: 'photo' | 'video'; maxCount?: number };
   AudioRecorder: { visitId: string };
   MediaPreview: { items: ViewableMedia[]; initialIndex: number; canDelete?: boolean };
-  PinSetup: undefined;
+  PinSetup: { action: 'create' | 'change' | 'remove' };
 
   OutletHistory: { outletId: string };
   PastVisit: { visitId: string };

@@ -1,1 +1,52 @@
-export const ProfileScreen = () => null;
+import { LOCALES } from '@shelfroute/core/records/fields';
+import Constants from 'expo-constants';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/base/Button';
+import { ChoiceGroup } from '../../components/base/ChoiceGroup';
+import { TabHeader } from '../../components/base/Header';
+import { Screen } from '../../components/base/Screen';
+import { SectionTitle } from '../../components/base/SectionTitle';
+import { useSnackbar } from '../../components/base/Snackbar';
+import { Text } from '../../components/base/Text';
+import { AccountCard } from '../../components/profile/AccountCard';
+import { LockSettingsCard } from '../../components/profile/LockSettingsCard';
+import { SignOutDialog } from '../../components/profile/SignOutDialog';
+import { useSession, useSetLocale } from '../../hooks/useSession';
+
+export function ProfileScreen() {
+  const { t } = useTranslation(['profile', 'common', 'domain']);
+  const { user, organisation } = useSession();
+  const { showError } = useSnackbar();
+  const setLocale = useSetLocale();
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+
+  return (
+    <Screen header={<TabHeader title={t('common:tabs.Profile')} subtitle={organisation.name} />}>
+      <AccountCard />
+      <SectionTitle>{t('language')}</SectionTitle>
+      <ChoiceGroup
+        label={t('language')}
+        options={LOCALES.map((value) => ({ value, label: t(`domain:language.${value}`) }))}
+        selectedValues={[user.locale]}
+        onPress={(locale) => setLocale.mutate(locale, { onError: (error) => showError(error) })}
+      />
+      <SectionTitle>{t('security')}</SectionTitle>
+      <LockSettingsCard />
+      <Button
+        label={t('signOut.action')}
+        icon="logout"
+        variant="dangerText"
+        onPress={() => setIsConfirmingSignOut(true)}
+      />
+      <Text variant="caption" color="muted" align="center">
+        {t('version', { version: Constants.expoConfig?.version })}
+      </Text>
+      <SignOutDialog
+        isVisible={isConfirmingSignOut}
+        onDismiss={() => setIsConfirmingSignOut(false)}
+      />
+    </Screen>
+  );
+}

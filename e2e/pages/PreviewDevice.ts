@@ -1,0 +1,40 @@
+import type { Page } from '@playwright/test';
+import type { Coordinates } from '@shelfroute/core/geo';
+import type { PreviewState } from '@shelfroute/dev/mobile/preview/types';
+import { RESCAN_DELAY_MS } from '@shelfroute/mobile/services/ScanFilter';
+import type { PermissionName, PermissionState } from '@shelfroute/mobile/types/device';
+
+/** The simulated phone behind an open preview page. Its state survives a reload. */
+export class PreviewDevice {
+  private lastBarcode: string | null = null;
+
+  constructor(private readonly page: Page) {}
+
+  async update(changes: Partial<PreviewState>): Promise<void> {
+    await this.page.evaluate((value) => window.previewControls.updatePreviewState(value), changes);
+  }
+
+  async setOffline(isOffline: boolean): Promise<void> {
+    await this.update({ isOffline });
+  }
+
+  async moveTo({ lat, lon }: Coordinates, accuracyM = 8): Promise<void> {
+    await this.update({ position: { lat, lon, accuracyM, isMocked: false } });
+  }
+
+  /** Grants every other permission. */
+  async setPermission(name: PermissionName, state: PermissionState): Promise<void> {
+    await this.update({
+      permissions: { location: 'granted', camera: 'granted', microphone: 'granted', [name]: state },
+    });
+  }
+
+  /** Shows `barcode` to the open scanner. */
+  async scanBarcode(barcode: string): Promise<void> {
+    await this.page.getByTestId('viewfinder').waitFor();
+    // The scanner ignores a barcode that has not been out of view for this long.
+    if (barcode === this.lastBarcode) await this.page.waitForTimeout(RESCAN_DELAY_MS);
+    this.lastBarcode = barcode;
+    await this.page.evaluate((value) => window.previewControls.emitBarcode(value), barcode);
+  }
+}

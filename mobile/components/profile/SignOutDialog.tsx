@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { useSignOutAndRemovePin } from '../../hooks/useSignOutAndRemovePin';
+import { useUnsentWork } from '../../hooks/useSync';
+import { Banner } from '../base/Banner';
+import { ConfirmDialog } from '../base/Dialog';
+
+export function SignOutDialog(props: { isVisible: boolean; onDismiss: () => void }) {
+  const { t } = useTranslation('profile');
+  const signOut = useSignOutAndRemovePin();
+  const { data: unsentWork } = useUnsentWork();
+  if (!unsentWork) return null;
+
+  const { itemCount, openVisitCount } = unsentWork;
+  const hasUnsentWork = itemCount > 0 || openVisitCount > 0;
+  return (
+    <ConfirmDialog
+      {...props}
+      title={t(hasUnsentWork ? 'signOut.unsentTitle' : 'signOut.title')}
+      message={t(hasUnsentWork ? 'signOut.unsentMessage' : 'signOut.message')}
+      confirmLabel={t(hasUnsentWork ? 'signOut.confirmUnsent' : 'signOut.action')}
+      cancelLabel={t('signOut.stay')}
+      isDestructive={hasUnsentWork}
+      isLoading={signOut.isPending}
+      onConfirm={signOut.mutate}
+    >
+      {itemCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="cloud-upload-outline"
+          message={t('signOut.unsentItems', { count: itemCount })}
+        />
+      )}
+      {openVisitCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="clipboard-clock-outline"
+          message={t('signOut.openVisits', { count: openVisitCount })}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,11 @@
+import { useLockMutation } from './useAppLock';
+import { useSignOut } from './useAuth';
+
+/** The PIN is removed last, so an interruption never leaves a signed-in app without its lock. */
+export function useSignOutAndRemovePin() {
+  const signOut = useSignOut();
+  return useLockMutation(async (lock) => {
+    await signOut.mutateAsync();
+    await lock.removePin();
+  });
+}

@@ -1,0 +1,46 @@
+import { type ReactNode, useEffect } from 'react';
+import { BackHandler, Keyboard, Modal } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import { useIsLocked, useLockSettings } from '../hooks/useAppLock';
+import { useIsAppActive } from '../hooks/useIsAppActive';
+import { LockScreen } from '../screens/Profile/LockScreen';
+import { shouldLock } from '../services/AppLock';
+import { verificationExpired, verificationPassed } from '../store/appLockSlice';
+import { useAppDispatch } from '../store/hooks';
+
+/** Covers `children` with the lock screen. They stay mounted, so the user resumes where they were. */
+export function AppLockGate({ children }: { children: ReactNode }) {
+  const dispatch = useAppDispatch();
+  const { isPending } = useLockSettings();
+  const isLocked = useIsLocked();
+  const isAppActive = useIsAppActive();
+
+  useEffect(() => {
+    if (isAppActive) return;
+    const backgroundedAt = Date.now();
+    // The cleanup runs on the return to the foreground.
+    return () => {
+      if (shouldLock(backgroundedAt, Date.now())) dispatch(verificationExpired());
+    };
+  }, [dispatch, isAppActive]);
+
+  useEffect(() => {
+    if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
+
+  if (isPending) return null;
+  return (
+    <>
+      {children}
+      {isLocked && (
+        // A native modal also covers open dialogs, and takes Android's back button.
+        <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={BackHandler.exitApp}>
+          <Portal.Host>
+            <LockScreen onUnlock={() => dispatch(verificationPassed())} />
+          </Portal.Host>
+        </Modal>
+      )}
+    </>
+  );
+}
