@@ -19,6 +19,8 @@ export const REVIEW_FLAGS = [
   ...DEVICE_FLAGS,
   'device_clock_wrong',
   'task_changed',
+  'duplicate_visit',
+  'outlet_unavailable',
   'order_mismatch',
   'media_pending',
 ] as const;

@@ -1,0 +1,3 @@
+export { approveVisits } from './approveVisits';
+export { onVisitWritten } from './onVisitWritten';
+export { reviewVisit } from './reviewVisit';
