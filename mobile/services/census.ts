@@ -47,8 +47,15 @@ export async function findDuplicateOutlets(
 
 function parseDetails(details: OutletDetails): OutletDetails {
   const { data, error } = outletDetailsSchema.safeParse(details);
-  if (data) return data;
-  throw new AppError('invalid_request', error.message, { field: String(error.issues[0]?.path[0]) });
+  if (error)
+    throw new AppError('invalid_request', error.message, {
+      field: String(error.issues[0]?.path[0]),
+    });
+  if ((data.lat === null) !== (data.lon === null))
+    throw new AppError('invalid_request', 'lat and lon must both be set or both be null', {
+      field: 'lat',
+    });
+  return data;
 }
 
 /** Saves a pending outlet with its facade photo, queues both, and returns the outlet's id. */

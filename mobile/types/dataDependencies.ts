@@ -32,7 +32,7 @@ export interface BackgroundScheduler {
 
 export interface Notifier {
   requestPermission(): Promise<void>;
-  /** Shows a local notification, replacing the previous one. */
+  /** Shows a local notification, replacing an earlier one with the same title. */
   show(content: { title: string; body: string }): Promise<void>;
 }
 

@@ -1,8 +1,7 @@
 export type SqlValue = string | number | null;
 
 export interface SqlExecutor {
-  /** Runs one statement and returns the number of rows that it changed. */
-  run(sql: string, parameters?: SqlValue[]): Promise<number>;
+  run(sql: string, parameters?: SqlValue[]): Promise<void>;
   getAll<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
   /** Runs a script of several statements without parameters. */
   execute(script: string): Promise<void>;

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { Text } from '../base/Text';
+
+export function RetryCountdown({ nextAttemptAt }: { nextAttemptAt: number }) {
+  const { t } = useTranslation('sync');
+  const seconds = Math.ceil((nextAttemptAt - useCurrentTime(1000)) / 1000);
+  if (seconds <= 0) return null;
+
+  return (
+    <Text color="muted" isTabular>
+      {seconds < 60
+        ? t('entry.nextTrySeconds', { seconds })
+        : t('entry.nextTryMinutes', { minutes: Math.ceil(seconds / 60) })}
+    </Text>
+  );
+}
