@@ -7,11 +7,12 @@ import type { MediaStore } from '@shelfroute/mobile/types/files';
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { FakeMediaStore } from '../../FakeMediaStore';
-import { browserFileStore, uploadBlob } from '../../fakes/browserFileStore';
+import { uploadBlob } from '../../fakes/uploadBlob';
 import { fakeBackgroundScheduler } from '../../fakes/fakeBackgroundScheduler';
 import { FakeDeviceEvents } from '../../fakes/FakeDeviceEvents';
 import { FakeNotifier } from '../../fakes/FakeNotifier';
 import { createEmulatorClients } from '../emulatorClients';
+import { browserFileStore } from '../fakes/browserFileStore';
 import { FakeCamera } from '../fakes/FakeCamera';
 import { FakeMap } from '../fakes/FakeMap';
 import {
