@@ -21,7 +21,6 @@ export function useLockSettings() {
   return useQuery({
     queryKey: [QUERY_KEY, useSession().user.id],
     queryFn: () => lock.getSettings(),
-    networkMode: 'always',
   });
 }
 
@@ -34,7 +33,6 @@ export function useLockMutation<Input = void>(
   const { showError } = useSnackbar();
   return useMutation({
     mutationFn: (input: Input) => operation(lock, input),
-    networkMode: 'always',
     onError: (error) => showError(error),
     onSettled: () => queryClient.invalidateQueries({ queryKey: [QUERY_KEY] }),
   });

@@ -1,22 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import { MAX_AUDIO_DURATION_S } from '@shelfroute/core/records/media';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useSnackbar } from '../components/base/Snackbar';
 import { MIN_RECORDING_DURATION_S } from '../constants/recording';
-import type { MediaTarget } from '../types/media';
 import { useDependencies } from './useDependencies';
 import { useFinishBeforeLeaving } from './useFinishBeforeLeaving';
 import { useIsScreenVisible } from './useIsScreenVisible';
-import { useAddMedia } from './useMedia';
+import { useVisitEditor } from './useVisitEditor';
 
-type Phase = 'idle' | 'starting' | 'recording' | 'saving' | 'saved';
+type Phase = 'idle' | 'starting' | 'recording' | 'saving';
 
-/** Records into `target`. The time limit, a call or leaving ends the recording and keeps it. */
-export function useAudioCapture(target: MediaTarget) {
+/** Records into a visit. The time limit, a call or leaving ends the recording, saves it and closes the screen. */
+export function useAudioCapture(visitId: string) {
+  const navigation = useNavigation();
   const { useAudioRecorder } = useDependencies();
   const recorder = useAudioRecorder();
   const { showError } = useSnackbar();
-  const addMedia = useAddMedia();
+  const { addMedia } = useVisitEditor(visitId);
   const isVisible = useIsScreenVisible();
   const [phase, setPhase] = useState<Phase>('idle');
   const isRecordingRef = useRef(false);
@@ -40,11 +41,9 @@ export function useAudioCapture(target: MediaTarget) {
     const recording = await recorder.stop();
     if (recording.durationS < MIN_RECORDING_DURATION_S) return setPhase('idle');
     const durationS = Math.min(Math.round(recording.durationS), MAX_AUDIO_DURATION_S);
-    await addMedia.mutateAsync({
-      target,
-      file: { uri: recording.uri, kind: 'audio', contentType: 'audio/mp4', durationS },
-    });
-    setPhase('saved');
+    await addMedia({ uri: recording.uri, kind: 'audio', contentType: 'audio/mp4', durationS });
+    navigation.goBack();
+    setPhase('idle');
   }
 
   const start = () => void startRecording().catch(reportFailure);
@@ -57,7 +56,7 @@ export function useAudioCapture(target: MediaTarget) {
   useEffect(() => {
     if (mustStop) stopAutomatically();
   }, [mustStop]);
-  const isLeaving = useFinishBeforeLeaving(phase === 'recording' || phase === 'saving', stop);
+  useFinishBeforeLeaving(phase === 'recording' || phase === 'saving', stop);
 
-  return { phase, isLeaving, durationS: recorder.durationS, level: recorder.level, start, stop };
+  return { phase, durationS: recorder.durationS, level: recorder.level, start, stop };
 }

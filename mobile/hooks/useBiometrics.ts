@@ -9,7 +9,6 @@ export function useBiometrics() {
   const { data: isAvailable = false } = useQuery({
     queryKey: ['biometrics'],
     queryFn: () => biometrics.isAvailable(),
-    networkMode: 'always',
     staleTime: 0,
   });
 

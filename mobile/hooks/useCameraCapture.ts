@@ -4,19 +4,20 @@ import { type RefObject, useEffect, useState } from 'react';
 
 import { useSnackbar } from '../components/base/Snackbar';
 import type { CameraHandle } from '../types/device';
-import type { MediaTarget } from '../types/media';
+import type { CapturedFile } from '../types/records';
 import { useDependencies } from './useDependencies';
 import { useFinishBeforeLeaving } from './useFinishBeforeLeaving';
 import { useIsScreenVisible } from './useIsScreenVisible';
-import { useAddMedia } from './useMedia';
 
 const TIMER_INTERVAL_MS = 250;
 
-/** Captures into `target`. Leaving the screen or the app ends a recording and keeps it. */
-export function useCameraCapture(cameraRef: RefObject<CameraHandle | null>, target: MediaTarget) {
+/** Passes each capture to `onCapture`. Leaving the screen or the app ends a recording and keeps it. */
+export function useCameraCapture(
+  cameraRef: RefObject<CameraHandle | null>,
+  onCapture: (file: CapturedFile) => Promise<unknown>,
+) {
   const { haptics } = useDependencies();
   const { showError } = useSnackbar();
-  const addMedia = useAddMedia();
   const isVisible = useIsScreenVisible();
   /** Null when no video is being recorded. */
   const [recordedS, setRecordedS] = useState<number | null>(null);
@@ -42,13 +43,12 @@ export function useCameraCapture(cameraRef: RefObject<CameraHandle | null>, targ
   }
 
   const capture = useMutation({
-    networkMode: 'always',
     async mutationFn(mode: 'photo' | 'video') {
       const camera = cameraRef.current;
       if (!camera) throw new Error(`Cannot capture a ${mode}: the camera is not mounted`);
       haptics.tap();
       const file = await (mode === 'photo' ? takePhoto(camera) : recordVideo(camera));
-      await addMedia.mutateAsync({ target, file });
+      await onCapture(file);
     },
     onError: (error) => showError(error),
   });
@@ -58,7 +58,7 @@ export function useCameraCapture(cameraRef: RefObject<CameraHandle | null>, targ
     if (isRecording) cameraRef.current?.stopRecording();
   }
 
-  const isLeaving = useFinishBeforeLeaving(capture.isPending, stopRecording);
+  useFinishBeforeLeaving(capture.isPending, stopRecording);
   useEffect(() => {
     if (isRecording && !isVisible) cameraRef.current?.stopRecording();
   }, [cameraRef, isRecording, isVisible]);
@@ -67,7 +67,7 @@ export function useCameraCapture(cameraRef: RefObject<CameraHandle | null>, targ
     capture: capture.mutate,
     stopRecording,
     isBusy: capture.isPending,
-    isLeaving,
+
     recordedS,
   };
 }

@@ -1,11 +1,8 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-/**
- * Going back while `isBusy` calls `finish`, and leaves the screen once `isBusy` is false.
- * Returns whether the user has asked to leave.
- */
-export function useFinishBeforeLeaving(isBusy: boolean, finish: () => void): boolean {
+/** Leaving while `isBusy` calls `finish`, and is postponed until `isBusy` is false. */
+export function useFinishBeforeLeaving(isBusy: boolean, finish: () => void): void {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
 
@@ -17,6 +14,4 @@ export function useFinishBeforeLeaving(isBusy: boolean, finish: () => void): boo
   useEffect(() => {
     if (pendingAction && !isBusy) navigation.dispatch(pendingAction);
   }, [isBusy, navigation, pendingAction]);
-
-  return pendingAction !== null;
 }

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import type { ViewableMedia } from '../types/device';
+import type { ViewableMedia } from '../types/media';
 
-/** Returns a function that opens the full-screen preview of `items` at an index. */
-export function useOpenMediaPreview(items: ViewableMedia[] | undefined, canDelete = false) {
+/** Returns a function that opens `items` full screen. With `openVisitId` they can be deleted there. */
+export function useOpenMediaPreview(items: ViewableMedia[] | undefined, openVisitId?: string) {
   const navigation = useNavigation();
   return useCallback(
     (initialIndex: number) => {
-      if (items) navigation.navigate('MediaPreview', { items, initialIndex, canDelete });
+      if (items) navigation.navigate('MediaPreview', { items, initialIndex, openVisitId });
     },
-    [canDelete, items, navigation],
+    [items, navigation, openVisitId],
   );
 }

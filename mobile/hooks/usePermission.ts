@@ -15,7 +15,6 @@ export function usePermission(name: PermissionName) {
   const { data: state, refetch } = useQuery({
     queryKey: ['permission', name],
     queryFn: () => permissions.getState(name),
-    networkMode: 'always',
     staleTime: 0,
   });
 

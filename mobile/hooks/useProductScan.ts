@@ -1,18 +1,18 @@
-import type { Product } from '@shelfroute/core/records/product';
 import { useRef, useState } from 'react';
 
 import { useSnackbar } from '../components/base/Snackbar';
 import { ScanFilter } from '../services/ScanFilter';
+import type { LocalProduct } from '../types/records';
 import { useDependencies } from './useDependencies';
 import { useFindProductsByBarcode } from './useProducts';
 
 type ScanState =
   | { type: 'scanning' | 'typing' }
   | { type: 'unknown'; barcode: string }
-  | { type: 'picking'; barcode: string; products: Product[] };
+  | { type: 'picking'; barcode: string; products: LocalProduct[] };
 
 /** Resolves scanned and typed barcodes to one product each. */
-export function useProductScan(isPaused: boolean, onProduct: (product: Product) => void) {
+export function useProductScan(isPaused: boolean, onProduct: (product: LocalProduct) => void) {
   const { haptics } = useDependencies();
   const { showError } = useSnackbar();
   const findProductsByBarcode = useFindProductsByBarcode();
@@ -20,7 +20,7 @@ export function useProductScan(isPaused: boolean, onProduct: (product: Product) 
   const [state, setState] = useState<ScanState>({ type: 'scanning' });
   const isLookingUpRef = useRef(false);
 
-  function selectProduct(product: Product) {
+  function selectProduct(product: LocalProduct) {
     setState({ type: 'scanning' });
     onProduct(product);
   }

@@ -1,5 +1,5 @@
 import { useLockMutation } from './useAppLock';
-import { useSignOut } from './useAuth';
+import { useSignOut } from './useSession';
 
 /** The PIN is removed last, so an interruption never leaves a signed-in app without its lock. */
 export function useSignOutAndRemovePin() {

@@ -5,6 +5,7 @@ import { navigationTheme } from '../constants/theme';
 import { NewOutletScreen } from '../screens/Census/NewOutletScreen';
 import { AudioRecorderScreen } from '../screens/Media/AudioRecorderScreen';
 import { CameraScreen } from '../screens/Media/CameraScreen';
+import { FacadeCameraScreen } from '../screens/Media/FacadeCameraScreen';
 import { MediaPreviewScreen } from '../screens/Media/MediaPreviewScreen';
 import { MediaScreen } from '../screens/Media/MediaScreen';
 import { OutletHistoryScreen } from '../screens/Outlets/OutletHistoryScreen';
@@ -44,6 +45,7 @@ export function AppNavigator() {
         <Stack.Screen name="NotPossible" component={NotPossibleScreen} />
         <Stack.Screen name="Media" component={MediaScreen} />
         <Stack.Screen name="Camera" component={CameraScreen} />
+        <Stack.Screen name="FacadeCamera" component={FacadeCameraScreen} />
         <Stack.Screen name="AudioRecorder" component={AudioRecorderScreen} />
         <Stack.Screen name="MediaPreview" component={MediaPreviewScreen} />
         <Stack.Screen name="PinSetup" component={PinSetupScreen} />

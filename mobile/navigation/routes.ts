@@ -1,8 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ViewableMedia } from '../types/device';
-import type { MediaTarget } from '../types/media';
+import type { MediaTarget, ViewableMedia } from '../types/media';
+import type { CapturedFile } from '../types/records';
 
 export type TabParamList = {
   Today: undefined;
@@ -29,14 +29,15 @@ export type StackParamList = {
   NotPossible: { visitId: string };
 
   Media: { visitId: string };
-  Camera: { target: MediaTarget; mode: 'photo' | 'video'; maxCount?: number };
+  Camera: { target: MediaTarget; mode: 'photo' | 'video' };
+  FacadeCamera: undefined;
   AudioRecorder: { visitId: string };
-  MediaPreview: { items: ViewableMedia[]; initialIndex: number; canDelete?: boolean };
+  MediaPreview: { items: ViewableMedia[]; initialIndex: number; openVisitId?: string };
   PinSetup: { action: 'create' | 'change' | 'remove' };
 
   OutletHistory: { outletId: string };
   PastVisit: { visitId: string };
-  NewOutlet: undefined;
+  NewOutlet: { facadePhoto?: CapturedFile } | undefined;
   ReviewVisit: { visitId: string };
 };
 

@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 
+import { appLockReducer } from './appLockSlice';
 import { authReducer } from './authSlice';
 import { connectivityReducer } from './connectivitySlice';
 import { transferReducer } from './transferSlice';
@@ -7,6 +8,7 @@ import { transferReducer } from './transferSlice';
 export function createAppStore() {
   return configureStore({
     reducer: {
+      appLock: appLockReducer,
       auth: authReducer,
       connectivity: connectivityReducer,
       transfer: transferReducer,

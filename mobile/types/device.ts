@@ -1,5 +1,5 @@
 import type { Coordinates } from '@shelfroute/core/geo';
-import type { MediaContentType, MediaKind } from '@shelfroute/core/records/media';
+import type { MediaContentType } from '@shelfroute/core/records/media';
 import type { Tone } from '@shelfroute/core/theme';
 import type { Ref } from 'react';
 
@@ -93,12 +93,4 @@ export interface Biometrics {
   /** Whether the phone has a fingerprint or a face enrolled. */
   isAvailable(): Promise<boolean>;
   authenticate(labels: { prompt: string; cancel: string }): Promise<boolean>;
-}
-
-/** A local or remote file to show. `uri` is null while the file is not available. */
-export interface ViewableMedia {
-  id: string;
-  kind: MediaKind;
-  uri: string | null;
-  duration_s: number | null;
 }

@@ -5,7 +5,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
 import { useDependencies } from '../../hooks/useDependencies';
-import type { ViewableMedia } from '../../types/device';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useMediaUri } from '../../hooks/useMediaUri';
+import type { ViewableMedia } from '../../types/media';
 import { Button } from '../base/Button';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
@@ -17,49 +19,52 @@ interface Props {
   isActive: boolean;
 }
 
-export function MediaPage({ item: { kind, uri, duration_s }, isActive }: Props) {
+export function MediaPage({ item, isActive }: Props) {
   const { t } = useTranslation(['media', 'common', 'domain']);
   const { VideoPlayer } = useDependencies();
-  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
-  const reportFailure = () => setStatus('failed');
+  const getErrorMessage = useErrorMessage();
+  const { data: uri, error, refetch } = useMediaUri(item);
+  const [hasFailed, setHasFailed] = useState(false);
+  const reportFailure = () => setHasFailed(true);
 
-  if (uri === null || status === 'failed') {
+  async function reloadFile() {
+    await refetch();
+    setHasFailed(false);
+  }
+
+  if (hasFailed || (error && !uri)) {
     return (
       <View style={styles.centred}>
         <Icon name="cloud-off-outline" size="xl" color="inverseMuted" />
         <Text color="inverse" align="center">
-          {t(uri === null ? 'preview.unavailable' : 'preview.failed')}
+          {error ? getErrorMessage(error) : t('preview.failed')}
         </Text>
-        {uri !== null && (
-          <Button
-            label={t('common:retry')}
-            variant="secondary"
-            onPress={() => setStatus('loading')}
+        <Button label={t('common:retry')} variant="secondary" onPress={reloadFile} />
+      </View>
+    );
+  }
+  if (!uri || item.kind === 'photo') {
+    return (
+      <View style={styles.centred}>
+        <ActivityIndicator color={colors.inverse} aria-hidden />
+        {uri && (
+          <Image
+            source={{ uri, cacheKey: item.id }}
+            alt={t('domain:mediaKind.photo')}
+            contentFit="contain"
+            cachePolicy="memory"
+            style={StyleSheet.absoluteFill}
+            onError={reportFailure}
           />
         )}
       </View>
     );
   }
-  if (kind === 'photo') {
-    return (
-      <View style={styles.centred}>
-        {status === 'loading' && <ActivityIndicator color={colors.inverse} />}
-        <Image
-          source={uri}
-          alt={t('domain:mediaKind.photo')}
-          contentFit="contain"
-          style={StyleSheet.absoluteFill}
-          onLoad={() => setStatus('loaded')}
-          onError={reportFailure}
-        />
-      </View>
-    );
-  }
   if (!isActive) return null;
-  return kind === 'video' ? (
+  return item.kind === 'video' ? (
     <VideoPlayer uri={uri} onError={reportFailure} />
   ) : (
-    <AudioPlayer uri={uri} durationS={duration_s ?? 0} onError={reportFailure} />
+    <AudioPlayer uri={uri} durationS={item.duration_s ?? 0} onError={reportFailure} />
   );
 }
 

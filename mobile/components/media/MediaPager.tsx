@@ -2,7 +2,7 @@ import { type Ref, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import type { ViewableMedia } from '../../types/device';
+import type { ViewableMedia } from '../../types/media';
 import { MediaPage } from './MediaPage';
 
 /** The visible page and one on each side, which bounds the number of decoded photos. */

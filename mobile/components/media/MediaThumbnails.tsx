@@ -2,19 +2,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useOpenMediaPreview } from '../../hooks/useOpenMediaPreview';
-import type { ViewableMedia } from '../../types/device';
+import type { ViewableMedia } from '../../types/media';
 import { MediaTile } from './MediaTile';
 
 interface Props {
   items: ViewableMedia[];
   /** The number of columns. The last one shows how many items do not fit. */
   maxCount?: number;
-  canDelete?: boolean;
+  /** The open visit from which the items can be deleted. */
+  openVisitId?: string;
 }
 
 /** One row of thumbnails, each of which opens the full-screen preview. */
-export function MediaThumbnails({ items, maxCount = 4, canDelete }: Props) {
-  const openPreview = useOpenMediaPreview(items, canDelete);
+export function MediaThumbnails({ items, maxCount = 4, openVisitId }: Props) {
+  const openPreview = useOpenMediaPreview(items, openVisitId);
   const overflowCount = items.length > maxCount ? items.length - maxCount + 1 : 0;
 
   return (

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import type { ViewableMedia } from '../../types/device';
+import { useMediaUri } from '../../hooks/useMediaUri';
+import type { ViewableMedia } from '../../types/media';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
@@ -25,7 +26,22 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A square thumbnail. expo-image decodes a photo at the tile's size, not the file's. */
+/** expo-image decodes the photo at the tile's size, not the file's. */
+function PhotoThumbnail({ item }: { item: ViewableMedia }) {
+  const { data: uri } = useMediaUri(item);
+  // A signed URL changes with each request, so the item's id is the cache key.
+  const source = uri ? { uri, cacheKey: item.id } : null;
+  return (
+    <Image
+      source={source}
+      recyclingKey={item.id}
+      cachePolicy="memory"
+      alt=""
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
 export const MediaTile = memo(function MediaTile(props: Props) {
   const { item, index, onPress, overflowCount = 0, style } = props;
   const { t } = useTranslation('domain');
@@ -43,9 +59,7 @@ export const MediaTile = memo(function MediaTile(props: Props) {
           {formatTimer(item.duration_s)}
         </Text>
       )}
-      {item.kind === 'photo' && item.uri !== null && (
-        <Image source={item.uri} recyclingKey={item.id} alt="" style={StyleSheet.absoluteFill} />
-      )}
+      {item.kind === 'photo' && <PhotoThumbnail item={item} />}
       {overflowCount > 0 && (
         <View style={[StyleSheet.absoluteFill, styles.overflow]}>
           <Text variant="title" color="inverse" isTabular>

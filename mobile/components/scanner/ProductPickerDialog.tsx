@@ -1,7 +1,7 @@
-import type { Product } from '@shelfroute/core/records/product';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import type { LocalProduct } from '../../types/records';
 import { Button } from '../base/Button';
 import { ListCard } from '../base/Card';
 import { Dialog } from '../base/Dialog';
@@ -10,8 +10,8 @@ import { Text } from '../base/Text';
 
 interface Props {
   barcode: string;
-  products: Product[];
-  onPick: (product: Product) => void;
+  products: LocalProduct[];
+  onPick: (product: LocalProduct) => void;
   onDismiss: () => void;
 }
 

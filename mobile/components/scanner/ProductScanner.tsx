@@ -1,10 +1,10 @@
-import type { Product } from '@shelfroute/core/records/product';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useProductScan } from '../../hooks/useProductScan';
+import type { LocalProduct } from '../../types/records';
 import { Banner } from '../base/Banner';
 import { Button } from '../base/Button';
 import { TorchButton } from '../camera/TorchButton';
@@ -20,7 +20,7 @@ interface Props {
   subtitle?: string;
   /** Ignores barcodes, while the camera keeps running so that scanning resumes without a delay. */
   isPaused: boolean;
-  onProduct: (product: Product) => void;
+  onProduct: (product: LocalProduct) => void;
   onClose: () => void;
   children?: ReactNode;
 }

@@ -1,6 +1,5 @@
 import { formatTimer } from '@shelfroute/core/formatters';
 import { MAX_AUDIO_DURATION_S } from '@shelfroute/core/records/media';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -19,17 +18,11 @@ import { useAudioCapture } from '../../hooks/useAudioCapture';
 import { usePermission } from '../../hooks/usePermission';
 import type { ScreenProps } from '../../navigation/routes';
 
-export function AudioRecorderScreen({ navigation, route }: ScreenProps<'AudioRecorder'>) {
+export function AudioRecorderScreen({ route }: ScreenProps<'AudioRecorder'>) {
   const { t } = useTranslation('media');
   const { state: permissionState } = usePermission('microphone');
-  const target = { visitId: route.params.visitId, questionId: null };
-  const { phase, isLeaving, durationS, level, start, stop } = useAudioCapture(target);
+  const { phase, durationS, level, start, stop } = useAudioCapture(route.params.visitId);
   const isRecording = phase === 'recording';
-
-  const isComplete = phase === 'saved' && !isLeaving;
-  useEffect(() => {
-    if (isComplete) navigation.goBack();
-  }, [isComplete, navigation]);
 
   const footer = isRecording ? (
     <Button

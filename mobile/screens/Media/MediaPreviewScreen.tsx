@@ -2,38 +2,26 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FlatList, StyleSheet, View } from 'react-native';
 
-import { ConfirmDialog } from '../../components/base/Dialog';
 import { IconButton } from '../../components/base/IconButton';
-import { useSnackbar } from '../../components/base/Snackbar';
 import { Text } from '../../components/base/Text';
 import { DarkScreen } from '../../components/media/DarkScreen';
+import { DeleteMediaButton } from '../../components/media/DeleteMediaButton';
 import { MediaPager } from '../../components/media/MediaPager';
-import { useDeleteMedia } from '../../hooks/useMedia';
 import type { ScreenProps } from '../../navigation/routes';
-import type { ViewableMedia } from '../../types/device';
+import type { ViewableMedia } from '../../types/media';
 
 export function MediaPreviewScreen({ navigation, route }: ScreenProps<'MediaPreview'>) {
-  const { items, initialIndex, canDelete } = route.params;
-  const { t } = useTranslation(['media', 'common', 'domain']);
-  const { showError } = useSnackbar();
-  const deleteMedia = useDeleteMedia();
+  const { items, initialIndex, openVisitId } = route.params;
+  const { t } = useTranslation(['media', 'domain']);
   const pagerRef = useRef<FlatList<ViewableMedia>>(null);
   const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
-  const [isConfirming, setIsConfirming] = useState(false);
   const index = Math.max(0, Math.min(scrolledIndex, items.length - 1));
   const item = items[index];
   if (!item) return null;
 
-  function deleteItem(mediaId: string) {
-    const remainingItems = items.filter(({ id }) => id !== mediaId);
-    deleteMedia.mutate(mediaId, {
-      onSuccess() {
-        if (remainingItems.length === 0) navigation.goBack();
-        else navigation.setParams({ items: remainingItems });
-      },
-      onError: (error) => showError(error),
-      onSettled: () => setIsConfirming(false),
-    });
+  function removePage(mediaId: string) {
+    if (items.length === 1) navigation.goBack();
+    else navigation.setParams({ items: items.filter(({ id }) => id !== mediaId) });
   }
 
   const pagination = (
@@ -64,13 +52,8 @@ export function MediaPreviewScreen({ navigation, route }: ScreenProps<'MediaPrev
       onClose={() => navigation.goBack()}
       footer={items.length > 1 && pagination}
       trailing={
-        canDelete && (
-          <IconButton
-            icon="trash-can-outline"
-            label={t('common:delete')}
-            color="inverse"
-            onPress={() => setIsConfirming(true)}
-          />
+        openVisitId !== undefined && (
+          <DeleteMediaButton visitId={openVisitId} item={item} onDeleted={removePage} />
         )
       }
     >
@@ -81,16 +64,6 @@ export function MediaPreviewScreen({ navigation, route }: ScreenProps<'MediaPrev
         items={items}
         index={index}
         onIndexChange={setScrolledIndex}
-      />
-      <ConfirmDialog
-        isVisible={isConfirming}
-        title={t(`confirmDelete.${item.kind}`)}
-        message={t('confirmDelete.message')}
-        confirmLabel={t('common:delete')}
-        isDestructive
-        isLoading={deleteMedia.isPending}
-        onConfirm={() => deleteItem(item.id)}
-        onDismiss={() => setIsConfirming(false)}
       />
     </DarkScreen>
   );

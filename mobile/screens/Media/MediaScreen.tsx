@@ -22,8 +22,8 @@ export function MediaScreen({ navigation, route }: ScreenProps<'Media'>) {
   const { visitId } = route.params;
   const { t } = useTranslation(['media', 'common', 'domain']);
   const target = { visitId, questionId: null };
-  const { data: items, error, refetch } = useMedia(target);
-  const openPreview = useOpenMediaPreview(items, true);
+  const { items, error, refetch } = useMedia(target);
+  const openPreview = useOpenMediaPreview(items, visitId);
 
   const summary = MEDIA_KINDS.flatMap((kind) => {
     const count = items?.filter((item) => item.kind === kind).length;

@@ -17,7 +17,7 @@ import { useSession, useSetLocale } from '../../hooks/useSession';
 
 export function ProfileScreen() {
   const { t } = useTranslation(['profile', 'common', 'domain']);
-  const { user, organisation } = useSession();
+  const { organisation, locale } = useSession();
   const { showError } = useSnackbar();
   const setLocale = useSetLocale();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
@@ -29,8 +29,8 @@ export function ProfileScreen() {
       <ChoiceGroup
         label={t('language')}
         options={LOCALES.map((value) => ({ value, label: t(`domain:language.${value}`) }))}
-        selectedValues={[user.locale]}
-        onPress={(locale) => setLocale.mutate(locale, { onError: (error) => showError(error) })}
+        selectedValues={[locale]}
+        onPress={(value) => setLocale.mutate(value, { onError: (error) => showError(error) })}
       />
       <SectionTitle>{t('security')}</SectionTitle>
       <LockSettingsCard />
