@@ -4,7 +4,11 @@ import {
   getItemAsync,
   setItemAsync,
 } from 'expo-secure-store';
-import { getReactNativePersistence } from 'firebase/auth';
+import {
+  getReactNativePersistence,
+  type Persistence,
+  type ReactNativeAsyncStorage,
+} from 'firebase/auth';
 
 declare module 'firebase/auth' {
   // The package declares this export only in its React Native entry, which TypeScript does not pick.
