@@ -33,7 +33,12 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { ...purposeStrings, CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      ...purposeStrings,
+      CFBundleAllowMixedLocalizations: true,
+      // Only the development server on the local network may be reached without TLS.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,
