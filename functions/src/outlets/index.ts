@@ -3,3 +3,4 @@ export { onOutletCreated } from './completeCensusOutlet';
 export { mergeOutlets } from './mergeOutlets';
 export { reviewOutlet } from './reviewOutlet';
 export { saveOutlet } from './saveOutlet';
+export { onOutletUpdated } from './updateOutletTasks';

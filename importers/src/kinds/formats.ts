@@ -14,6 +14,8 @@ export interface ImportFields {
   tasks: TaskField;
 }
 
+export type ImportField = ImportFields[ImportKind];
+
 export interface ImportRecords {
   products: ProductImportRecord;
   outlets: OutletImportRecord;

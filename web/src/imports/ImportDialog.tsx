@@ -1,0 +1,44 @@
+import { Modal } from '@mantine/core';
+import type { ImportKind } from '@shelfroute/importers/kinds/formats';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FileDropzone } from './FileDropzone';
+import { FileReview } from './FileReview';
+import { ImportProgress } from './ImportProgress';
+import { ImportResult } from './ImportResult';
+import { useImportRun } from './useImportRun';
+
+const NARROW_WIDTH = 680;
+const WIDE_WIDTH = 1180;
+
+export function ImportDialog({ kind, onClose }: { kind: ImportKind; onClose: () => void }) {
+  const { t } = useTranslation('imports');
+  const [file, setFile] = useState<File | null>(null);
+  const { run, start, resume, stop } = useImportRun();
+  const isRunning = run?.status === 'running';
+
+  function renderStep() {
+    if (!file) return <FileDropzone kind={kind} onSelect={setFile} />;
+    if (!run)
+      return <FileReview kind={kind} file={file} onBack={() => setFile(null)} onStart={start} />;
+    if (isRunning) return <ImportProgress run={run} onStop={stop} />;
+    return <ImportResult run={run} onResume={resume} onClose={onClose} />;
+  }
+
+  return (
+    <Modal
+      opened
+      title={t(`title.${kind}`)}
+      size={file && !run ? WIDE_WIDTH : NARROW_WIDTH}
+      yOffset="md"
+      centered
+      onClose={onClose}
+      closeOnClickOutside={!file}
+      closeOnEscape={!isRunning}
+      withCloseButton={!isRunning}
+    >
+      {renderStep()}
+    </Modal>
+  );
+}
