@@ -3,7 +3,7 @@ import { getTrustedDurationS, getTrustedStart } from './deviceClock';
 import { AppError } from './errors';
 import type { Task, TaskResult } from './records/task';
 import type { User } from './records/user';
-import type { DeviceVisit, Visit } from './records/visit';
+import type { DeviceVisit, ReviewFlag, Visit } from './records/visit';
 import { isOnTime } from './statistics';
 import { UNSTARTED_TASK_FIELDS } from './taskEdits';
 import { getTaskAssigneeFields, getTaskOutletFields, type TaskOutlet } from './taskFields';
@@ -47,7 +47,11 @@ export function createUnplannedTask(
  * Returns the reason why a visit must not move its task, or null if it may. `outletIds` are the
  * visited outlet and those merged into it.
  */
-export function getTaskConflict(task: Task, visit: DeviceVisit, outletIds: readonly string[]) {
+export function getTaskConflict(
+  task: Task,
+  visit: DeviceVisit,
+  outletIds: readonly string[],
+): ReviewFlag | null {
   const isChanged =
     task.status === 'cancelled' ||
     task.assignee_id !== visit.owner_id ||

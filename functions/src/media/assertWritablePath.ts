@@ -14,6 +14,6 @@ export async function assertWritablePath(caller: User, storagePath: string): Pro
   }
   const item = await fetchRecord('mediaItems', id);
   if (item?.storage_path === storagePath && item.upload_state === 'done') {
-    throw new AppError('media_already_uploaded', `media item ${id} has upload_state done`);
+    throw new AppError('forbidden', `media item ${id} has upload_state done`);
   }
 }

@@ -61,7 +61,7 @@ export async function loadVisitContext(
     task,
     storedTask,
     region: isOwnTask ? task.region : outlet.region,
-    conflict: isOwnTask ? getTaskConflict(task, visit, outletIds) : ('task_changed' as const),
+    conflict: isOwnTask ? getTaskConflict(task, visit, outletIds) : 'task_changed',
     isOutletUnavailable: task.origin === 'unplanned' && !isAvailableTo(storedOutlet, owner),
   };
 }
