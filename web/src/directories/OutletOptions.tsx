@@ -1,10 +1,10 @@
 import { CheckIcon, Combobox, Group, Text } from '@mantine/core';
-import { getErrorTranslation } from '@shelfroute/core/errors';
 import type { Outlet } from '@shelfroute/core/records/outlet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../hooks/useFormatters';
+import { getErrorMessage } from '../locales/getErrorMessage';
 import type { Directory } from './directoryContext';
 
 const MAX_VISIBLE_OPTION_COUNT = 50;
@@ -26,11 +26,11 @@ export function OutletOptions({
   selectedIds,
   children,
 }: OutletOptionsProps) {
-  const { t } = useTranslation(['directories', 'errors']);
+  const { t } = useTranslation('directories');
   const { formatNumber, formatRegion } = useFormatters();
 
   function getEmptyMessage(): string {
-    if (directory.error) return t(...getErrorTranslation(directory.error));
+    if (directory.error) return getErrorMessage(directory.error);
     if (!directory.data) return t('loading');
     return directory.data.length === 0 ? t('noOutlets') : t('noMatch');
   }

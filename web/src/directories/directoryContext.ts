@@ -2,7 +2,8 @@ import type { Outlet } from '@shelfroute/core/records/outlet';
 import type { Product } from '@shelfroute/core/records/product';
 import { createContext, use, useState, useSyncExternalStore } from 'react';
 
-import type { DirectoryState, DirectoryStore } from './directoryStore';
+import type { QueryState } from '../hooks/useSubscription';
+import type { DirectoryStore } from './directoryStore';
 import type { NamedRecord } from './namedRecords';
 
 export interface DirectoryStores {
@@ -10,7 +11,7 @@ export interface DirectoryStores {
   products: DirectoryStore<Product>;
 }
 
-export type Directory<Record> = DirectoryState<Record> & { refetch: () => void };
+export type Directory<Record> = QueryState<Record[]>;
 
 export const DirectoryStoresContext = createContext<DirectoryStores | null>(null);
 

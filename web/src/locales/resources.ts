@@ -14,6 +14,7 @@ import enSignIn from './en/signIn.json';
 import enTasks from './en/tasks.json';
 import enTemplates from './en/templates.json';
 import enUsers from './en/users.json';
+import enValidation from './en/validation.json';
 import enVisits from './en/visits.json';
 import ruCatalogue from './ru/catalogue.json';
 import ruCommon from './ru/common.json';
@@ -29,6 +30,7 @@ import ruSignIn from './ru/signIn.json';
 import ruTasks from './ru/tasks.json';
 import ruTemplates from './ru/templates.json';
 import ruUsers from './ru/users.json';
+import ruValidation from './ru/validation.json';
 import ruVisits from './ru/visits.json';
 
 export const resources = {
@@ -48,6 +50,7 @@ export const resources = {
     tasks: enTasks,
     templates: enTemplates,
     users: enUsers,
+    validation: enValidation,
     visits: enVisits,
   },
   ru: {
@@ -66,6 +69,7 @@ export const resources = {
     tasks: ruTasks,
     templates: ruTemplates,
     users: ruUsers,
+    validation: ruValidation,
     visits: ruVisits,
   },
 };

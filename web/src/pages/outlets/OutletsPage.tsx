@@ -1,1 +1,79 @@
-export const OutletsPage = () => null;
+import { Button, Group } from '@mantine/core';
+import { mdiMagnify, mdiPlus, mdiStorefrontOutline } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+
+import { DataTable } from '../../components/DataTable';
+import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { Page } from '../../components/Page';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { useUrlParameters } from '../../hooks/useUrlParameters';
+import { useUrlSort } from '../../hooks/useUrlSort';
+import { ImportButton } from '../../imports/ImportButton';
+import { OutletDialogs } from './OutletDialogs';
+import { OutletFilters } from './OutletFilters';
+import { OutletsMap } from './OutletsMap';
+import { UnassignedNotice } from './UnassignedNotice';
+import { useOutletColumns } from './useOutletColumns';
+import { useOutletList } from './useOutletList';
+
+export function OutletsPage() {
+  const { t } = useTranslation(['outlets', 'common']);
+  const [{ view }, setParameters] = useUrlParameters();
+  const [sort, setSort] = useUrlSort({ key: 'name', direction: 'asc' });
+  const list = useOutletList();
+  const { outletsQuery, category, rows, duplicatesById, isFiltered, filterKey } = list;
+  const columns = useOutletColumns(category, duplicatesById);
+  const openOutlet = (outletId: string) => setParameters({ outlet: outletId });
+
+  const actions = (
+    <Group gap="sm">
+      <ImportButton kind="outlets" />
+      <Button leftSection={<Icon path={mdiPlus} size={18} />} onClick={() => setParameters({ create: '1' })}>
+        {t('create')}
+      </Button>
+    </Group>
+  );
+  const emptyState = isFiltered ? (
+    <EmptyState
+      icon={mdiMagnify}
+      tone="muted"
+      message={t('noMatch')}
+      action={
+        <Button variant="default" onClick={() => setParameters({ search: null, region: null, type: null })}>
+          {t('common:action.clearFilters')}
+        </Button>
+      }
+    />
+  ) : (
+    <EmptyState icon={mdiStorefrontOutline} message={t(`empty.${category}`)} action={category === 'approved' && actions} />
+  );
+
+  return (
+    <Page title={t('title')} actions={actions} isFullHeight>
+      <OutletFilters category={category} counts={list.counts} />
+      <QueryBoundary query={outletsQuery}>
+        {(outlets) => (
+          <>
+            {category === 'approved' && <UnassignedNotice outlets={outlets} matches={rows} />}
+            {view === 'map' && rows.length > 0 ? (
+              <OutletsMap outlets={rows} onSelect={openOutlet} />
+            ) : (
+              <DataTable
+                key={filterKey}
+                label={t('title')}
+                rows={rows}
+                columns={columns}
+                sort={sort}
+                onSortChange={setSort}
+                onRowClick={({ id }) => openOutlet(id)}
+                emptyState={emptyState}
+              />
+            )}
+            <OutletDialogs outlets={outlets} duplicatesById={duplicatesById} />
+          </>
+        )}
+      </QueryBoundary>
+    </Page>
+  );
+}

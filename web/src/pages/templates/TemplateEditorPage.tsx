@@ -1,1 +1,34 @@
-export const TemplateEditorPage = () => null;
+import { useTranslation } from 'react-i18next';
+import { useParams } from 'react-router';
+
+import { Page } from '../../components/Page';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { useTemplates } from '../../directories/useTemplates';
+import { useUrlParameters } from '../../hooks/useUrlParameters';
+import { NotFoundPage } from '../../shell/NotFoundPage';
+import { TemplateEditor } from './TemplateEditor';
+
+/** Edits the template in the path, or a new one that starts empty or from the `copy` parameter. */
+export function TemplateEditorPage() {
+  const { t } = useTranslation('templates');
+  const { templateId } = useParams();
+  const [{ copy: copiedId }] = useUrlParameters();
+  const templatesQuery = useTemplates();
+  const findTemplate = (id?: string) => templatesQuery.data?.find((template) => template.template_id === id);
+
+  if (!templatesQuery.data)
+    return (
+      <Page title={t('title')}>
+        <QueryBoundary query={templatesQuery}>{() => null}</QueryBoundary>
+      </Page>
+    );
+
+  const latest = findTemplate(templateId);
+  if (templateId !== 'new' && !latest) return <NotFoundPage />;
+  const copied = findTemplate(copiedId);
+  const newContent = {
+    title: copied ? t('copyTitle', { title: copied.title }) : '',
+    questions: copied?.questions ?? [],
+  };
+  return <TemplateEditor key={templateId} latest={latest} initialContent={latest ?? newContent} />;
+}

@@ -1,0 +1,34 @@
+.figure {
+  flex: 1 1 0;
+  min-width: max-content;
+  color: inherit;
+  text-decoration: none;
+
+  &:hover {
+    border-color: var(--mantine-color-primary-filled);
+  }
+}
+
+.linkRow {
+  display: flex;
+  align-items: center;
+  gap: var(--mantine-spacing-sm);
+  padding: 10px var(--mantine-spacing-md);
+
+  & + & {
+    border-top: 1px solid var(--color-border);
+  }
+
+  &:hover {
+    background: var(--color-background);
+  }
+
+  &:focus-visible {
+    outline-offset: -2px;
+  }
+}
+
+/* The card already draws the frame. */
+.workerTable > * {
+  border: none;
+}

@@ -1,0 +1,74 @@
+import { Progress, Text } from '@mantine/core';
+import {
+  mdiAccountPlusOutline,
+  mdiBarcode,
+  mdiCalendarCheckOutline,
+  mdiCheck,
+  mdiFormatListChecks,
+  mdiStorefrontOutline,
+} from '@mdi/js';
+import { queryManaged, queryOrganisation } from '@shelfroute/client/queries';
+import { limit, type Query, query, where } from 'firebase/firestore';
+import { useTranslation } from 'react-i18next';
+
+import { SectionCard } from '../../components/SectionCard';
+import { ToneLabel } from '../../components/ToneLabel';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useSession } from '../../hooks/useSession';
+import { LinkRow } from './LinkRow';
+
+const STEPS = [
+  { name: 'users', path: '/users?create=1', icon: mdiAccountPlusOutline },
+  { name: 'outlets', path: '/outlets', icon: mdiStorefrontOutline },
+  { name: 'products', path: '/catalogue', icon: mdiBarcode },
+  { name: 'templates', path: '/templates/new', icon: mdiFormatListChecks },
+  { name: 'tasks', path: '/tasks?create=1', icon: mdiCalendarCheckOutline },
+] as const;
+
+function useHasRecords<Record>(recordQuery: Query<Record>): boolean {
+  return Boolean(useLiveQuery(query(recordQuery, limit(1))).data?.length);
+}
+
+/** Takes the place of the statistics until the first task exists. */
+export function SetupChecklist() {
+  const { t } = useTranslation('dashboard');
+  const session = useSession();
+  const isDone = {
+    users: useHasRecords(queryManaged(session, 'users', where('role', '==', 'worker'))),
+    outlets: useHasRecords(queryManaged(session, 'outlets')),
+    products: useHasRecords(queryOrganisation(session, 'products')),
+    templates: useHasRecords(queryOrganisation(session, 'templates')),
+    tasks: false,
+  };
+  const doneCount = Object.values(isDone).filter(Boolean).length;
+  const progress = t('setup.progress', { done: doneCount, total: STEPS.length });
+  const canInvite = session.user.role === 'admin';
+
+  return (
+    <SectionCard
+      title={t('setup.title')}
+      isFlush
+      aside={
+        <Text size="sm" c="dimmed" flex="none">
+          {progress}
+        </Text>
+      }
+    >
+      <Text size="sm" c="dimmed" px="md">
+        {t('setup.introduction')}
+      </Text>
+      <Progress m="md" size={6} aria-label={progress} value={(doneCount / STEPS.length) * 100} />
+      {STEPS.map(({ name, path, icon }) => (
+        <LinkRow
+          key={name}
+          to={path}
+          icon={isDone[name] ? mdiCheck : icon}
+          tone={isDone[name] ? 'success' : 'primary'}
+          title={t(`setup.${name}.title`)}
+          detail={t(name === 'users' && !canInvite ? 'setup.users.askAdmin' : `setup.${name}.detail`)}
+          aside={isDone[name] && <ToneLabel tone="success">{t('setup.done')}</ToneLabel>}
+        />
+      ))}
+    </SectionCard>
+  );
+}

@@ -1,0 +1,31 @@
+import { Alert, Button, Group, Stack } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+
+import { TwoLineText } from '../../components/TwoLineText';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useUrlParameters } from '../../hooks/useUrlParameters';
+import type { PossibleDuplicate } from '../../directories/duplicateIndex';
+
+export function DuplicateList({ duplicates }: { duplicates: PossibleDuplicate[] }) {
+  const { t } = useTranslation('outlets');
+  const { formatDistance } = useFormatters();
+  const [, setParameters] = useUrlParameters();
+
+  return (
+    <Alert color="warning" role="note" title={t('possibleDuplicate')} styles={{ body: { minWidth: 0 } }}>
+      <Stack gap="xs">
+        {duplicates.map(({ outlet, distanceM }) => (
+          <Group key={outlet.id} justify="space-between" wrap="nowrap">
+            <TwoLineText
+              primary={outlet.name}
+              secondary={[t('distanceAway', { distance: formatDistance(distanceM) }), outlet.address].filter(Boolean).join(' · ')}
+            />
+            <Button variant="default" flex="none" onClick={() => setParameters({ action: 'merge', other: outlet.id })}>
+              {t('merge.compare')}
+            </Button>
+          </Group>
+        ))}
+      </Stack>
+    </Alert>
+  );
+}

@@ -1,0 +1,60 @@
+import { Group, SegmentedControl } from '@mantine/core';
+import { mdiStorefrontOutline } from '@mdi/js';
+import { OUTLET_TYPES } from '@shelfroute/core/records/outlet';
+import { useTranslation } from 'react-i18next';
+
+import { FilterChips } from '../../components/FilterChips';
+import { FilterSelect } from '../../components/FilterSelect';
+import { RegionFilter } from '../../components/RegionFilter';
+import { SearchInput } from '../../components/SearchInput';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useUrlParameters } from '../../hooks/useUrlParameters';
+import { OUTLET_CATEGORIES, type OutletCategory } from './outletCategories';
+
+interface OutletFiltersProps {
+  category: OutletCategory;
+  counts: Partial<Record<OutletCategory, number>>;
+}
+
+export function OutletFilters({ category, counts }: OutletFiltersProps) {
+  const { t } = useTranslation(['outlets', 'domain']);
+  const { formatNumber } = useFormatters();
+  const [{ search = '', region = null, type = null, view }, setParameters] = useUrlParameters();
+
+  return (
+    <>
+      <FilterChips
+        label={t('field.status')}
+        value={category}
+        options={OUTLET_CATEGORIES.map((value) => {
+          const count = counts[value];
+          return { value, label: t(`category.${value}`), count: count && formatNumber(count) };
+        })}
+        onChange={(status) => setParameters({ status })}
+      />
+      <Group gap="sm">
+        <SearchInput label={t('search')} width={236} value={search} onChange={(text) => setParameters({ search: text })} />
+        <RegionFilter value={region} onChange={(value) => setParameters({ region: value })} />
+        <FilterSelect
+          label={t('field.type')}
+          placeholder={t('allTypes')}
+          icon={mdiStorefrontOutline}
+          width={156}
+          data={OUTLET_TYPES.map((value) => ({ value, label: t(`domain:outletType.${value}`) }))}
+          value={type}
+          onChange={(value) => setParameters({ type: value })}
+        />
+        <SegmentedControl
+          ml="auto"
+          aria-label={t('view.label')}
+          value={view === 'map' ? 'map' : 'table'}
+          data={[
+            { value: 'table', label: t('view.table') },
+            { value: 'map', label: t('view.map') },
+          ]}
+          onChange={(value) => setParameters({ view: value })}
+        />
+      </Group>
+    </>
+  );
+}

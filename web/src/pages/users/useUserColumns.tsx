@@ -1,0 +1,81 @@
+import { VisuallyHidden } from '@mantine/core';
+import { queryManaged } from '@shelfroute/client/queries';
+import type { User } from '@shelfroute/core/records/user';
+import type { Tone } from '@shelfroute/core/theme';
+import { orderBy } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+
+import type { Column } from '../../components/DataTable';
+import { ToneLabel } from '../../components/ToneLabel';
+import { TwoLineText } from '../../components/TwoLineText';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useSession } from '../../hooks/useSession';
+import { DeviceStatuses } from './DeviceStatuses';
+import { UserActionsMenu } from './UserActionsMenu';
+
+const STATUS_TONES = { active: 'success', invited: 'review', deactivated: 'muted' } satisfies Record<string, Tone>;
+
+function getUserStatus(user: User): keyof typeof STATUS_TONES {
+  if (!user.active) return 'deactivated';
+  return user.last_sign_in_at === null ? 'invited' : 'active';
+}
+
+export function useUserColumns(): Column<User>[] {
+  const { t } = useTranslation(['users', 'domain', 'common']);
+  const session = useSession();
+  const { formatRegion } = useFormatters();
+  const devicesQuery = useLiveQuery(queryManaged(session, 'devices'));
+  const devices = orderBy(devicesQuery.data ?? [], ['last_sync_at'], ['desc']);
+  const listDevices = (user: User) => devices.filter((device) => device.owner_id === user.id);
+
+  const columns: Column<User>[] = [
+    {
+      key: 'name',
+      header: t('field.full_name'),
+      render: (user) => <TwoLineText primary={user.full_name} secondary={user.email} />,
+      getSortValue: (user) => user.full_name,
+    },
+    {
+      key: 'role',
+      header: t('field.role'),
+      width: '17%',
+      render: (user) => t(`domain:role.${user.role}`),
+      getSortValue: (user) => t(`domain:role.${user.role}`),
+    },
+    {
+      key: 'region',
+      header: t('common:filter.region'),
+      width: '13%',
+      render: (user) => formatRegion(user.region),
+      getSortValue: (user) => formatRegion(user.region),
+    },
+    {
+      key: 'status',
+      header: t('column.status'),
+      width: 112,
+      render: (user) => {
+        const status = getUserStatus(user);
+        return <ToneLabel tone={STATUS_TONES[status]}>{t(`status.${status}`)}</ToneLabel>;
+      },
+      getSortValue: getUserStatus,
+    },
+    {
+      key: 'sync',
+      header: t('column.lastSync'),
+      width: '24%',
+      render: (user) => {
+        if (devicesQuery.error) return t('sync.unavailable');
+        return devicesQuery.data && <DeviceStatuses user={user} devices={listDevices(user)} />;
+      },
+      getSortValue: (user) => listDevices(user)[0]?.last_sync_at ?? null,
+    },
+  ];
+  const actionsColumn: Column<User> = {
+    key: 'actions',
+    header: <VisuallyHidden>{t('column.actions')}</VisuallyHidden>,
+    width: 56,
+    render: (user) => <UserActionsMenu user={user} />,
+  };
+  return session.user.role === 'admin' ? [...columns, actionsColumn] : columns;
+}
