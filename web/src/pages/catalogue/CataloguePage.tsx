@@ -22,18 +22,29 @@ export function CataloguePage() {
   const { formatNumber } = useFormatters();
   const [{ search = '', status, product: productId, create }, setParameters] = useUrlParameters();
   const category = PRODUCT_CATEGORIES.find((name) => name === status) ?? 'active';
-  const [sort, setSort] = useUrlSort({ key: category === 'shared' ? 'barcode' : 'name', direction: 'asc' });
+  const [sort, setSort] = useUrlSort({
+    key: category === 'shared' ? 'barcode' : 'name',
+    direction: 'asc',
+  });
   const { productsQuery, barcodeIndex, matchesByCategory } = useCatalogue(search);
   const columns = useProductColumns(barcodeIndex);
-  const openProduct = productId ? productsQuery.data?.find(({ id }) => id === productId) : undefined;
+  const openProduct = productId
+    ? productsQuery.data?.find(({ id }) => id === productId)
+    : undefined;
 
+  const createButton = (
+    <Button
+      leftSection={<Icon path={mdiPlus} size={18} />}
+      onClick={() => setParameters({ create: '1' })}
+    >
+      {t('create')}
+    </Button>
+  );
   const actions = (
-    <Group gap="sm">
+    <>
       <ImportButton kind="products" />
-      <Button leftSection={<Icon path={mdiPlus} size={18} />} onClick={() => setParameters({ create: '1' })}>
-        {t('create')}
-      </Button>
-    </Group>
+      {createButton}
+    </>
   );
 
   return (
@@ -48,7 +59,11 @@ export function CataloguePage() {
           })}
           onChange={(value) => setParameters({ status: value })}
         />
-        <SearchInput label={t('search')} value={search} onChange={(text) => setParameters({ search: text })} />
+        <SearchInput
+          label={t('search')}
+          value={search}
+          onChange={(text) => setParameters({ search: text })}
+        />
       </Group>
       <QueryBoundary query={productsQuery}>
         {(products) => (
@@ -62,9 +77,13 @@ export function CataloguePage() {
             onRowClick={({ id }) => setParameters({ product: id })}
             emptyState={
               products.length === 0 ? (
-                <EmptyState icon={mdiBarcode} message={t('empty')} action={actions} />
+                <EmptyState icon={mdiBarcode} message={t('empty')} action={createButton} />
               ) : (
-                <EmptyState icon={mdiMagnify} tone="muted" message={t(search ? 'noMatch' : `none.${category}`)} />
+                <EmptyState
+                  icon={mdiMagnify}
+                  tone="muted"
+                  message={t(search ? 'noMatch' : `none.${category}`)}
+                />
               )
             }
           />

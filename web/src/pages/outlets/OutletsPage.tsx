@@ -1,4 +1,4 @@
-import { Button, Group } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { mdiMagnify, mdiPlus, mdiStorefrontOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
@@ -26,13 +26,19 @@ export function OutletsPage() {
   const columns = useOutletColumns(category, duplicatesById);
   const openOutlet = (outletId: string) => setParameters({ outlet: outletId });
 
+  const createButton = (
+    <Button
+      leftSection={<Icon path={mdiPlus} size={18} />}
+      onClick={() => setParameters({ create: '1' })}
+    >
+      {t('create')}
+    </Button>
+  );
   const actions = (
-    <Group gap="sm">
+    <>
       <ImportButton kind="outlets" />
-      <Button leftSection={<Icon path={mdiPlus} size={18} />} onClick={() => setParameters({ create: '1' })}>
-        {t('create')}
-      </Button>
-    </Group>
+      {createButton}
+    </>
   );
   const emptyState = isFiltered ? (
     <EmptyState
@@ -40,13 +46,20 @@ export function OutletsPage() {
       tone="muted"
       message={t('noMatch')}
       action={
-        <Button variant="default" onClick={() => setParameters({ search: null, region: null, type: null })}>
+        <Button
+          variant="default"
+          onClick={() => setParameters({ search: null, region: null, type: null })}
+        >
           {t('common:action.clearFilters')}
         </Button>
       }
     />
   ) : (
-    <EmptyState icon={mdiStorefrontOutline} message={t(`empty.${category}`)} action={category === 'approved' && actions} />
+    <EmptyState
+      icon={mdiStorefrontOutline}
+      message={t(`empty.${category}`)}
+      action={category === 'approved' && createButton}
+    />
   );
 
   return (
