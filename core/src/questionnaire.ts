@@ -63,3 +63,11 @@ export function getSubmittedAnswers(questions: readonly Question[], answers: Ans
   }
   return submitted;
 }
+
+/** Counts the visible questions, and those of them that have a valid answer. */
+export function countAnswers(questions: readonly Question[], answers: Answers) {
+  return {
+    answeredCount: Object.keys(getSubmittedAnswers(questions, answers)).length,
+    questionCount: getVisibleQuestions(questions, answers).length,
+  };
+}

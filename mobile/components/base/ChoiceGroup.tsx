@@ -13,6 +13,11 @@ const INDICATOR_ICONS = {
   checkbox: { selected: 'checkbox-marked', unselected: 'checkbox-blank-outline' },
 } as const;
 
+/** Returns `values` with `value` removed if it is there, and appended otherwise. */
+export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}
+
 interface Props<Value> {
   /** The accessibility label of the group. */
   label: string;

@@ -1,0 +1,60 @@
+import { getOutletCoordinates, getOutletDistanceM } from '@shelfroute/core/dayProgress';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/base/Card';
+import { IconButton } from '../../components/base/IconButton';
+import { useSnackbar } from '../../components/base/Snackbar';
+import { Text } from '../../components/base/Text';
+import { OutletLocationMap } from '../../components/OutletLocationMap';
+import { spacing } from '../../constants/theme';
+import { useCurrentPosition } from '../../hooks/useCurrentPosition';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { LocalTask } from '../../types/records';
+
+export function OutletCard({ task }: { task: LocalTask }) {
+  const { t } = useTranslation('task');
+  const { formatDistance } = useFormatters();
+  const { showMessage } = useSnackbar();
+  const { openDirections } = useDependencies();
+  const position = useCurrentPosition();
+  const coordinates = getOutletCoordinates(task);
+  const distanceM = getOutletDistanceM(position, task);
+  const { outlet_id: id, outlet_name: name, outlet_address: address } = task;
+  const details = [
+    address,
+    distanceM !== null && t('distanceAway', { distance: formatDistance(distanceM) }),
+    !coordinates && t('noCoordinates'),
+  ];
+
+  return (
+    <Card isFlush>
+      {coordinates && (
+        <OutletLocationMap pin={{ id, name, address, ...coordinates }} position={position} />
+      )}
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <Text variant="title">{name}</Text>
+          <Text color="muted">{details.filter(Boolean).join(' · ')}</Text>
+        </View>
+        {coordinates && (
+          <IconButton
+            icon="directions"
+            color="primary"
+            background="primaryTint"
+            label={t('directions')}
+            onPress={() =>
+              void openDirections({ name, ...coordinates }).catch(() => showMessage(t('noMapsApp')))
+            }
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  text: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import { TASK_STEPS, type TaskStep } from '@shelfroute/core/records/task';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '../../components/base/Card';
+import { ListRow } from '../../components/base/ListRow';
+import { SectionTitle } from '../../components/base/SectionTitle';
+import { STEP_ICONS } from '../../constants/stepIcons';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLastOrder, useLastStockCount } from '../../hooks/useProducts';
+import { useTemplate } from '../../hooks/useTasks';
+import type { LocalTask } from '../../types/records';
+
+export function RequiredSteps({ task }: { task: LocalTask }) {
+  const { t } = useTranslation(['task', 'domain']);
+  const { formatMoney } = useFormatters();
+  const { data: template } = useTemplate(task.template_id, task.template_version);
+  const { data: lastCount } = useLastStockCount(task.outlet_id);
+  const { data: lastOrder } = useLastOrder(task.outlet_id);
+
+  const subtitles: Record<TaskStep, string> = {
+    questionnaire: template
+      ? t('steps.template', { title: template.title, count: template.questions.length })
+      : t('steps.templateMissing'),
+    media: t('steps.media'),
+    stock: lastCount
+      ? t('steps.lastCount', { count: lastCount.products.length })
+      : t('steps.stock'),
+    order: lastOrder
+      ? t('steps.lastOrder', { total: formatMoney(lastOrder.totalCents) })
+      : t('steps.order'),
+  };
+
+  return (
+    <>
+      <SectionTitle>{t('requiredSteps')}</SectionTitle>
+      <ListCard>
+        {TASK_STEPS.filter((step) => task.steps.includes(step)).map((step) => (
+          <ListRow
+            key={step}
+            icon={STEP_ICONS[step]}
+            title={t(`domain:step.${step}`)}
+            subtitle={subtitles[step]}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

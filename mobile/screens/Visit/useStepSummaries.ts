@@ -1,0 +1,58 @@
+import { getOrderTotalCents } from '@shelfroute/core/money';
+import { type AnswerError, countAnswers } from '@shelfroute/core/questionnaire';
+import { MEDIA_KINDS } from '@shelfroute/core/records/media';
+import { countOutOfStock } from '@shelfroute/core/records/stockCount';
+import type { TaskStep } from '@shelfroute/core/records/task';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import type { VisitContents } from '../../types/records';
+
+/** Returns, for each step, what it holds so far and what Finish would still require of it. */
+export function useStepSummaries(
+  { visit, template, media }: VisitContents,
+  answerErrors: Record<string, AnswerError>,
+): Record<TaskStep, { content: string; requirement: string }> {
+  const { t } = useTranslation('visit');
+  const { formatMoney } = useFormatters();
+
+  function getQuestionnaireRequirement() {
+    const errors = Object.values(answerErrors);
+    const missingCount = errors.filter((error) => error === 'required').length;
+    if (missingCount > 0) return t('steps.requiredLeft', { count: missingCount });
+    if (errors.length > 0) return t('steps.invalidAnswers', { count: errors.length });
+    return t('steps.answerRequired');
+  }
+
+  function getMediaContent() {
+    const parts = MEDIA_KINDS.flatMap((kind) => {
+      const count = media.filter((item) => item.kind === kind && item.question_id === null).length;
+      return count > 0 ? t(`steps.${kind}Count`, { count }) : [];
+    });
+    return parts.length > 0 ? parts.join(', ') : t('steps.noMedia');
+  }
+
+  function getStockContent() {
+    if (visit.stock_lines.length === 0) return t('steps.noStock');
+    return t('stock.summary', {
+      countedCount: visit.stock_lines.length,
+      outOfStockCount: countOutOfStock(visit.stock_lines),
+    });
+  }
+
+  function getOrderContent() {
+    const lines = visit.order_lines;
+    if (lines.length === 0) return t('steps.noOrder');
+    return `${t('order.lineCount', { count: lines.length })} · ${formatMoney(getOrderTotalCents(lines))}`;
+  }
+
+  return {
+    questionnaire: {
+      content: t('steps.answered', countAnswers(template?.questions ?? [], visit.answers)),
+      requirement: getQuestionnaireRequirement(),
+    },
+    media: { content: getMediaContent(), requirement: t('steps.photoRequired') },
+    stock: { content: getStockContent(), requirement: t('steps.stockRequired') },
+    order: { content: getOrderContent(), requirement: t('steps.orderRequired') },
+  };
+}
