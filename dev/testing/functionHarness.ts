@@ -8,6 +8,8 @@ import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { CallableFunction, CallableRequest, HttpsError } from 'firebase-functions/v2/https';
 
+import { getLocalUrl, getPorts } from '../ports';
+import { getPortOffset } from '../stack/environment';
 import { buildOrganisation, buildUser } from './builders';
 
 if (!process.env.FIRESTORE_EMULATOR_HOST) {
@@ -16,6 +18,8 @@ if (!process.env.FIRESTORE_EMULATOR_HOST) {
 
 // The Functions emulator serves another project id, so no trigger fires for these writes.
 initializeApp({ projectId: 'demo-shelfroute-handlers' });
+
+export const INBOX_URL = getLocalUrl(getPorts(getPortOffset()).inbox);
 
 export async function saveRecords(name: RecordName, ...records: { id: string }[]): Promise<void> {
   const batch = getFirestore().batch();

@@ -39,6 +39,10 @@ export const handOverTasks = defineCallable(
   handOverTasksContract,
   { roles: MANAGER_ROLES, timeoutSeconds: 300 },
   async ({ from_worker_id, to_worker_id, from_day, to_day }, caller) => {
+    if (to_worker_id === from_worker_id) {
+      const field = 'to_worker_id';
+      throw new AppError('invalid_request', `${field} must differ from from_worker_id`, { field });
+    }
     const colleague = await requireRecord('users', to_worker_id);
     assertAccess(caller, await requireRecord('users', from_worker_id));
     assertAccess(caller, colleague);

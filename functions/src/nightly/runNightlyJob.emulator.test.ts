@@ -1,0 +1,44 @@
+import { DAY_MS, toInstant } from '@shelfroute/core/days';
+import { createVisitScenario } from '@shelfroute/dev/testing/visitScenario';
+import { expect, test } from 'vitest';
+
+import { runOrganisationJob, runOrganisationJobIfDue } from './runNightlyJob';
+
+test('acceptance 10: an overdue planned task becomes missed and counts as not done', async () => {
+  const scenario = await createVisitScenario({ due_from: Date.now() - DAY_MS });
+
+  await runOrganisationJob(scenario.org_id);
+
+  expect((await scenario.fetchTask()).status).toBe('missed');
+  expect(await scenario.fetchTotals()).toMatchObject({ planned_count: 1, done_count: 0 });
+});
+
+test.each([
+  ['still due', { status: 'planned' }],
+  ['overdue but started', { status: 'in_progress', due_from: Date.now() - DAY_MS }],
+])('leaves a task that is %s', async (_state, fields) => {
+  const scenario = await createVisitScenario(fields);
+
+  await runOrganisationJob(scenario.org_id);
+
+  expect((await scenario.fetchTask()).status).toBe(fields.status);
+});
+
+test.each([
+  ['2027-03-01', '23:05', 'planned'],
+  ['2027-03-02', '00:05', 'missed'],
+])(
+  'runs once per local day: on %s at %s a task of 1 March is %s',
+  async (day, time, expectedStatus) => {
+    const toBerlinInstant = (localDay, localTime) =>
+      toInstant(localDay, localTime, 'Europe/Berlin');
+    const scenario = await createVisitScenario({
+      due_from: toBerlinInstant('2027-03-01', '09:00'),
+    });
+    await runOrganisationJobIfDue(scenario.organisation, toBerlinInstant('2027-03-01', '00:05'));
+
+    await runOrganisationJobIfDue(scenario.organisation, toBerlinInstant(day, time));
+
+    expect((await scenario.fetchTask()).status).toBe(expectedStatus);
+  },
+);

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+
+import { addDays, DAY_MS, getDay, getTimeOfDay } from '@shelfroute/core/days';
+import { callAs, saveRecords } from '@shelfroute/dev/testing/functionHarness';
+import { createVisitScenario } from '@shelfroute/dev/testing/visitScenario';
+import { beforeEach, expect, test } from 'vitest';
+
+import { runOrganisationJob } from '../nightly/runNightlyJob';
+import { fetchRecords, queryOrganisation } from '../shared/collections';
+import { cancelTasks } from '../tasks';
+import { deletePlan, savePlan } from '.';
+
+let scenario;
+let plan;
+
+const changePlan = (changes) => callAs(scenario.manager, savePlan, { ...plan, ...changes });
+
+async function fetchPlannedTasks() {
+  const query = queryOrganisation('tasks', scenario.org_id).where('status', '==', 'planned');
+  return fetchRecords(query);
+}
+
+beforeEach(async () => {
+  scenario = await createVisitScenario({ status: 'approved' });
+  plan = {
+    ...scenario.taskDetails,
+    id: randomUUID(),
+    outlet_ids: [scenario.outlet.id],
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+    interval_weeks: 1,
+    start_day: addDays(getDay(Date.now(), scenario.organisation.time_zone), 1),
+    time_from: '09:00',
+    time_to: '12:00',
+    is_paused: false,
+  };
+  await changePlan({});
+});
+
+test('a new plan gets tasks 14 days ahead', async () => {
+  expect(await fetchPlannedTasks()).toHaveLength(14);
+});
+
+test('rerunning the nightly job creates no duplicate', async () => {
+  const tasks = await fetchPlannedTasks();
+
+  await runOrganisationJob(scenario.org_id);
+
+  expect(await fetchPlannedTasks()).toEqual(tasks);
+});
+
+test('the nightly job extends the plan', async () => {
+  const lastDueFrom = Math.max(...(await fetchPlannedTasks()).map((task) => task.due_from));
+
+  await runOrganisationJob(scenario.org_id, Date.now() + 2 * DAY_MS);
+
+  expect((await fetchPlannedTasks()).some((task) => task.due_from > lastDueFrom)).toBe(true);
+});
+
+test('editing the time moves the future tasks', async () => {
+  await changePlan({ time_from: '10:30' });
+
+  const times = (await fetchPlannedTasks()).map((task) =>
+    getTimeOfDay(task.due_from, 'Europe/Berlin'),
+  );
+  expect(times).toEqual(Array(14).fill('10:30'));
+});
+
+test('pausing keeps a task that was started', async () => {
+  const [task] = await fetchPlannedTasks();
+  await scenario.sendVisit({ task_id: task.id, finished_at: null });
+
+  await changePlan({ is_paused: true });
+
+  expect(await fetchPlannedTasks()).toEqual([]);
+  expect((await scenario.fetchTask(task.id)).status).toBe('in_progress');
+});
+
+test('resuming restores the tasks except one that a manager deleted', async () => {
+  const [task] = await fetchPlannedTasks();
+  await callAs(scenario.manager, cancelTasks, { task_ids: [task.id], is_deleted: true });
+  await changePlan({ is_paused: true });
+
+  await changePlan({ is_paused: false });
+
+  expect(await fetchPlannedTasks()).toHaveLength(13);
+});
+
+test('a plan can be paused after its worker was deactivated', async () => {
+  await saveRecords('users', { ...scenario.worker, active: false });
+
+  await changePlan({ is_paused: true });
+
+  expect(await fetchPlannedTasks()).toEqual([]);
+});
+
+test('a plan follows a merged outlet without duplicates', async () => {
+  const survivor = await scenario.addOutlet();
+  await saveRecords('outlets', { ...scenario.outlet, status: 'merged', merged_into: survivor.id });
+
+  await runOrganisationJob(scenario.org_id);
+
+  expect((await fetchPlannedTasks()).map((task) => task.outlet_id)).toEqual(
+    Array(14).fill(survivor.id),
+  );
+});
+
+test("refuses an outlet outside the worker's region", async () => {
+  const outlet = await scenario.addOutlet({ region: 'South' });
+
+  const request = callAs(scenario.admin, savePlan, { ...plan, outlet_ids: [outlet.id] });
+
+  await expect(request).rejects.toMatchObject({ code: 'outlet_in_other_region' });
+});
+
+test('deleting a plan deletes its future tasks', async () => {
+  await callAs(scenario.manager, deletePlan, { plan_id: plan.id });
+
+  expect(await fetchPlannedTasks()).toEqual([]);
+});
