@@ -13,7 +13,7 @@ export function useStepSummaries(
   { visit, template, media }: VisitContents,
   answerErrors: Record<string, AnswerError>,
 ): Record<TaskStep, { content: string; requirement: string }> {
-  const { t } = useTranslation('visit');
+  const { t } = useTranslation(['visit', 'media']);
   const { formatMoney } = useFormatters();
 
   function getQuestionnaireRequirement() {
@@ -27,7 +27,7 @@ export function useStepSummaries(
   function getMediaContent() {
     const parts = MEDIA_KINDS.flatMap((kind) => {
       const count = media.filter((item) => item.kind === kind && item.question_id === null).length;
-      return count > 0 ? t(`steps.${kind}Count`, { count }) : [];
+      return count > 0 ? t(`media:count.${kind}`, { count }) : [];
     });
     return parts.length > 0 ? parts.join(', ') : t('steps.noMedia');
   }
