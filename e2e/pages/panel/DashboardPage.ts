@@ -1,0 +1,24 @@
+import type { Locator, Page } from '@playwright/test';
+
+export class DashboardPage {
+  constructor(private readonly page: Page) {}
+
+  async open(): Promise<void> {
+    await this.page.getByRole('navigation').getByRole('link', { name: 'Dashboard' }).click();
+  }
+
+  getFigure(name: string): Locator {
+    return this.page.getByRole('link', { name: new RegExp(`^${name}`) });
+  }
+
+  /** Returns the chart legend's entry for a series, which includes its total. */
+  getSeries(name: string): Locator {
+    return this.page
+      .getByRole('region', { name: 'Visits by day' })
+      .getByRole('link', { name: new RegExp(`^${name}`) });
+  }
+
+  getSetupChecklist(): Locator {
+    return this.page.getByRole('region', { name: 'Set up your team' });
+  }
+}
