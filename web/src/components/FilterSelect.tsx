@@ -31,7 +31,7 @@ export function FilterSelect({ label, icon, width = 180, onChange, ...props }: F
       leftSection={<Icon path={icon} size={18} />}
       rightSection={props.value ? undefined : <Icon path={mdiChevronDown} size={16} />}
       rightSectionPointerEvents={props.value ? 'all' : 'none'}
-      comboboxProps={{ width: 260, position: 'bottom-start' }}
+      comboboxProps={{ width: 260, position: 'bottom-start', withinPortal: false }}
       searchable
       clearable
       clearSectionMode="clear"

@@ -11,16 +11,16 @@ export function ScopeFilters({ filters }: { filters: ScopeFilterValues }) {
     <>
       <DateRangeFilter
         value={filters.range}
-        onChange={({ from, to }) => setParameters({ from, to })}
+        onChange={({ from, to }) => setParameters({ from, to, page: null })}
       />
       <RegionFilter
         value={filters.region}
-        onChange={(region) => setParameters({ region, worker: null })}
+        onChange={(region) => setParameters({ region, worker: null, page: null })}
       />
       <WorkerFilter
         value={filters.workerId}
         region={filters.region}
-        onChange={(worker) => setParameters({ worker })}
+        onChange={(worker) => setParameters({ worker, page: null })}
       />
     </>
   );

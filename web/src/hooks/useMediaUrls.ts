@@ -7,8 +7,8 @@ import { chunk } from 'es-toolkit';
 
 import { useDependencies } from './useDependencies';
 
-/** Shorter than the lifetime of a signed URL. */
-const URL_REUSE_MS = 5 * MINUTE_MS;
+/** Half the lifetime of a signed URL. */
+const URL_REUSE_MS = 30 * MINUTE_MS;
 
 /** Returns signed download URLs by media id. A file that has not been uploaded has no entry. */
 export function useMediaUrls(mediaIds: readonly string[]) {

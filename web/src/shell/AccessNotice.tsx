@@ -1,8 +1,8 @@
 import { Button, Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 
+import { useDependencies } from '../hooks/useDependencies';
 import { Notice } from './Notice';
-import { useSignOut } from './useSignOut';
 
 interface AccessNoticeProps {
   title: string;
@@ -12,11 +12,11 @@ interface AccessNoticeProps {
 
 export function AccessNotice({ title, message, onRetry }: AccessNoticeProps) {
   const { t } = useTranslation();
-  const signOut = useSignOut();
+  const { auth } = useDependencies();
   return (
     <Notice title={title} message={message}>
       <Group gap="sm" grow>
-        <Button variant="default" onClick={signOut}>
+        <Button variant="default" onClick={() => void auth.signOut()}>
           {t('account.signOut')}
         </Button>
         {onRetry && <Button onClick={onRetry}>{t('action.retry')}</Button>}

@@ -6,15 +6,15 @@ import { doc, updateDoc } from 'firebase/firestore/lite';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../components/Icon';
+import { useDependencies } from '../hooks/useDependencies';
 import { useFormatters } from '../hooks/useFormatters';
 import { useSession } from '../hooks/useSession';
 import { notifyError } from '../notifications';
 import classes from './Shell.module.css';
-import { useSignOut } from './useSignOut';
 
 export function UserMenu() {
   const { t } = useTranslation(['common', 'domain']);
-  const signOut = useSignOut();
+  const { auth } = useDependencies();
   const { user, organisation, liteFirestore } = useSession();
   const { formatRegion } = useFormatters();
 
@@ -63,7 +63,7 @@ export function UserMenu() {
         <Menu.Divider />
         <Menu.Item
           leftSection={<Icon path={mdiLogout} size={18} />}
-          onClick={signOut}
+          onClick={() => void auth.signOut()}
         >
           {t('account.signOut')}
         </Menu.Item>

@@ -14,6 +14,7 @@ export function createLabelTheme(t: TFunction): MantineThemeOverride {
       Drawer: { defaultProps: { closeButtonProps } },
       Notification: { defaultProps: { closeButtonProps, withBorder: true } },
       InputClearButton: { defaultProps: { 'aria-label': t('action.clear') } },
+      DateInput: { defaultProps: { ariaLabels } },
       DatePickerInput: { defaultProps: { ariaLabels } },
     },
   };

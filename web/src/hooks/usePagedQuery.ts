@@ -1,0 +1,69 @@
+import { documentId, limit, orderBy, type Query, query, startAfter } from 'firebase/firestore';
+import { useMemo, useState } from 'react';
+
+import { formatPageCursor, parsePageCursor } from './pageCursor';
+import { useLiveQuery } from './useLiveQuery';
+import type { QueryState } from './useSubscription';
+import { useUrlParameters } from './useUrlParameters';
+
+export const PAGE_SIZE = 100;
+
+export interface Paging {
+  /** The number of rows on earlier pages. */
+  offset: number;
+  rowCount: number;
+  /** Each is undefined when there is no such page. */
+  showPreviousPage?: () => void;
+  showNextPage?: () => void;
+}
+
+/**
+ * Listens to one page of `baseQuery`. The `page` URL parameter holds its cursor, so a control that
+ * changes `baseQuery` or `direction` must remove that parameter.
+ */
+export function usePagedQuery<
+  Field extends string,
+  Row extends { id: string } & Record<Field, number>,
+>(
+  baseQuery: Query<Row> | null,
+  sortField: Field,
+  direction: 'asc' | 'desc',
+): QueryState<Row[]> & { paging: Paging } {
+  const [{ page }, setParameters] = useUrlParameters();
+  // A page that was opened from a link has no entry here, and goes back to the first page.
+  const [previousPages, setPreviousPages] = useState<Record<string, string | undefined>>({});
+  const cursor = parsePageCursor(page);
+  const offset = cursor?.offset ?? 0;
+
+  const { data, error, refetch } = useLiveQuery(
+    baseQuery &&
+      query(
+        baseQuery,
+        orderBy(sortField, direction),
+        orderBy(documentId(), direction),
+        ...(cursor ? [startAfter(cursor.sortValue, cursor.id)] : []),
+        // The extra row tells whether there is a next page.
+        limit(PAGE_SIZE + 1),
+      ),
+  );
+  const rows = useMemo(() => data?.slice(0, PAGE_SIZE), [data]);
+  const lastRow = data && data.length > PAGE_SIZE ? rows?.at(-1) : undefined;
+
+  function showPageAfter(row: Row) {
+    const nextPage = formatPageCursor({
+      offset: offset + PAGE_SIZE,
+      sortValue: row[sortField],
+      id: row.id,
+    });
+    setPreviousPages({ ...previousPages, [nextPage]: page });
+    setParameters({ page: nextPage });
+  }
+
+  const paging = {
+    offset,
+    rowCount: rows?.length ?? 0,
+    showPreviousPage: page ? () => setParameters({ page: previousPages[page] ?? null }) : undefined,
+    showNextPage: lastRow && (() => showPageAfter(lastRow)),
+  };
+  return { data: rows, error, refetch, paging };
+}

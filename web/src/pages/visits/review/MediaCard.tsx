@@ -1,0 +1,54 @@
+import { Text } from '@mantine/core';
+import type { MediaItem } from '@shelfroute/core/records/media';
+import type { Template } from '@shelfroute/core/records/template';
+import type { Visit } from '@shelfroute/core/records/visit';
+import { useTranslation } from 'react-i18next';
+
+import { MediaGrid } from '../../../components/media/MediaGrid';
+import { SectionCard } from '../../../components/SectionCard';
+import { ToneLabel } from '../../../components/ToneLabel';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { hasReliableClock } from '../visitTime';
+
+interface MediaCardProps {
+  visit: Visit;
+  mediaItems: readonly MediaItem[];
+  template: Template | null;
+}
+
+export function MediaCard({ visit, mediaItems, template }: MediaCardProps) {
+  const { t } = useTranslation('visits');
+  const { formatDateTime } = useFormatters();
+  const received = visit.received_media_count;
+  const total = visit.media_ids.length;
+  if (total === 0) return null;
+
+  const getCaption = ({ question_id, captured_at }: MediaItem) =>
+    [
+      template?.questions.find(({ id }) => id === question_id)?.label,
+      hasReliableClock(visit) && formatDateTime(captured_at),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+
+  return (
+    <SectionCard
+      title={t('media.title')}
+      aside={
+        <span role="status">
+          <ToneLabel tone={received < total ? 'warning' : 'muted'}>
+            {t('media.received', { received, total })}
+          </ToneLabel>
+        </span>
+      }
+    >
+      {mediaItems.length > 0 ? (
+        <MediaGrid items={mediaItems.map((item) => ({ ...item, caption: getCaption(item) }))} />
+      ) : (
+        <Text size="sm" c="dimmed">
+          {t('media.noneYet')}
+        </Text>
+      )}
+    </SectionCard>
+  );
+}
