@@ -14,7 +14,7 @@ import type { Delivery } from './deliveries';
 type Outcome = { state: 'sent' } | { state: 'pending' | 'failed'; errorCode: ErrorCode };
 
 /** Errors that waiting does not resolve. */
-const PERMANENT_ERROR_CODES: ErrorCode[] = ['forbidden', 'file_missing', 'media_already_uploaded'];
+const PERMANENT_ERROR_CODES: ErrorCode[] = ['forbidden', 'file_missing'];
 
 /** The rules also refuse a repeated write, so a refusal can mean a lost acknowledgement. */
 async function resolveRefusal(
