@@ -1,10 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
+import { PanelShell } from './PanelShell';
+
 export class CataloguePage {
   constructor(private readonly page: Page) {}
 
   async open(): Promise<void> {
-    await this.page.getByRole('navigation').getByRole('link', { name: 'Catalogue' }).click();
+    await new PanelShell(this.page).openSection('Catalogue');
   }
 
   async addProduct(product: { name: string; price: string }): Promise<void> {

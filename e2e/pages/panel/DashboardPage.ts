@@ -1,10 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { PanelShell } from './PanelShell';
+
 export class DashboardPage {
   constructor(private readonly page: Page) {}
 
   async open(): Promise<void> {
-    await this.page.getByRole('navigation').getByRole('link', { name: 'Dashboard' }).click();
+    await new PanelShell(this.page).openSection('Dashboard');
   }
 
   getFigure(name: string): Locator {

@@ -1,6 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Coordinates } from '@shelfroute/core/geo';
 
+import { PanelShell } from './PanelShell';
+
 type OutletList = 'Active' | 'To approve' | 'Rejected' | 'Merged' | 'Archived';
 
 export class OutletsPage {
@@ -11,7 +13,7 @@ export class OutletsPage {
   }
 
   async open(): Promise<void> {
-    await this.page.getByRole('navigation').getByRole('link', { name: 'Outlets' }).click();
+    await new PanelShell(this.page).openSection('Outlets');
   }
 
   async showList(name: OutletList): Promise<void> {

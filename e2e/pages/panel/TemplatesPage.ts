@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { PanelShell } from './PanelShell';
+
 export class TemplatesPage {
   constructor(private readonly page: Page) {}
 
   async open(): Promise<void> {
-    await this.page.getByRole('navigation').getByRole('link', { name: 'Templates' }).click();
+    await new PanelShell(this.page).openSection('Templates');
   }
 
   async publishYesNoTemplate(title: string, question: string): Promise<void> {

@@ -1,11 +1,13 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { User } from '@shelfroute/core/records/user';
 
+import { PanelShell } from './PanelShell';
+
 export class UsersPage {
   constructor(private readonly page: Page) {}
 
   async open(): Promise<void> {
-    await this.page.getByRole('navigation').getByRole('link', { name: 'Users' }).click();
+    await new PanelShell(this.page).openSection('Users');
   }
 
   getRow(name: string): Locator {
