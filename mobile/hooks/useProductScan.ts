@@ -1,7 +1,7 @@
+import { ScanFilter } from '@shelfroute/core/ScanFilter';
 import { useRef, useState } from 'react';
 
 import { useSnackbar } from '../components/base/Snackbar';
-import { ScanFilter } from '../services/ScanFilter';
 import type { LocalProduct } from '../types/records';
 import { useDependencies } from './useDependencies';
 import { useFindProductsByBarcode } from './useProducts';

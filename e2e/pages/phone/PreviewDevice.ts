@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Coordinates } from '@shelfroute/core/geo';
 import type { PreviewState } from '@shelfroute/dev/mobile/preview/types';
-import { RESCAN_DELAY_MS } from '@shelfroute/mobile/services/ScanFilter';
+import { RESCAN_DELAY_MS } from '@shelfroute/core/ScanFilter';
 import type { PermissionName, PermissionState } from '@shelfroute/mobile/types/device';
 
 /** The simulated phone behind an open preview page. Its state survives a reload. */
