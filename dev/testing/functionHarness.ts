@@ -16,8 +16,8 @@ if (!process.env.FIRESTORE_EMULATOR_HOST) {
   throw new Error('FIRESTORE_EMULATOR_HOST is required: handler tests run only on the emulator');
 }
 
-// The Functions emulator serves another project id, so no trigger fires for these writes.
-initializeApp({ projectId: 'demo-shelfroute-handlers' });
+// Each test file has its own project, for which the Functions emulator fires no trigger.
+initializeApp({ projectId: `demo-handlers-${randomUUID().slice(0, 8)}` });
 
 export const INBOX_URL = getLocalUrl(getPorts(getPortOffset()).inbox);
 
