@@ -8,6 +8,7 @@ import {
   removeOrderLine,
   removeStockLine,
   setAnswer,
+  setNotPossibleDraft,
   setOrderQuantity,
   setStockQuantity,
   type VisitEdit,
@@ -46,6 +47,7 @@ export function createVisitEditor(context: UserContext, queryClient: QueryClient
 
   return {
     setAnswer: bindEdit(setAnswer),
+    setNotPossibleDraft: bindEdit(setNotPossibleDraft),
     setStockQuantity: bindEdit(setStockQuantity),
     removeStockLine: bindEdit(removeStockLine),
     setOrderQuantity: bindEdit(setOrderQuantity),

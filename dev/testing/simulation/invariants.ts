@@ -1,11 +1,11 @@
+import { addDays, getDay } from '@shelfroute/core/days';
 import type { Order } from '@shelfroute/core/records/order';
 import type { Task } from '@shelfroute/core/records/task';
 import type { Visit } from '@shelfroute/core/records/visit';
-import { sumTaskTotals } from '@shelfroute/core/statistics';
+import { summariseStatistics, sumTaskTotals } from '@shelfroute/core/statistics';
 import { expect } from 'vitest';
 
 import { buildQuestion } from '../builders';
-import { fetchDashboardTotals } from '../visitScenario';
 import type { VisitEntries } from './actions';
 import type { SimulatedPhone } from './SimulatedPhone';
 import type { SimulatedServer } from './SimulatedServer';
@@ -36,6 +36,12 @@ function sumCountedOrders(tasks: Task[], orders: Order[]): number {
   return orders
     .filter(({ id }) => countedIds.includes(id))
     .reduce((totalCents, order) => totalCents + order.total_cents, 0);
+}
+
+async function fetchDashboardTotals(server: SimulatedServer) {
+  const today = getDay(Date.now(), server.members.organisation.time_zone);
+  const range = { from: addDays(today, -1), to: today };
+  return summariseStatistics(await server.listRecords('workerStats'), range).totals;
 }
 
 async function expectAllFiles(
@@ -73,7 +79,7 @@ export async function expectNothingLost(
     server.listRecords('orders'),
     server.listRecords('stockCounts'),
     server.listRecords('tasks'),
-    fetchDashboardTotals(server.members.organisation),
+    fetchDashboardTotals(server),
   ]);
   const visitsInReview = allVisits.filter((visit) => 'received_at' in visit);
 

@@ -202,10 +202,11 @@ test('field case 21: a Start acknowledged after Finish was queued does not mark 
 });
 
 test('field case 24: a deactivated worker is refused and keeps the unsent visit', async () => {
-  const { phone, worker, visitId } = await queueVisit();
+  const { phone, worker, assignTask, completeVisit } = await createWorkday();
+  const task = await assignTask();
   await saveRecords('users', { ...worker, active: false });
 
-  await phone.setOnline(true);
+  const visitId = await completeVisit(task);
 
   await expectPolled(() => phone.getSyncItem(visitId)).toMatchObject({ state: 'failed' });
   expect((await readVisit(phone.context, visitId)).visit.order_lines).toHaveLength(1);

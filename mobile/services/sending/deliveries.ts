@@ -27,6 +27,14 @@ export interface Delivery {
 
 type DocumentWrite = [collection: CollectionName, record: { id: string }];
 
+/** A draft's entries stay on the phone until Finish. */
+const EMPTY_ENTRIES = {
+  answers: {},
+  media_ids: [],
+  not_possible_reason: null,
+  not_possible_comment: '',
+};
+
 function writeDocuments({ firebase }: UserContext, writes: DocumentWrite[]): Promise<void> {
   const batch = writeBatch(firebase.liteFirestore);
   for (const [collection, record] of writes)
@@ -54,7 +62,7 @@ function getVisitWrites(visit: LocalVisit): DocumentWrite[] {
     deviceVisitSchema.shape,
   );
   if (visit.finished_at === null) {
-    const startedVisit: DeviceVisit = { ...document, answers: {}, media_ids: [] };
+    const startedVisit: DeviceVisit = { ...document, ...EMPTY_ENTRIES };
     return [['visits', startedVisit]];
   }
   const { id, org_id, owner_id, outlet_id, order_lines, stock_lines } = visit;

@@ -27,6 +27,8 @@ function submitCompleted(draft: VisitContents): LocalVisit {
   const answers = getSubmittedAnswers(template?.questions ?? [], visit.answers);
   return {
     ...visit,
+    not_possible_reason: null,
+    not_possible_comment: '',
     answers,
     media_ids: media
       .filter(({ question_id }) => question_id === null || question_id in answers)

@@ -3,7 +3,7 @@ import { getOrderTotalCents } from '@shelfroute/core/money';
 import { MAX_AMOUNT_CENTS, quantitySchema } from '@shelfroute/core/records/fields';
 import { MAX_LINE_COUNT, type OrderLine } from '@shelfroute/core/records/order';
 import type { StockLine } from '@shelfroute/core/records/stockCount';
-import { type Answer, answerSchema } from '@shelfroute/core/records/visit';
+import { type Answer, answerSchema, type NotPossibleReason } from '@shelfroute/core/records/visit';
 
 import { updateVisit } from '../../database/visits';
 import type { LocalProduct, LocalVisit } from '../../types/records';
@@ -60,6 +60,18 @@ export function setAnswer(questionId: string, answer: Answer | undefined): Visit
     else answers[questionId] = answer;
     return { ...visit, answers };
   };
+}
+
+/** Keeps the "Can't do this visit" form, which counts only if the visit is finished that way. */
+export function setNotPossibleDraft(draft: {
+  reason: NotPossibleReason | null;
+  comment: string;
+}): VisitEdit {
+  return (visit) => ({
+    ...visit,
+    not_possible_reason: draft.reason,
+    not_possible_comment: draft.comment,
+  });
 }
 
 export function setStockQuantity(product: LineProduct, quantity: number): VisitEdit {
