@@ -31,7 +31,7 @@ export function getBundleOptions(entryPoint: string, outputDirectory: string): B
     external: Object.keys(RUNTIME_DEPENDENCIES),
     // Inlined CommonJS packages call require(), which an ES module does not define.
     banner: {
-      js: "const require = (await import('node:module')).createRequire(import.meta.url);",
+      js: "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);",
     },
   };
 }
