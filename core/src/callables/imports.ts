@@ -4,7 +4,7 @@ import { regionSchema } from '../records/fields';
 import { importReportSchema } from '../records/import';
 import { type CallableContract, emptySchema } from './contract';
 
-/** A larger file is sent as several requests, which is what drives its progress bar. */
+/** A larger file is sent as several requests. Sort it by import key first: that saves queries. */
 export const MAX_RECORDS_PER_REQUEST = 1000;
 
 /** Each record is validated on its own, so that an invalid one does not reject the request. */

@@ -68,7 +68,7 @@ export function getOutletImportKey(record: OutletImportRecord): string {
   const { external_code, name, address, lat, lon } = record;
   if (external_code) return `code:${external_code}`;
   const location = address || `${lat ?? ''},${lon ?? ''}`;
-  return `name:${name ?? address ?? ''}\n${location}`;
+  return `location:${location}\n${name ?? address ?? ''}`;
 }
 
 /** Returns the region of `regions` that `name` spells, in any letter case. */

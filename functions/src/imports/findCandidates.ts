@@ -1,48 +1,93 @@
 import { chunk, groupBy, mapAsync, uniq, uniqBy } from 'es-toolkit';
 
-import { fetchRecords, queryOrganisation, type Records } from '../shared/collections';
+import {
+  fetchRecords,
+  fetchRecordsById,
+  queryOrganisation,
+  type Records,
+} from '../shared/collections';
 import { countRecords, streamRecords } from '../shared/streamRecords';
-import type { ImportCollection, ImportInput, ImportTarget } from './importTarget';
+import {
+  deriveRecordId,
+  type ImportCollection,
+  type ImportInput,
+  type ImportTarget,
+} from './importTarget';
 
 /** Firestore's limit for an `in` filter. */
 const MAX_IN_VALUE_COUNT = 30;
 const QUERY_CONCURRENCY = 16;
-/** One scan is faster than many queries, and is used while it reads at most this much more. */
-const MAX_SCAN_READS_PER_INPUT = 2;
+/** Bounds the snapshots held at once. */
+const LOOKUP_GROUP_SIZE = 10_000;
+const MAX_RANGE_READS_PER_LOOKUP = 3;
 
-async function fetchCandidates<Name extends ImportCollection, Input extends ImportInput>(
-  target: ImportTarget<Name, Input>,
-  inputs: Input[],
-): Promise<Records[Name][]> {
-  const collection = queryOrganisation(target.collectionName, target.orgId);
-  const maxScanCount = inputs.length * MAX_SCAN_READS_PER_INPUT;
-  if ((await countRecords(collection, maxScanCount + 1)) <= maxScanCount)
-    return streamRecords(collection);
-
-  const lookupsByField = groupBy(inputs.map(target.getLookup), ({ field }) => field);
-  const queries = Object.entries(lookupsByField).flatMap(([field, lookups]) =>
-    chunk(uniq(lookups.map(({ value }) => value)), MAX_IN_VALUE_COUNT).map((values) =>
-      collection.where(field, 'in', values),
-    ),
-  );
-  const results = await mapAsync(queries, (query) => fetchRecords(query), {
-    concurrency: QUERY_CONCURRENCY,
-  });
-  return uniqBy(results.flat(), ({ id }) => id);
+interface Lookup {
+  key: string;
+  field: string;
+  value: string;
 }
 
-/** Returns the stored records that `inputs` may refer to, by import key. */
+/** Firestore orders strings by their UTF-8 bytes. */
+function sortLookups(lookups: Lookup[]): Lookup[] {
+  return lookups
+    .map((lookup) => ({ lookup, bytes: Buffer.from(lookup.value) }))
+    .sort((first, second) => Buffer.compare(first.bytes, second.bytes))
+    .map(({ lookup }) => lookup);
+}
+
+/** Reads records that an import created by their ids, and queries for the others by value. */
+async function fetchIndividually<Name extends ImportCollection, Input extends ImportInput>(
+  target: ImportTarget<Name, Input>,
+  field: string,
+  lookups: Lookup[],
+): Promise<Records[Name][]> {
+  const ids = lookups.map(({ key }) => deriveRecordId(target, key));
+  const imported = [...(await fetchRecordsById(target.collectionName, ids)).values()];
+  const foundKeys = new Set(imported.flatMap(target.listStoredKeys));
+  const values = uniq(lookups.filter(({ key }) => !foundKeys.has(key)).map(({ value }) => value));
+
+  const collection = queryOrganisation(target.collectionName, target.orgId);
+  const results = await mapAsync(
+    chunk(values, MAX_IN_VALUE_COUNT),
+    (valueChunk) => fetchRecords(collection.where(field, 'in', valueChunk)),
+    { concurrency: QUERY_CONCURRENCY },
+  );
+  return [...imported, ...results.flat()];
+}
+
+/** Reads the whole range of `sortedLookups` in one query, unless it is mostly other records. */
+async function fetchGroup<Name extends ImportCollection, Input extends ImportInput>(
+  target: ImportTarget<Name, Input>,
+  field: string,
+  sortedLookups: Lookup[],
+): Promise<Records[Name][]> {
+  const range = queryOrganisation(target.collectionName, target.orgId)
+    .where(field, '>=', sortedLookups[0]?.value)
+    .where(field, '<=', sortedLookups.at(-1)?.value);
+  const maxReadCount = sortedLookups.length * MAX_RANGE_READS_PER_LOOKUP;
+  const isDense = (await countRecords(range, maxReadCount + 1)) <= maxReadCount;
+  return isDense ? streamRecords(range) : fetchIndividually(target, field, sortedLookups);
+}
+
+/** Returns the stored records that `inputs` may refer to, by import key, in reads linear in `inputs`. */
 export async function findCandidates<Name extends ImportCollection, Input extends ImportInput>(
   target: ImportTarget<Name, Input>,
   inputs: Input[],
 ): Promise<Map<string, Records[Name][]>> {
-  const inputKeys = new Set(inputs.map(target.getKey));
-  const candidatesByKey = new Map<string, Records[Name][]>();
-  for (const stored of await fetchCandidates(target, inputs)) {
-    for (const key of new Set(target.listStoredKeys(stored))) {
-      if (inputKeys.has(key))
-        candidatesByKey.set(key, [...(candidatesByKey.get(key) ?? []), stored]);
+  const lookups = inputs.map((input) => ({
+    key: target.getKey(input),
+    ...target.getLookup(input),
+  }));
+  const groups: Records[Name][][] = [];
+  for (const [field, fieldLookups] of Object.entries(groupBy(lookups, (lookup) => lookup.field))) {
+    for (const group of chunk(sortLookups(fieldLookups), LOOKUP_GROUP_SIZE)) {
+      groups.push(await fetchGroup(target, field, group));
     }
+  }
+
+  const candidatesByKey = new Map(lookups.map(({ key }) => [key, [] as Records[Name][]]));
+  for (const stored of uniqBy(groups.flat(), ({ id }) => id)) {
+    for (const key of target.listStoredKeys(stored)) candidatesByKey.get(key)?.push(stored);
   }
   return candidatesByKey;
 }

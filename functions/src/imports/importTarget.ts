@@ -2,6 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
 import type { Records } from '../shared/collections';
+import { deriveId } from '../shared/deriveId';
 
 export type ImportCollection = 'products' | 'outlets';
 
@@ -26,4 +27,12 @@ export interface ImportTarget<Name extends ImportCollection, Input extends Impor
     transaction: Transaction,
     changes: { before: Records[Name] | undefined; after: Records[Name] }[],
   ) => void;
+}
+
+/** Returns the id of a new record. Overlapping imports derive the same one, so they create it once. */
+export function deriveRecordId(
+  { orgId, collectionName }: { orgId: string; collectionName: ImportCollection },
+  key: string,
+): string {
+  return deriveId(orgId, collectionName, key);
 }

@@ -3,10 +3,14 @@ import { combineImportReports, type ImportReport } from '@shelfroute/core/record
 import { chunk, isEqual, isUndefined, mapAsync, omitBy, sortBy } from 'es-toolkit';
 import type { z } from 'zod';
 
-import { deriveId } from '../shared/deriveId';
 import { findCandidates } from './findCandidates';
 import { createEmptyReport, reportFailure } from './importReport';
-import type { ImportCollection, ImportInput, ImportTarget } from './importTarget';
+import {
+  deriveRecordId,
+  type ImportCollection,
+  type ImportInput,
+  type ImportTarget,
+} from './importTarget';
 import { type PendingWrite, writeBatch } from './writeBatch';
 
 /** Leaves room in a transaction for one `outlets_version` write per region. */
@@ -57,8 +61,7 @@ export async function runImport<Name extends ImportCollection, Input extends Imp
     reportFailure(report, index, () => {
       const key = target.getKey(input);
       const name = input.name ?? target.getLookup(input).value;
-      // Overlapping imports derive the same id, so they create one record.
-      const derivedId = deriveId(target.orgId, target.collectionName, key);
+      const derivedId = deriveRecordId(target, key);
       const match = selectMatch(candidatesByKey.get(key) ?? [], derivedId, name);
       const id = match?.id ?? derivedId;
       const identity = match?.id ?? key;

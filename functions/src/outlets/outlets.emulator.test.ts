@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { outletSchema } from '@shelfroute/core/records/outlet';
 import { getTaskOutletFields } from '@shelfroute/core/taskFields';
-import { buildCensusOutlet, buildOutlet, buildTask } from '@shelfroute/dev/testing/builders';
+import {
+  buildCensusOutlet,
+  buildDeviceVisit,
+  buildOutlet,
+  buildTask,
+} from '@shelfroute/dev/testing/builders';
 import {
   callAs,
   createTestOrganisation,
@@ -11,6 +16,7 @@ import {
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { fetchOrganisation, fetchRecord } from '../shared/collections';
+import { receiveVisit } from '../visits/receiveVisit';
 import { archiveOutlet } from './archiveOutlet';
 import { completeCensusOutlet } from './completeCensusOutlet';
 import { mergeOutlets } from './mergeOutlets';
@@ -163,6 +169,29 @@ describe('merging', () => {
     await mergeInto(duplicate, survivor);
 
     expect(await fetchTaskAfterTrigger(task)).toMatchObject(getTaskOutletFields(survivor));
+  });
+
+  test('field case 25: an unsent visit submits its task at the survivor', async () => {
+    const [duplicate, survivor] = [await addOutlet(), await addOutlet()];
+    const task = await addRecord('tasks', buildTask, {
+      outlet_id: duplicate.id,
+      assignee_id: org.worker.id,
+    });
+    await mergeInto(duplicate, survivor);
+    await updateOutletTasks(duplicate.id);
+    const visit = await addRecord('visits', buildDeviceVisit, {
+      owner_id: org.worker.id,
+      task_id: task.id,
+      outlet_id: duplicate.id,
+    });
+
+    await receiveVisit(visit.id);
+
+    expect(await fetchRecord('visits', visit.id)).toMatchObject({ outlet_id: survivor.id });
+    expect(await fetchRecord('tasks', task.id)).toMatchObject({
+      outlet_id: survivor.id,
+      status: 'submitted',
+    });
   });
 
   test('makes phones reload the region', async () => {

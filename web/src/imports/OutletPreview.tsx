@@ -2,7 +2,7 @@ import { NativeSelect } from '@mantine/core';
 import { callFunction } from '@shelfroute/client/callFunction';
 import { importOutletsContract, MAX_RECORDS_PER_REQUEST } from '@shelfroute/core/callables/imports';
 import { UNASSIGNED_REGION } from '@shelfroute/core/records/fields';
-import type { OutletImportRecord } from '@shelfroute/core/records/import';
+import { getOutletImportKey, type OutletImportRecord } from '@shelfroute/core/records/import';
 import type { ImportFile } from '@shelfroute/importers/readImportFile';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../hooks/useDependencies';
 import { useFormatters } from '../hooks/useFormatters';
 import { useSession } from '../hooks/useSession';
-import { createBatches, IMPORT_TIMEOUT_MS, type ImportJob } from './importJob';
+import { createBatches, IMPORT_TIMEOUT_MS, type ImportJob, sortByKey } from './importJob';
 import { ImportPreview, type PreviewColumn } from './ImportPreview';
 import { resolveOutletRegions } from './resolveRecords';
 
@@ -42,9 +42,10 @@ export function OutletPreview({ file, onStart }: OutletPreviewProps) {
   ];
 
   function startImport() {
+    const sortedRecords = sortByKey(result.records, getOutletImportKey);
     onStart({
       errors: result.errors,
-      batches: createBatches(result.records, MAX_RECORDS_PER_REQUEST, (records) => {
+      batches: createBatches(sortedRecords, MAX_RECORDS_PER_REQUEST, (records) => {
         const request = { records, default_region: defaultRegion };
         return callFunction(functions, importOutletsContract, request, IMPORT_TIMEOUT_MS);
       }),

@@ -4,13 +4,13 @@ import {
   MAX_RECORDS_PER_REQUEST,
   refreshCatalogueContract,
 } from '@shelfroute/core/callables/imports';
-import type { ProductImportRecord } from '@shelfroute/core/records/import';
+import { getProductImportKey, type ProductImportRecord } from '@shelfroute/core/records/import';
 import type { ImportFile } from '@shelfroute/importers/readImportFile';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '../hooks/useDependencies';
 import { useFormatters } from '../hooks/useFormatters';
-import { createBatches, IMPORT_TIMEOUT_MS, type ImportJob } from './importJob';
+import { createBatches, IMPORT_TIMEOUT_MS, type ImportJob, sortByKey } from './importJob';
 import { ImportPreview, type PreviewColumn } from './ImportPreview';
 
 interface ProductPreviewProps {
@@ -43,9 +43,10 @@ export function ProductPreview({ file, onStart }: ProductPreviewProps) {
   ];
 
   function startImport() {
+    const sortedRecords = sortByKey(file.records, getProductImportKey);
     onStart({
       errors: file.errors,
-      batches: createBatches(file.records, MAX_RECORDS_PER_REQUEST, (records) =>
+      batches: createBatches(sortedRecords, MAX_RECORDS_PER_REQUEST, (records) =>
         callFunction(functions, importProductsContract, { records }, IMPORT_TIMEOUT_MS),
       ),
       finish: () => callFunction(functions, refreshCatalogueContract, {}, IMPORT_TIMEOUT_MS),

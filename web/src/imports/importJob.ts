@@ -1,7 +1,7 @@
 import type { ImportReport } from '@shelfroute/core/records/import';
 import type { ReadError } from '@shelfroute/importers/errors';
 import type { NumberedRecord } from '@shelfroute/importers/readRecords';
-import { chunk } from 'es-toolkit';
+import { chunk, orderBy } from 'es-toolkit';
 
 export const IMPORT_TIMEOUT_MS = 120_000;
 
@@ -28,6 +28,15 @@ export function createBatches<Record>(
     rowNumbers: batch.map(({ rowNumber }) => rowNumber),
     send: () => send(batch.map(({ record }) => record)),
   }));
+}
+
+/** The server finds a batch of neighbouring keys with a single query. */
+export function sortByKey<Record>(
+  records: NumberedRecord<Record>[],
+  getKey: (record: Record) => string,
+): NumberedRecord<Record>[] {
+  const keyedRecords = records.map((numbered) => ({ ...numbered, key: getKey(numbered.record) }));
+  return orderBy(keyedRecords, ['key'], ['asc']);
 }
 
 export function countRows(batches: ImportBatch[]): number {
