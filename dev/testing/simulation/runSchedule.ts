@@ -1,3 +1,4 @@
+import { clearProject } from '../phone/emulatorProject';
 import type { Action } from './actions';
 import { expectNothingLost } from './invariants';
 import { SimulatedPhone } from './SimulatedPhone';
@@ -29,6 +30,8 @@ function performAction(
 
 /** Plays `actions` on a new organisation and phone, heals every fault, and checks the result. */
 export async function runSchedule(actions: Action[]): Promise<void> {
+  // The emulator scans a whole collection for each query, so earlier days would slow this one.
+  await clearProject();
   const server = await SimulatedServer.create();
   const phone = await SimulatedPhone.start(server);
   const worker = new SimulatedWorker(phone, server);
