@@ -23,11 +23,10 @@ export function Viewfinder({ isCapturing, onReadyChange, children, ...cameraProp
   const [hasFailed, setHasFailed] = useState(false);
   const isVisible = useIsScreenVisible();
   const isMounted = (isVisible || Boolean(isCapturing)) && !hasFailed;
-  const { mode } = cameraProps;
 
   useEffect(() => {
     if (isMounted) return () => onReadyChange?.(false);
-  }, [isMounted, mode, onReadyChange]);
+  }, [isMounted, onReadyChange]);
 
   if (hasFailed) {
     return (
@@ -46,7 +45,6 @@ export function Viewfinder({ isCapturing, onReadyChange, children, ...cameraProp
     <View style={styles.viewfinder}>
       {isMounted && (
         <Camera
-          key={mode}
           {...cameraProps}
           onReady={() => onReadyChange?.(true)}
           onError={() => setHasFailed(true)}

@@ -18,11 +18,12 @@ interface Props {
 export function PermissionGate({ name, message, children }: Props) {
   const { t } = useTranslation('media');
   const { state, request, openSettings } = usePermission(name);
-  const isUndetermined = state === 'undetermined';
+  // Android reports an expired one-time grant as denied, yet still shows the prompt.
+  const isMissing = state === 'undetermined' || state === 'denied';
 
   useEffect(() => {
-    if (isUndetermined) void request();
-  }, [isUndetermined, request]);
+    if (isMissing) void request();
+  }, [isMissing, request]);
 
   if (state === 'granted') return children;
   if (state !== 'denied') return null;
