@@ -17,6 +17,8 @@ const ESM_PACKAGES = [
 module.exports = {
   preset: 'jest-expo',
   testMatch: ['**/*.test.tsx'],
-  resolver: 'react-native-worklets/jest/resolver',
+  setupFilesAfterEnv: ['./jest.setup.js'],
+  // The preset does not transform .mjs files, and Firebase imports one.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
 };

@@ -2,7 +2,7 @@ import { SIGN_IN_CODE_LENGTH } from '@shelfroute/core/callables/auth';
 import { formatTimer } from '@shelfroute/core/formatters';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet } from 'react-native';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/base/Button';
 import { useSnackbar } from '../../components/base/Snackbar';
@@ -33,6 +33,7 @@ export function CodeStep({ email, resendAt, onCodeSent, onChangeEmail }: Props) 
   const isSigningIn = verifyCode.isPending || verifyCode.isSuccess;
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onChangeEmail();
       return true;

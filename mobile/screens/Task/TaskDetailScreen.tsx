@@ -58,8 +58,8 @@ function TaskDetail({ task }: { task: LocalTask }) {
       {task.status === 'missed' && (
         <Banner tone="error" icon="clock-alert-outline" message={t('missed')} />
       )}
-      <TaskNotices task={task} />
       <OutletCard task={task} />
+      <TaskNotices task={task} />
       <RequiredSteps task={task} />
     </Screen>
   );

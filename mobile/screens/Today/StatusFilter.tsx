@@ -1,10 +1,19 @@
-import { TASK_STATUSES, type TaskStatus } from '@shelfroute/core/records/task';
 import { useTranslation } from 'react-i18next';
 
 import { Chips } from '../../components/base/Chips';
 import type { LocalTask } from '../../types/records';
 
-export type StatusFilterValue = TaskStatus | 'all';
+/** Statuses that need work come first. */
+const FILTERS = [
+  'all',
+  'in_progress',
+  'planned',
+  'returned',
+  'missed',
+  'submitted',
+  'approved',
+] as const;
+export type StatusFilterValue = (typeof FILTERS)[number];
 
 export function filterTasks(tasks: LocalTask[], filter: StatusFilterValue): LocalTask[] {
   return tasks.filter((task) => filter === 'all' || task.status === filter);
@@ -19,7 +28,7 @@ interface Props {
 /** Offers the statuses that `tasks` have, each with its count. */
 export function StatusFilter({ tasks, value, onChange }: Props) {
   const { t } = useTranslation(['today', 'domain']);
-  const options = (['all', ...TASK_STATUSES] as const).flatMap((filter) => {
+  const options = FILTERS.flatMap((filter) => {
     const taskCount = filterTasks(tasks, filter).length;
     const name = filter === 'all' ? t('filter.all') : t(`domain:status.${filter}`);
     return taskCount > 0 || filter === value
