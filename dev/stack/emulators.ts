@@ -5,10 +5,11 @@ import { join } from 'node:path';
 
 import firebaseConfig from '../../firebase.json';
 import { BUNDLE_MANIFEST, getBundleOptions } from '../../functions/scripts/bundleOptions';
-import { getPorts, LOOPBACK_HOST, PROJECT_ID } from '../ports';
+import { getLocalUrl, getPorts, LOOPBACK_HOST, PROJECT_ID } from '../ports';
 import { getFunctionSecrets, getFunctionSettings, LOOPBACK_VARIABLES } from './environment';
 import { onShutdown } from './lifecycle';
 import { getProjectPath, getWorkDirectory } from './paths';
+import { isPortFree } from './preflight';
 import { startServer } from './processes';
 
 /** The emulator starts a Node process for each concurrent invocation. */
@@ -66,6 +67,12 @@ async function watchFunctions(portOffset: number): Promise<void> {
   await bundler.watch();
 }
 
+async function fetchFirestoreProcessId(portOffset: number): Promise<number> {
+  const response = await fetch(`${getLocalUrl(getPorts(portOffset).hub)}/emulators`);
+  const { firestore } = (await response.json()) as { firestore: { pid: number } };
+  return firestore.pid;
+}
+
 export async function startEmulators(options: EmulatorOptions): Promise<void> {
   const { portOffset, emulatorNames, exportDirectory } = options;
   const workDirectory = getWorkDirectory(portOffset);
@@ -77,6 +84,14 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
   // The CLI locates its hub through a file in TMPDIR, which two stacks must not share.
   const temporaryDirectory = await mkdtemp(join(tmpdir(), 'shelfroute-'));
   onShutdown(() => rm(temporaryDirectory, { recursive: true, force: true }));
+
+  // The CLI leaves Java running when it crashes, or is killed because an invocation never ends.
+  const firestore: { processId?: number } = {};
+  onShutdown(async () => {
+    if (firestore.processId && !(await isPortFree(getPorts(portOffset).firestore))) {
+      process.kill(firestore.processId);
+    }
+  });
 
   const args = ['emulators:start', '--project', PROJECT_ID, '--only', emulatorNames.join()];
   if (exportDirectory) args.push('--import', exportDirectory, '--export-on-exit');
@@ -91,4 +106,5 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
     logPath: join(workDirectory, 'emulators.log'),
     readyPattern: /All emulators ready/,
   });
+  firestore.processId = await fetchFirestoreProcessId(portOffset);
 }
