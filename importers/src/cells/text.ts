@@ -1,6 +1,6 @@
 import { InputError } from '../errors';
+import { SIGNIFICANT_DIGIT_COUNT } from '../limits';
 import { toLookupKey } from '../table/header';
-import { SIGNIFICANT_DIGIT_COUNT } from '../table/readXlsx';
 import type { Cell } from '../table/types';
 
 /** What Excel makes of a long number, such as `4.60123E+12`. The other digits are lost. */

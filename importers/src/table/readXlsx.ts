@@ -1,11 +1,9 @@
 import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
 
 import { InputError } from '../errors';
+import { SIGNIFICANT_DIGIT_COUNT } from '../limits';
 import { toTableRows } from './rows';
 import type { Cell, Sheet } from './types';
-
-/** The precision that Excel displays. Further digits are floating point error. */
-export const SIGNIFICANT_DIGIT_COUNT = 15;
 
 /** The library returns the cell's wall-clock time as UTC, and a bare time as a day in 1899. */
 function formatDateCell(date: Date): string {
