@@ -1,13 +1,11 @@
 import { Progress, Select, Text } from '@mantine/core';
-import { callFunction } from '@shelfroute/client/callFunction';
 import { saveOutletContract } from '@shelfroute/core/callables/outlets';
 import type { Outlet } from '@shelfroute/core/records/outlet';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormModal } from '../../components/FormModal';
-import { useDependencies } from '../../hooks/useDependencies';
+import { useBatchCallable } from '../../hooks/useBatchCallable';
 import { useSession } from '../../hooks/useSession';
 import { notifyError, notifySuccess } from '../../notifications';
 
@@ -18,26 +16,23 @@ interface MoveOutletsDialogProps {
 
 export function MoveOutletsDialog({ outlets, onClose }: MoveOutletsDialogProps) {
   const { t } = useTranslation(['outlets', 'common']);
-  const { functions } = useDependencies();
   const { regions } = useSession().organisation;
   const [region, setRegion] = useState(regions[0] ?? '');
-  const [movedCount, setMovedCount] = useState(0);
   const count = outlets.length;
+  const move = useBatchCallable(saveOutletContract);
 
-  const move = useMutation({
-    // One at a time, because each move updates the organisation's `outlets_version`.
-    mutationFn: async () => {
-      for (const outlet of outlets.slice(movedCount)) {
-        await callFunction(functions, saveOutletContract, { ...outlet, region });
-        setMovedCount((previousCount) => previousCount + 1);
-      }
-    },
-    onSuccess: () => {
-      notifySuccess(t('move.done', { count, region }));
-      onClose();
-    },
-    onError: notifyError,
-  });
+  function moveOutlets() {
+    move.mutate(
+      outlets.map((outlet) => ({ ...outlet, region })),
+      {
+        onSuccess: () => {
+          notifySuccess(t('move.done', { count, region }));
+          onClose();
+        },
+        onError: notifyError,
+      },
+    );
+  }
 
   return (
     <FormModal
@@ -47,7 +42,7 @@ export function MoveOutletsDialog({ outlets, onClose }: MoveOutletsDialogProps) 
       isPending={move.isPending}
       onSubmit={(event) => {
         event.preventDefault();
-        move.mutate();
+        moveOutlets();
       }}
       onClose={onClose}
     >
@@ -57,10 +52,12 @@ export function MoveOutletsDialog({ outlets, onClose }: MoveOutletsDialogProps) 
         data={regions}
         value={region}
         allowDeselect={false}
-        disabled={move.isPending || movedCount > 0}
+        disabled={move.isPending}
         onChange={(value) => setRegion(value ?? region)}
       />
-      {!move.isIdle && <Progress aria-label={t('move.title')} value={(movedCount / count) * 100} />}
+      {!move.isIdle && (
+        <Progress aria-label={t('move.title')} value={(move.completedCount / count) * 100} />
+      )}
     </FormModal>
   );
 }
