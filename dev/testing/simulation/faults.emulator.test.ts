@@ -1,7 +1,6 @@
 import fc from 'fast-check';
-import { beforeAll, test } from 'vitest';
+import { test } from 'vitest';
 
-import { loadRules } from '../phone/emulatorProject';
 import { schedule } from './actions';
 import { runSchedule } from './runSchedule';
 
@@ -9,8 +8,6 @@ import { runSchedule } from './runSchedule';
 const scheduleCount = Number(process.env.FAULT_SCHEDULE_COUNT ?? 12);
 const seed = Number(process.env.FAULT_SEED ?? 1);
 const TIMEOUT_PER_SCHEDULE_MS = 30_000;
-
-beforeAll(loadRules);
 
 test(
   `no finished work is lost, changed or doubled in ${scheduleCount} faulty days from seed ${seed}`,
@@ -20,5 +17,7 @@ test(
       numRuns: scheduleCount,
       seed,
       includeErrorInReport: true,
+      // Shrinking replays hundreds of schedules, and would end in a timeout instead of a report.
+      endOnFailure: true,
     }),
 );
