@@ -3,11 +3,8 @@ import { browserLocalPersistence, connectAuthEmulator, initializeAuth } from 'fi
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
-import { StrictMode } from 'react';
-import { createRoot } from 'react-dom/client';
 
-import { App } from '../../web/src/App';
-import { AppProviders } from '../../web/src/AppProviders';
+import { renderPanel } from '../../web/src/renderPanel';
 import { getLocalUrl, LOOPBACK_HOST, PROJECT_ID } from '../ports';
 import { localPorts } from './localPorts';
 import { TestLoginMenu } from './TestLoginMenu';
@@ -22,11 +19,4 @@ connectFunctionsEmulator(functions, LOOPBACK_HOST, localPorts.functions);
 connectFirestoreEmulator(getFirestore(firebaseApp), LOOPBACK_HOST, localPorts.firestore);
 lite.connectFirestoreEmulator(lite.getFirestore(firebaseApp), LOOPBACK_HOST, localPorts.firestore);
 
-createRoot(document.getElementById('root')!).render(
-  <StrictMode>
-    <AppProviders dependencies={{ firebaseApp, auth, functions, mapStyle: townMapStyle }}>
-      <App />
-      <TestLoginMenu />
-    </AppProviders>
-  </StrictMode>,
-);
+renderPanel({ firebaseApp, auth, functions, mapStyle: townMapStyle }, <TestLoginMenu />);

@@ -50,6 +50,7 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
   );
 
   const scrollRef = useRef<HTMLDivElement>(null);
+  // eslint-disable-next-line react-hooks/incompatible-library -- The build does not use React Compiler.
   const virtualizer = useVirtualizer({
     count: rows.length,
     getScrollElement: () => scrollRef.current,
@@ -64,7 +65,8 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
   const isAllSelected = rows.every(({ id }) => selection.has(id));
 
   function renderRow(index: number) {
-    const row = sortedRows[index]!;
+    const row = sortedRows[index];
+    if (!row) return null;
     const isSelected = selection.has(row.id);
     return (
       <Table.Tr
@@ -127,7 +129,9 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
                     aria-label={t('table.selectAll')}
                     checked={isAllSelected}
                     indeterminate={!isAllSelected && selection.size > 0}
-                    onChange={() => onSelectionChange(isAllSelected ? [] : rows.map(({ id }) => id))}
+                    onChange={() =>
+                      onSelectionChange(isAllSelected ? [] : rows.map(({ id }) => id))
+                    }
                   />
                 </Table.Th>
               )}

@@ -40,8 +40,9 @@ export function MapCanvas({ label, points, children }: MapCanvasProps) {
   const [hasError, setHasError] = useState(false);
 
   useEffect(() => {
+    if (!containerRef.current) return;
     const newMap = new MapLibreMap({
-      container: containerRef.current!,
+      container: containerRef.current,
       style: mapStyle ?? PLAIN_STYLE,
       dragRotate: false,
       locale: {

@@ -1,14 +1,12 @@
 import { Fieldset, Stack } from '@mantine/core';
-import { canVisitOutlet } from '@shelfroute/core/assignment';
 import {
   createTasksContract,
   MAX_TASKS_PER_ASSIGNMENT,
   MAX_TASKS_PER_REQUEST,
 } from '@shelfroute/core/callables/tasks';
 import { getErrorCode } from '@shelfroute/core/errors';
-import type { Outlet } from '@shelfroute/core/records/outlet';
 import { chunk } from 'es-toolkit';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormModal } from '../../../components/FormModal';
@@ -27,6 +25,7 @@ import {
   type TaskValues,
   toTaskDetails,
 } from './taskValues';
+import { useOutletPredicate } from './useOutletPredicate';
 import { useValidatedForm } from './useValidatedForm';
 import { WorkerSelect } from './WorkerSelect';
 import { WorkFields } from './WorkFields';
@@ -58,10 +57,7 @@ export function CreateTasksModal({ workerId, outletId, day, onClose }: CreateTas
     (values) => getTaskErrors(values, time_zone, Date.now()),
   );
   const { assignee_id, outlet_ids } = form.getValues();
-  const isSelectable = useCallback(
-    (outlet: Outlet) => canVisitOutlet(outlet, assignee_id ?? ''),
-    [assignee_id],
-  );
+  const isSelectable = useOutletPredicate(assignee_id);
 
   // The server derives each task's id from this and the task's details, so a retry creates no
   // duplicates. Changed details would, so they are locked once any task may have been stored.

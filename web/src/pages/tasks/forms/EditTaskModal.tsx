@@ -1,8 +1,5 @@
-import { canVisitOutlet } from '@shelfroute/core/assignment';
 import { updateTaskContract } from '@shelfroute/core/callables/tasks';
-import type { Outlet } from '@shelfroute/core/records/outlet';
 import type { Task } from '@shelfroute/core/records/task';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormModal } from '../../../components/FormModal';
@@ -11,6 +8,7 @@ import { useCallable } from '../../../hooks/useCallable';
 import { useSession } from '../../../hooks/useSession';
 import { DueWindowFields } from './DueWindowFields';
 import { getTaskErrors, type TaskValues, toTaskDetails, toTaskValues } from './taskValues';
+import { useOutletPredicate } from './useOutletPredicate';
 import { useValidatedForm } from './useValidatedForm';
 import { WorkerSelect } from './WorkerSelect';
 import { WorkFields } from './WorkFields';
@@ -23,10 +21,7 @@ export function EditTaskModal({ task, onClose }: { task: Task; onClose: () => vo
     getTaskErrors(values, time_zone, -Infinity),
   );
   const { assignee_id, outlet_ids } = form.getValues();
-  const isSelectable = useCallback(
-    (outlet: Outlet) => canVisitOutlet(outlet, assignee_id ?? ''),
-    [assignee_id],
-  );
+  const isSelectable = useOutletPredicate(assignee_id);
   const updateTask = useCallable(updateTaskContract, {
     successMessage: t('edit.success'),
     onSuccess: onClose,

@@ -1,5 +1,6 @@
 import { MAX_TASKS_PER_ASSIGNMENT, type TaskDetails } from '@shelfroute/core/callables/tasks';
 import { addDays, getDay, getTimeOfDay, toInstant } from '@shelfroute/core/days';
+import { idSchema } from '@shelfroute/core/records/fields';
 import type { Task } from '@shelfroute/core/records/task';
 
 import {
@@ -74,7 +75,7 @@ export function toTaskDetails(values: TaskValues, timeZone: string): TaskDetails
   const details = {
     ...toWorkDetails(values),
     ...getDueWindow(values, timeZone),
-    assignee_id: values.assignee_id!,
+    assignee_id: idSchema.parse(values.assignee_id),
   };
   return values.outlet_ids.map((outlet_id) => ({ ...details, outlet_id }));
 }

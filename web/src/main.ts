@@ -1,11 +1,8 @@
 import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
 import { getFunctions } from 'firebase/functions';
-import { StrictMode } from 'react';
-import { createRoot } from 'react-dom/client';
 
-import { App } from './App';
-import { AppProviders } from './AppProviders';
+import { renderPanel } from './renderPanel';
 import { parseSettings } from './settings';
 
 const settings = parseSettings(import.meta.env);
@@ -13,17 +10,10 @@ const firebaseApp = initializeApp({
   apiKey: settings.VITE_FIREBASE_API_KEY,
   projectId: settings.VITE_FIREBASE_PROJECT_ID,
 });
-const dependencies = {
+
+renderPanel({
   firebaseApp,
   auth: initializeAuth(firebaseApp, { persistence: browserLocalPersistence }),
   functions: getFunctions(firebaseApp, settings.VITE_FUNCTIONS_REGION),
   mapStyle: settings.VITE_MAP_STYLE_URL,
-};
-
-createRoot(document.getElementById('root')!).render(
-  <StrictMode>
-    <AppProviders dependencies={dependencies}>
-      <App />
-    </AppProviders>
-  </StrictMode>,
-);
+});
