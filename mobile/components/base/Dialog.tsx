@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { colors, radii, spacing } from '../../constants/theme';
 import { Button } from './Button';
+import { KeyboardOverlay } from './KeyboardOverlay';
 import { Text } from './Text';
 
 interface Props {
@@ -22,31 +23,31 @@ export function Dialog({ isVisible, title, message, onDismiss, children }: Props
 
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
-        <View style={styles.passThrough}>
-          <Modal
-            visible={isVisible}
-            onDismiss={onDismiss}
-            overlayAccessibilityLabel={t('close')}
-            style={styles.overlay}
-            contentContainerStyle={styles.container}
+      <KeyboardOverlay>
+        <Modal
+          visible={isVisible}
+          onDismiss={onDismiss}
+          overlayAccessibilityLabel={t('close')}
+          style={styles.overlay}
+          contentContainerStyle={styles.container}
+        >
+          <ScrollView
+            role="dialog"
+            aria-label={title}
+            keyboardShouldPersistTaps="handled"
+            style={styles.card}
+            contentContainerStyle={styles.content}
           >
-            <ScrollView
-              role="dialog"
-              aria-label={title}
-              keyboardShouldPersistTaps="handled"
-              style={styles.card}
-              contentContainerStyle={styles.content}
-            >
+            <View style={styles.titles}>
               <Text variant="title" role="heading">
                 {title}
               </Text>
               {Boolean(message) && <Text color="muted">{message}</Text>}
-              {children}
-            </ScrollView>
-          </Modal>
-        </View>
-      </KeyboardAvoidingView>
+            </View>
+            {children}
+          </ScrollView>
+        </Modal>
+      </KeyboardOverlay>
     </Portal>
   );
 }
@@ -85,7 +86,6 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  passThrough: { flex: 1, pointerEvents: 'box-none' },
   overlay: { justifyContent: 'flex-end' },
   container: { flexShrink: 1 },
   card: {
@@ -94,5 +94,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     borderRadius: radii.card,
   },
+  titles: { gap: spacing.xs },
   content: { padding: spacing.lg, gap: spacing.md },
 });

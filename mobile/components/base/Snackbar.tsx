@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { KeyboardOverlay } from './KeyboardOverlay';
 import type { Action } from './States';
 
 const DURATION_MS = 4000;
@@ -34,18 +35,20 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   return (
     <SnackbarContext value={controls}>
       <Portal.Host>{children}</Portal.Host>
-      {message && (
-        <Snackbar
-          key={message.id}
-          visible
-          duration={DURATION_MS}
-          action={message.action}
-          onDismiss={() => setMessage(null)}
-          wrapperStyle={styles.wrapper}
-        >
-          {message.text}
-        </Snackbar>
-      )}
+      <KeyboardOverlay>
+        {message && (
+          <Snackbar
+            key={message.id}
+            visible
+            duration={DURATION_MS}
+            action={message.action}
+            onDismiss={() => setMessage(null)}
+            wrapperStyle={styles.wrapper}
+          >
+            {message.text}
+          </Snackbar>
+        )}
+      </KeyboardOverlay>
     </SnackbarContext>
   );
 }

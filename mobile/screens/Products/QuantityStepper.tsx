@@ -73,8 +73,6 @@ export function QuantityStepper({
         maxLength={MAX_QUANTITY_LENGTH}
         maxFontSizeMultiplier={1.15}
         selectTextOnFocus
-        placeholder="–"
-        placeholderTextColor={colors.muted}
         value={typedText ?? String(quantity ?? '')}
         onChangeText={handleChangeText}
         onFocus={() => setIsFocused(true)}

@@ -70,7 +70,7 @@ function StockList({ visit }: { visit: LocalVisit }) {
   );
 
   return (
-    <ProductStepLayout visit={visit} step="stock" footer={footer}>
+    <ProductStepLayout visit={visit} step="stock" footer={rows.length > 0 && footer}>
       {(editProduct) => (
         <SegmentedList
           items={rows}
@@ -121,7 +121,6 @@ function StockLineRow({
           productName={product.name}
           quantity={quantity}
           onChange={handleChange}
-          onRemove={() => editor.removeLine(product)}
         />
       }
       onPress={onPress}

@@ -87,22 +87,8 @@ function NotPossibleForm({ contents }: { contents: VisitContents }) {
           onPress={(value) => saveDraft({ reason: value, comment })}
         />
         {showsErrors && !reason && <FieldError message={t('notPossible.reason_required')} />}
-      </Card>
-      <Card>
-        <Text variant="heading">{t('notPossible.photo')}</Text>
-        <PhotoField
-          target={{ visitId: visit.id, questionId: null }}
-          hasError={visibleErrors.includes('photo_required')}
-        />
-        {visibleErrors.includes('photo_required') && (
-          <FieldError message={t('notPossible.photo_required')} />
-        )}
-      </Card>
-      <Card>
-        <Text variant="heading">{t('notPossible.comment')}</Text>
         <TextField
           label={t('notPossible.comment')}
-          isLabelHidden
           multiline
           maxLength={MAX_TEXT_LENGTH}
           placeholder={t('notPossible.commentPlaceholder')}
@@ -114,6 +100,16 @@ function NotPossibleForm({ contents }: { contents: VisitContents }) {
           }
           onChangeText={(text) => saveDraft({ reason, comment: text })}
         />
+      </Card>
+      <Card>
+        <Text variant="heading">{t('notPossible.photo')}</Text>
+        <PhotoField
+          target={{ visitId: visit.id, questionId: null }}
+          hasError={visibleErrors.includes('photo_required')}
+        />
+        {visibleErrors.includes('photo_required') && (
+          <FieldError message={t('notPossible.photo_required')} />
+        )}
       </Card>
     </Screen>
   );
