@@ -6,7 +6,8 @@ import { JSON_LIST, selectNumber, selectRecord, selectRecords } from './rows';
 export async function insertVisit(sql: SqlExecutor, visit: LocalVisit): Promise<void> {
   await sql.run(
     `INSERT INTO visits (id, task_id, outlet_id, sequence, record)
-     SELECT ?1, ?2, ?3, coalesce(max(sequence), 0) + 1, '' FROM visits WHERE task_id = ?2`,
+     SELECT ?1, ?2, ?3, coalesce(max(sequence), 0) + 1, ''
+     FROM visits WHERE task_id = ?2 AND sequence > 0`,
     [visit.id, visit.task_id, visit.outlet_id],
   );
   await updateVisit(sql, visit);

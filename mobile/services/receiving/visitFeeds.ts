@@ -79,16 +79,18 @@ function createVisitFeed(field: 'received_at' | 'reviewed_at'): RunFeed {
       where('owner_id', '==', userId),
       where(field, '>', cursor ? cursor - CURSOR_OVERLAP_MS : Date.now() - HISTORY_PERIOD_MS),
     );
-    const storedIds = new Set<string>();
+    const storedStatuses = new Map<string, Visit['review_status']>();
     await consumeQuery(signal, visitsQuery, async (allVisits) => {
-      const visits = allVisits.filter((visit) => !storedIds.has(visit.id));
+      const visits = allVisits.filter(
+        ({ id, review_status }) => storedStatuses.get(id) !== review_status,
+      );
       if (visits.length === 0) return;
-      await downloadUnknownVisits(context, visits);
+      if (field === 'received_at') await downloadUnknownVisits(context, visits);
       await database.write(['visits'], async (sql) => {
         for (const visit of visits) await storeReview(sql, visit);
         await setSetting(sql, cursorKey, allVisits.at(-1)?.[field] ?? null);
       });
-      visits.forEach((visit) => storedIds.add(visit.id));
+      visits.forEach((visit) => storedStatuses.set(visit.id, visit.review_status));
     });
   };
 }

@@ -63,6 +63,17 @@ test('sends a census outlet before the visit to it', async () => {
   await expectPolled(() => phone.getBadgeCount()).toBe(0);
 });
 
+test('sends text that ends in half of an emoji', async () => {
+  const { phone } = await createWorkday();
+
+  const outletId = await saveCensusOutlet(phone.context, {
+    details: buildCensusOutlet({ notes: '🙂🙂'.slice(0, 3) }),
+    facadePhoto: await phone.hardware.capturePhoto(),
+  });
+
+  await expectPolled(() => fetchRecord('outlets', outletId)).toMatchObject({ notes: '🙂\uFFFD' });
+});
+
 test('field case 4: a retry after a lost acknowledgement leaves the visit approved', async () => {
   const { phone, manager, visitId } = await queueVisit();
   phone.network.nextFaults = ['lost_acknowledgement'];

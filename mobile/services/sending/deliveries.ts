@@ -35,10 +35,21 @@ const EMPTY_ENTRIES = {
   not_possible_comment: '',
 };
 
+/** With the `u` flag, this matches only half of a surrogate pair, such as a truncated emoji. */
+const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
+
+/** Firestore stores UTF-8, so one lone surrogate could make it reject a visit on every attempt. */
+function toWellFormed(record: object): object {
+  const json = JSON.stringify(record, (_, value: unknown) =>
+    typeof value === 'string' ? value.replace(LONE_SURROGATE_PATTERN, '\uFFFD') : value,
+  );
+  return JSON.parse(json) as object;
+}
+
 function writeDocuments({ firebase }: UserContext, writes: DocumentWrite[]): Promise<void> {
   const batch = writeBatch(firebase.liteFirestore);
   for (const [collection, record] of writes)
-    batch.set(doc(firebase.liteFirestore, collection, record.id), record);
+    batch.set(doc(firebase.liteFirestore, collection, record.id), toWellFormed(record));
   return awaitResponse(batch.commit());
 }
 

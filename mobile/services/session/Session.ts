@@ -20,7 +20,8 @@ export class Session {
   private readonly receiver;
   private readonly statusReporter;
   private subscriptions: Unsubscribe[] = [];
-  private wasOffline = false;
+  /** Null until the first report. */
+  private isOnline: boolean | null = null;
   private isStopped = false;
 
   constructor(
@@ -69,6 +70,7 @@ export class Session {
   async refresh(): Promise<void> {
     const { database, firebase, userId } = this.context;
     this.retryNow();
+    if (this.isOnline) await this.reconnectListeners();
     // Tasks arrive through their listener, on the connection that this read confirms.
     await fetchRecord(getReference(firebase.firestore, 'users', userId));
     await database.write(['cursors'], (sql) => setSetting(sql, 'last_sync_at', Date.now()));
@@ -91,10 +93,11 @@ export class Session {
   }
 
   private handleConnectivity(isOnline: boolean): void {
-    const isReconnect = isOnline && this.wasOffline;
-    this.wasOffline = !isOnline;
+    const wasOnline = this.isOnline;
+    this.isOnline = isOnline;
+    if (isOnline === wasOnline) return;
     if (!isOnline) return this.sender.pause();
-    if (isReconnect) this.reconnectListeners().catch(ignoreError);
+    if (wasOnline === false) this.reconnectListeners().catch(ignoreError);
     this.retryNow();
   }
 

@@ -52,10 +52,12 @@ export class SessionManager {
   /** Unsent work stays on the phone for its owner. With none, the user's data is deleted. */
   signOut(): Promise<void> {
     return this.runInOrder(async () => {
+      const { auth } = this.dependencies.firebase;
       const context = this.session?.context;
       const unsentWork = await context?.database.read(getUnsentWork);
-      await signOut(this.dependencies.firebase.auth);
-      await this.activate(null);
+      // Closed first, so that no item is sent without a token and taken for refused.
+      await this.closeSession();
+      await signOut(auth).finally(() => this.activate(auth.currentUser?.uid ?? null));
       if (context && unsentWork?.itemCount === 0 && unsentWork.openVisitCount === 0)
         await deleteUserData(this.dependencies, context.userId);
       await this.dependencies.backgroundScheduler.unregister();
