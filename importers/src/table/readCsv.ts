@@ -11,7 +11,8 @@ const DELIMITERS = [';', '\t', '|', ','];
 const SAMPLE_LENGTH = 100_000;
 
 function parseRows(text: string, options: Options): string[][] {
-  return parse(text, {
+  // The library's own string encoder needs about ten times the memory.
+  return parse(new TextEncoder().encode(text), {
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,

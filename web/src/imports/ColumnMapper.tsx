@@ -41,7 +41,7 @@ export function ColumnMapper({ kind, columns, mapping, onChange }: ColumnMapperP
           {t('review.columnsHint')}
         </Text>
       </Title>
-      <SimpleGrid minColWidth={160} spacing="sm" mah={MAX_HEIGHT} style={{ overflowY: 'auto' }}>
+      <SimpleGrid minColWidth={140} spacing="sm" mah={MAX_HEIGHT} style={{ overflowY: 'auto' }}>
         {columns.map(({ header, example }, index) =>
           header === '' && example === '' ? null : (
             <NativeSelect

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DataTable } from '../components/DataTable';
 
-export const PREVIEW_HEIGHT = 288;
+export const PREVIEW_HEIGHT = 312;
 export const ROW_NUMBER_WIDTH = 84;
 
 export interface RowError {

@@ -1,4 +1,5 @@
 import { Modal } from '@mantine/core';
+import { spacing } from '@shelfroute/core/theme';
 import type { ImportKind } from '@shelfroute/importers/kinds/formats';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,8 +32,7 @@ export function ImportDialog({ kind, onClose }: { kind: ImportKind; onClose: () 
       opened
       title={t(`title.${kind}`)}
       size={file && !run ? WIDE_WIDTH : NARROW_WIDTH}
-      yOffset="md"
-      centered
+      xOffset={spacing.xl}
       onClose={onClose}
       closeOnClickOutside={!file}
       closeOnEscape={!isRunning}

@@ -1,5 +1,5 @@
-import { Box, Button, Group, Stack, Text } from '@mantine/core';
-import { formatErrorCause } from '@shelfroute/importers/errors';
+import { Button, Group, Stack, Text } from '@mantine/core';
+import { formatErrorCause, type ReadError } from '@shelfroute/importers/errors';
 import type { ImportField } from '@shelfroute/importers/kinds/formats';
 import type { ReadResult } from '@shelfroute/importers/readRecords';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -48,10 +48,18 @@ export function ImportPreview<Record>({
   const views = (['ready', 'errors'] as const).filter((name) => counts[name] > 0);
   const view = views.includes(selectedView) ? selectedView : views[0];
 
+  function formatFileError(error: ReadError): string {
+    if (error.code !== 'missing_column') return formatErrorCause(error, locale);
+    const fields = String(error.parameters.fields).split(' / ') as ImportField[];
+    return t('review.missingColumn', {
+      fields: fields.map((field) => t(`field.${field}`)).join(' / '),
+    });
+  }
+
   return (
     <Stack gap="sm">
       {fileErrors.map((error, index) => (
-        <ErrorAlert key={index} message={formatErrorCause(error, locale)} />
+        <ErrorAlert key={index} message={formatFileError(error)} />
       ))}
       {view && (
         <>
@@ -72,31 +80,29 @@ export function ImportPreview<Record>({
               </Text>
             )}
           </Group>
-          <Box h={PREVIEW_HEIGHT}>
-            {view === 'errors' ? (
-              <ErrorTable errors={rowErrors} />
-            ) : (
-              <DataTable
-                label={t('review.ready')}
-                rows={rows}
-                maxHeight={PREVIEW_HEIGHT}
-                columns={[
-                  {
-                    key: 'row',
-                    header: t('review.row'),
-                    width: ROW_NUMBER_WIDTH,
-                    render: ({ id }) => id,
-                  },
-                  ...columns.map(({ field, render, ...layout }) => ({
-                    ...layout,
-                    key: field,
-                    header: t(`field.${field}`),
-                    render: ({ record }: { record: Record }) => render(record),
-                  })),
-                ]}
-              />
-            )}
-          </Box>
+          {view === 'errors' ? (
+            <ErrorTable errors={rowErrors} />
+          ) : (
+            <DataTable
+              label={t('review.ready')}
+              rows={rows}
+              maxHeight={PREVIEW_HEIGHT}
+              columns={[
+                {
+                  key: 'row',
+                  header: t('review.row'),
+                  width: ROW_NUMBER_WIDTH,
+                  render: ({ id }) => id,
+                },
+                ...columns.map(({ field, render, ...layout }) => ({
+                  ...layout,
+                  key: field,
+                  header: t(`field.${field}`),
+                  render: ({ record }: { record: Record }) => render(record),
+                })),
+              ]}
+            />
+          )}
           <Group align="flex-end" mt={4}>
             {settings}
             <Button ml="auto" disabled={rows.length === 0} onClick={onImport}>

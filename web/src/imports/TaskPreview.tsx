@@ -38,12 +38,10 @@ function useResolvedTasks(file: ImportFile<'tasks'>) {
 
 export function TaskPreview({ file, onStart }: TaskPreviewProps) {
   const { t } = useTranslation(['imports', 'domain']);
-  const { formatDate, formatTime } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const { functions } = useDependencies();
   const { organisation } = useSession();
   const query = useResolvedTasks(file);
-  const formatInstant = (instant: number) =>
-    `${formatDate(instant, 'withYear')}, ${formatTime(instant)}`;
 
   const columns: PreviewColumn<ResolvedTask>[] = [
     { field: 'worker_email', render: (task) => task.workerName },
@@ -53,8 +51,8 @@ export function TaskPreview({ file, onStart }: TaskPreviewProps) {
       field: 'steps',
       render: ({ details }) => details.steps.map((step) => t(`domain:step.${step}`)).join(', '),
     },
-    { field: 'due_from', width: 180, render: ({ details }) => formatInstant(details.due_from) },
-    { field: 'due_to', width: 190, render: ({ details }) => formatInstant(details.due_to) },
+    { field: 'due_from', width: 130, render: ({ details }) => formatDateTime(details.due_from) },
+    { field: 'due_to', width: 140, render: ({ details }) => formatDateTime(details.due_to) },
   ];
 
   async function sendTasks(resolvedTasks: ResolvedTask[]): Promise<ImportReport> {
