@@ -63,18 +63,24 @@ export function Header({ title, subtitle, trailing, offlineMessage }: Props) {
 export function TabHeader({ title, subtitle, trailing, offlineMessage }: Props) {
   return (
     <HeaderFrame offlineMessage={offlineMessage}>
-      <View style={styles.tabRow}>
-        <View style={styles.titles}>
-          {Boolean(subtitle) && (
-            <Text color="muted" numberOfLines={1}>
-              {subtitle}
-            </Text>
-          )}
-          <Text variant="display" role="heading" numberOfLines={1} adjustsFontSizeToFit>
+      <View style={styles.tabHeader}>
+        {Boolean(subtitle) && (
+          <Text color="muted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+        <View style={styles.tabRow}>
+          <Text
+            variant="display"
+            role="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.titles}
+          >
             {title}
           </Text>
+          {trailing}
         </View>
-        {trailing}
       </View>
     </HeaderFrame>
   );
@@ -94,13 +100,12 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  tabRow: {
+  tabHeader: {
     minHeight: 80,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  tabRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
 });
