@@ -9,14 +9,14 @@ const CACHE_WRITE_INTERVAL_MS = 10_000;
 
 export interface DirectorySource<Record> {
   cache: DirectoryCache<Record>;
-  /** Reads every record, in any order. Called only when the cache is empty. */
-  download: () => Promise<DirectorySnapshot<Record>>;
+  /** Reads in bulk what precedes the returned cursor and follows `cursor`; with null, everything. */
+  download: (cursor: ChangeCursor | null) => Promise<DirectorySnapshot<Record>>;
   listen: (cursor: ChangeCursor, observer: ChangeObserver<Record>) => () => void;
 }
 
-export interface DirectoryState<Record> {
+interface DirectoryState<Record> {
   data: Record[] | undefined;
-  error: Error | null;
+  error: unknown;
 }
 
 /**
@@ -28,7 +28,7 @@ export class DirectoryStore<Record extends NamedRecord> {
   private state: DirectoryState<Record> = { data: undefined, error: null };
   private snapshot: DirectorySnapshot<Record> | null = null;
   private cachedSnapshot: DirectorySnapshot<Record> | null = null;
-  private initialLoad: Promise<DirectorySnapshot<Record>> | null = null;
+  private pendingCatchUp: Promise<void> | null = null;
   private connection: AbortController | null = null;
 
   constructor(private readonly source: DirectorySource<Record>) {}
@@ -48,37 +48,41 @@ export class DirectoryStore<Record extends NamedRecord> {
     this.connection?.abort();
     this.connection = new AbortController();
     if (this.state.error) this.publish(null);
-    this.connect(this.connection.signal).catch((error: Error) => {
-      this.initialLoad = null;
-      this.publish(error);
-    });
+    void this.connect(this.connection.signal);
   };
 
-  private async loadSnapshot(): Promise<DirectorySnapshot<Record>> {
-    this.cachedSnapshot = await this.source.cache.readSnapshot();
-    if (this.cachedSnapshot) return this.cachedSnapshot;
-    const { records, cursor } = await this.source.download();
-    return { records: applyChanges([], records), cursor };
-  }
-
   private async connect(signal: AbortSignal): Promise<void> {
-    const initialSnapshot = await (this.initialLoad ??= this.loadSnapshot());
-    if (signal.aborted) return;
-    let snapshot = (this.snapshot ??= initialSnapshot);
-    // An empty snapshot proves nothing until the listener has answered.
-    if (snapshot.records.length > 0) this.publish(null);
+    await (this.pendingCatchUp ??= this.catchUp());
+    // A failed catch-up leaves any earlier snapshot, which the listener updates once it is online.
+    if (signal.aborted || !this.snapshot) return;
 
     const writeCache = throttle(() => this.writeCache(), CACHE_WRITE_INTERVAL_MS, { signal });
-    const stopListening = this.source.listen(snapshot.cursor, {
-      onChanges: (changes, cursor) => {
-        if (changes.length > 0)
-          this.snapshot = snapshot = { records: applyChanges(snapshot.records, changes), cursor };
-        this.publish(null);
+    const stopListening = this.source.listen(this.snapshot.cursor, {
+      onChanges: (records, cursor) => {
+        this.update({ records, cursor });
         writeCache();
       },
       onError: (error) => this.publish(error),
     });
     signal.addEventListener('abort', stopListening);
+  }
+
+  private async catchUp(): Promise<void> {
+    try {
+      this.snapshot ??= this.cachedSnapshot = await this.source.cache.readSnapshot();
+      this.publish(null);
+      this.update(await this.source.download(this.snapshot?.cursor ?? null));
+    } catch (error) {
+      this.publish(error);
+    } finally {
+      this.pendingCatchUp = null;
+    }
+  }
+
+  private update({ records, cursor }: DirectorySnapshot<Record>): void {
+    if (!this.snapshot || records.length > 0)
+      this.snapshot = { records: applyChanges(this.snapshot?.records ?? [], records), cursor };
+    this.publish(null);
   }
 
   private writeCache(): void {
@@ -87,7 +91,7 @@ export class DirectoryStore<Record extends NamedRecord> {
     void this.source.cache.writeSnapshot(this.snapshot);
   }
 
-  private publish(error: Error | null): void {
+  private publish(error: unknown): void {
     const data = this.snapshot?.records;
     if (data === this.state.data && error === this.state.error) return;
     this.state = { data, error };

@@ -36,11 +36,19 @@ function LegendItem({ name, dayCounts, filters }: LegendItemProps) {
   const { formatNumber } = useFormatters();
   const days = dayCounts.filter((counts) => counts[name] > 0);
   const total = days.reduce((sum, counts) => sum + counts[name], 0);
-  const range = { from: days[0]?.day ?? filters.range.from, to: days.at(-1)?.day ?? filters.range.to };
+  const range = {
+    from: days[0]?.day ?? filters.range.from,
+    to: days.at(-1)?.day ?? filters.range.to,
+  };
 
   if (name === 'to_do' && total === 0) return null;
   return (
-    <Anchor component={Link} to={getTasksLink({ ...filters, range }, name === 'to_do' ? 'not_done' : name)} size="xs" c="dimmed">
+    <Anchor
+      component={Link}
+      to={getTasksLink({ ...filters, range }, name === 'to_do' ? 'not_done' : name)}
+      size="xs"
+      c="dimmed"
+    >
       <Group gap={4} h={24} wrap="nowrap">
         <Box w={10} h={10} bdrs={5} bg={SERIES_COLORS[name]} />
         {t(`series.${name}`)}{' '}
@@ -52,13 +60,25 @@ function LegendItem({ name, dayCounts, filters }: LegendItemProps) {
   );
 }
 
-export function VisitsByDay({ summary, filters }: { summary: StatisticsSummary; filters: ScopeFilterValues }) {
+export function VisitsByDay({
+  summary,
+  filters,
+}: {
+  summary: StatisticsSummary;
+  filters: ScopeFilterValues;
+}) {
   const { t } = useTranslation('dashboard');
   const { formatDay, formatNumber } = useFormatters();
   const dayCounts = getDayCounts(summary.days, useToday());
-  const series = SERIES_NAMES.map((name) => ({ name, label: t(`series.${name}`), color: SERIES_COLORS[name] }));
+  const series = SERIES_NAMES.map((name) => ({
+    name,
+    label: t(`series.${name}`),
+    color: SERIES_COLORS[name],
+  }));
   const formatTick = (day: string) =>
-    dayCounts.length > MAX_SHORT_LABEL_DAY_COUNT ? formatDay(day) : String(new Date(day).getUTCDate());
+    dayCounts.length > MAX_SHORT_LABEL_DAY_COUNT
+      ? formatDay(day)
+      : String(new Date(day).getUTCDate());
 
   if (!hasActivity(summary.totals))
     return (
@@ -82,10 +102,15 @@ export function VisitsByDay({ summary, filters }: { summary: StatisticsSummary; 
         tickLine="none"
         valueFormatter={formatNumber}
         xAxisProps={{ tickFormatter: formatTick }}
-        yAxisProps={{ allowDecimals: false, width: 'auto' }}
+        yAxisProps={{ allowDecimals: false, width: 44 }}
         tooltipProps={{
           content: ({ label, payload }) => (
-            <ChartTooltip label={label && formatDay(String(label), 'long')} payload={payload} series={series} valueFormatter={formatNumber} />
+            <ChartTooltip
+              label={label && formatDay(String(label), 'long')}
+              payload={payload}
+              series={series}
+              valueFormatter={formatNumber}
+            />
           ),
         }}
         barChartProps={{ title: t('byDay') }}

@@ -1,7 +1,7 @@
 import { Button, Group, NavLink, Stack } from '@mantine/core';
 import { queryOrganisation } from '@shelfroute/client/queries';
 import type { Template } from '@shelfroute/core/records/template';
-import { radii } from '@shelfroute/core/theme';
+import { colors, radii } from '@shelfroute/core/theme';
 import { where } from 'firebase/firestore';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,12 +39,17 @@ export function TemplateVersions({ latest, onLoad }: TemplateVersionsProps) {
                   <NavLink
                     key={version.id}
                     component="button"
+                    styles={{ description: { color: colors.muted, opacity: 1 } }}
                     flex="none"
                     bdrs={radii.control}
                     active={version.id === selected.id}
                     label={t('version', { version: version.version })}
                     description={`${formatDate(version.created_at, 'withYear')} · ${t('questionCount', { count: version.questions.length })}`}
-                    rightSection={version.is_latest && <ToneLabel tone="success">{t('versions.current')}</ToneLabel>}
+                    rightSection={
+                      version.is_latest && (
+                        <ToneLabel tone="success">{t('versions.current')}</ToneLabel>
+                      )
+                    }
                     onClick={() => setSelected(version)}
                   />
                 ))
