@@ -3,6 +3,14 @@ import { defineConfig } from 'vite';
 
 export default defineConfig({
   plugins: [react()],
+  // The dependency scan does not follow workers, and a late discovery reloads the page.
+  optimizeDeps: {
+    include: [
+      'csv-parse/browser/esm/sync',
+      'encoding-sniffer/sniffer',
+      'read-excel-file/universal',
+    ],
+  },
   // MapLibre is one module of about 1 MB. Only pages that show a map load it.
   build: { chunkSizeWarningLimit: 1200 },
 });

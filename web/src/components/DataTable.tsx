@@ -83,8 +83,10 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
           const isControl = element.closest('a, button, input, label') !== null;
           if (currentTarget.contains(element) && !isControl) onRowClick?.(row);
         }}
-        onKeyUp={({ key, target, currentTarget }) => {
-          if (key === 'Enter' && target === currentTarget) onRowClick?.(row);
+        onKeyDown={(event) => {
+          if (event.key !== 'Enter' || event.target !== event.currentTarget) return;
+          event.preventDefault();
+          onRowClick?.(row);
         }}
       >
         {onSelectionChange && (

@@ -1,5 +1,6 @@
+import { Combobox } from '@mantine/core';
 import { DatePickerInput, type DatesRangeValue } from '@mantine/dates';
-import { mdiCalendarRange, mdiChevronDown } from '@mdi/js';
+import { mdiCalendarRange } from '@mdi/js';
 import { addDays, type DayRange, getMonth, getWeekStart } from '@shelfroute/core/days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +42,7 @@ export function DateRangeFilter({ value, onChange }: DateRangeFilterProps) {
       classNames={{ input: classes.input }}
       leftSection={<Icon path={mdiCalendarRange} size={18} />}
       leftSectionPointerEvents="none"
-      rightSection={<Icon path={mdiChevronDown} size={16} />}
+      rightSection={<Combobox.Chevron />}
       rightSectionPointerEvents="none"
       value={firstDay ? [firstDay, null] : [value.from, value.to]}
       valueFormatter={() => formatDayRange(value)}

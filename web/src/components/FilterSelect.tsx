@@ -1,5 +1,4 @@
 import { type ComboboxData, Select } from '@mantine/core';
-import { mdiChevronDown } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
 import classes from './Filter.module.css';
@@ -29,8 +28,6 @@ export function FilterSelect({ label, icon, width = 180, onChange, ...props }: F
       w={width}
       classNames={{ input: classes.input }}
       leftSection={<Icon path={icon} size={18} />}
-      rightSection={props.value ? undefined : <Icon path={mdiChevronDown} size={16} />}
-      rightSectionPointerEvents={props.value ? 'all' : 'none'}
       comboboxProps={{ width: 260, position: 'bottom-start', withinPortal: false }}
       searchable
       clearable

@@ -4,6 +4,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../hooks/useConfirm';
+import { useRestoreFocus } from '../hooks/useRestoreFocus';
 import { FormActions } from './FormActions';
 
 interface FormModalProps {
@@ -24,6 +25,7 @@ export function FormModal(props: FormModalProps) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const isConfirming = useModals().modals.length > 0;
+  useRestoreFocus();
 
   function requestClose() {
     if (isPending) return;

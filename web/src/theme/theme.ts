@@ -40,6 +40,7 @@ const grayShades: MantineColorsTuple = [
 
 const FONT_FAMILY = 'Inter, sans-serif';
 const CONTROL_HEIGHT = rem(40);
+const overlayProps = { color: colors.text, backgroundOpacity: 0.45 };
 
 export const theme = createTheme({
   fontFamily: FONT_FAMILY,
@@ -95,11 +96,11 @@ export const theme = createTheme({
     Paper: { defaultProps: { radius: 'lg' } },
     Menu: { defaultProps: { radius: 'md' } },
     Modal: {
-      defaultProps: { radius: 'lg', padding: 'lg' },
+      defaultProps: { radius: 'lg', padding: 'lg', overlayProps },
       styles: { title: { fontSize: rem(fontSizes.lg), fontWeight: 700, lineHeight: 1.3 } },
     },
     Drawer: {
-      defaultProps: { position: 'right', padding: 'lg' },
+      defaultProps: { position: 'right', padding: 'lg', overlayProps },
       styles: { title: { fontSize: rem(fontSizes.lg), fontWeight: 700, lineHeight: 1.3 } },
     },
   },

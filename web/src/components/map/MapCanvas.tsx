@@ -10,7 +10,7 @@ import {
   type StyleSpecification,
 } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, Suspense, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '../../hooks/useDependencies';
@@ -76,7 +76,11 @@ export function MapCanvas({ label, points, children }: MapCanvasProps) {
     <>
       <div ref={containerRef} className={classes.canvas} hidden={hasError} />
       {hasError && <MapUnavailable />}
-      {map && <MapContext value={map}>{children}</MapContext>}
+      {map && (
+        <MapContext value={map}>
+          <Suspense>{children}</Suspense>
+        </MapContext>
+      )}
     </>
   );
 }

@@ -13,6 +13,7 @@ import { Link } from 'react-router';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useRestoreFocus } from '../../hooks/useRestoreFocus';
 import { useSession } from '../../hooks/useSession';
 import { EditTaskModal } from './forms/EditTaskModal';
 import { TaskSummary } from './TaskSummary';
@@ -28,6 +29,7 @@ export function TaskDrawer({ taskId, onClose }: { taskId: string; onClose: () =>
   const { confirmAction, isPending } = useCancelTasks(onClose);
   const isConfirming = useModals().modals.length > 0;
   const [editedTask, setEditedTask] = useState<Task | null>(null);
+  useRestoreFocus();
 
   if (editedTask) return <EditTaskModal task={editedTask} onClose={() => setEditedTask(null)} />;
 

@@ -21,7 +21,7 @@ import { useUrlParameters } from '../../../hooks/useUrlParameters';
 import { useTaskText } from '../useTaskText';
 import classes from './WeekBoard.module.css';
 
-const MAX_VISIBLE_TASK_COUNT = 3;
+const MAX_VISIBLE_TASK_COUNT = 5;
 const STATUS_ICONS: Record<TaskStatus, string> = {
   planned: mdiCircleOutline,
   in_progress: mdiPlayOutline,
@@ -44,12 +44,15 @@ export function DayCell({ worker, day, tasks, onAdd }: DayCellProps) {
   const { formatDay } = useFormatters();
   const { formatDueTimes } = useTaskText();
   const [, setParameters] = useUrlParameters();
-  const hiddenCount = tasks.length - MAX_VISIBLE_TASK_COUNT;
+  // The link to the rest takes the last line.
+  const visibleTasks =
+    tasks.length > MAX_VISIBLE_TASK_COUNT ? tasks.slice(0, MAX_VISIBLE_TASK_COUNT - 1) : tasks;
+  const hiddenCount = tasks.length - visibleTasks.length;
 
   return (
     <td>
       <Stack gap={3}>
-        {tasks.slice(0, MAX_VISIBLE_TASK_COUNT).map((task) => {
+        {visibleTasks.map((task) => {
           const label = [
             task.outlet_name,
             formatDueTimes(task),
