@@ -15,6 +15,7 @@ import { expoPermissions } from './expoPermissions';
 import { expoSecureStorage } from './expoSecureStorage';
 import { expoSqlDriver } from './expoSqlDriver';
 import { ExpoVideoPlayer } from './ExpoVideoPlayer';
+import { ExpoVideoThumbnail } from './ExpoVideoThumbnail';
 import { NativeMap } from './NativeMap';
 import { openDirections } from './openDirections';
 import { useExpoAudioPlayback } from './useExpoAudioPlayback';
@@ -38,6 +39,7 @@ export function createPhoneDependencies(
     useAudioRecorder: useExpoAudioRecorder,
     useAudioPlayback: useExpoAudioPlayback,
     VideoPlayer: ExpoVideoPlayer,
+    VideoThumbnail: ExpoVideoThumbnail,
     // Google Maps crashes without a key. iOS uses Apple Maps, which needs none.
     Map: Platform.OS === 'android' && !hasGoogleMapsKey ? null : NativeMap,
     openDirections,

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { BackHandler, Keyboard, Modal } from 'react-native';
+import { BackHandler, Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { useIsLocked, useLockSettings } from '../hooks/useAppLock';
@@ -32,7 +32,8 @@ export function AppLockGate({ children }: { children: ReactNode }) {
   if (isPending) return null;
   return (
     <>
-      {children}
+      {/* The modal appears a few frames later, and the screens must not show until then. */}
+      <View style={[styles.screens, isLocked && styles.hidden]}>{children}</View>
       {isLocked && (
         // A native modal also covers open dialogs, and takes Android's back button.
         <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={BackHandler.exitApp}>
@@ -44,3 +45,8 @@ export function AppLockGate({ children }: { children: ReactNode }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+  hidden: { opacity: 0 },
+});

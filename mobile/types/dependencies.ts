@@ -21,6 +21,8 @@ export interface DeviceDependencies {
   useAudioRecorder(): AudioRecorder;
   useAudioPlayback(uri: string): AudioPlayback;
   VideoPlayer: ComponentType<VideoPlayerProps>;
+  /** Fills its parent with the first frame of a video. */
+  VideoThumbnail: ComponentType<{ uri: string }>;
   /** Null on Android without a Google Maps key. */
   Map: ComponentType<MapProps> | null;
   /** Opens a route to `destination` in the phone's maps app. */

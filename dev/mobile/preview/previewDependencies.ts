@@ -23,6 +23,7 @@ import {
   fakeSecureStorage,
   openFakeDirections,
 } from '../fakes/fakeSystem';
+import { FakeVideoThumbnail } from '../fakes/FakeVideoThumbnail';
 import { useFakeAudioRecorder } from '../fakes/useFakeAudioRecorder';
 import { installOfflineSwitch } from './offlineSwitch';
 import { getPreviewState } from './previewState';
@@ -63,6 +64,7 @@ export function createPreviewDependencies(): AppDependencies {
     useAudioRecorder: useFakeAudioRecorder,
     useAudioPlayback: useExpoAudioPlayback,
     VideoPlayer: ExpoVideoPlayer,
+    VideoThumbnail: FakeVideoThumbnail,
     get Map() {
       return getPreviewState().hasMap ? FakeMap : null;
     },

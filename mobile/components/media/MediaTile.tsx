@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
+import { useDependencies } from '../../hooks/useDependencies';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import type { ViewableMedia } from '../../types/media';
 import { Icon } from '../base/Icon';
@@ -42,6 +43,18 @@ function PhotoThumbnail({ item }: { item: ViewableMedia }) {
   );
 }
 
+function VideoFrame({ item }: { item: ViewableMedia }) {
+  const { VideoThumbnail } = useDependencies();
+  const { data: uri } = useMediaUri(item);
+  if (!uri) return null;
+  return (
+    <>
+      <VideoThumbnail key={item.id} uri={uri} />
+      <View style={[StyleSheet.absoluteFill, styles.shade]} />
+    </>
+  );
+}
+
 export const MediaTile = memo(function MediaTile(props: Props) {
   const { item, index, onPress, overflowCount = 0, style } = props;
   const { t } = useTranslation('domain');
@@ -53,6 +66,7 @@ export const MediaTile = memo(function MediaTile(props: Props) {
       onPress={() => onPress(index)}
       style={[styles.tile, { backgroundColor: background }, style]}
     >
+      {item.kind === 'video' && <VideoFrame item={item} />}
       <Icon name={icon} size="xl" color={content} />
       {item.duration_s !== null && (
         <Text variant="caption" color={content} isTabular>
@@ -80,5 +94,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     overflow: 'hidden',
   },
+  shade: { backgroundColor: colors.cameraOverlay },
   overflow: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.navy },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useProductScan } from '../../hooks/useProductScan';
+import { useLoadStatus } from '../../hooks/useSync';
 import type { LocalProduct } from '../../types/records';
 import { Banner } from '../base/Banner';
 import { Button } from '../base/Button';
@@ -27,8 +28,9 @@ interface Props {
 
 /** A full-screen scanner that reports one catalogue product per scan. */
 export function ProductScanner({ title, subtitle, isPaused, onProduct, onClose, children }: Props) {
-  const { t } = useTranslation(['scanner', 'common']);
+  const { t } = useTranslation(['scanner', 'common', 'visit']);
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const { hasCatalogue } = useLoadStatus();
   const { state, ...scan } = useProductScan(isPaused, onProduct);
 
   const footer = (
@@ -59,6 +61,13 @@ export function ProductScanner({ title, subtitle, isPaused, onProduct, onClose, 
       {state.type === 'unknown' && (
         <View role="alert" style={styles.notice}>
           <Banner tone="error" icon="barcode-off" title={t('notFound')} message={state.barcode} />
+          {!hasCatalogue && (
+            <Banner
+              tone="warning"
+              icon="cloud-download-outline"
+              message={t('visit:products.catalogueIncomplete')}
+            />
+          )}
         </View>
       )}
       {state.type === 'typing' && (
@@ -78,5 +87,11 @@ export function ProductScanner({ title, subtitle, isPaused, onProduct, onClose, 
 }
 
 const styles = StyleSheet.create({
-  notice: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.lg },
+  notice: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    bottom: spacing.lg,
+    gap: spacing.sm,
+  },
 });

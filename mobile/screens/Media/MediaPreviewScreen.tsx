@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { type FlatList, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/base/IconButton';
-import { Text } from '../../components/base/Text';
 import { DarkScreen } from '../../components/media/DarkScreen';
 import { DeleteMediaButton } from '../../components/media/DeleteMediaButton';
 import { MediaPager } from '../../components/media/MediaPager';
+import { ZoomedPhoto } from '../../components/media/ZoomedPhoto';
 import type { ScreenProps } from '../../navigation/routes';
 import type { ViewableMedia } from '../../types/media';
 
@@ -15,17 +15,19 @@ export function MediaPreviewScreen({ navigation, route }: ScreenProps<'MediaPrev
   const { t } = useTranslation(['media', 'domain']);
   const pagerRef = useRef<FlatList<ViewableMedia>>(null);
   const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
+  const [zoomedId, setZoomedId] = useState<string | null>(null);
   const index = Math.max(0, Math.min(scrolledIndex, items.length - 1));
   const item = items[index];
   if (!item) return null;
+  const isZoomed = item.id === zoomedId;
 
   function removePage(mediaId: string) {
     if (items.length === 1) navigation.goBack();
     else navigation.setParams({ items: items.filter(({ id }) => id !== mediaId) });
   }
 
-  const pagination = (
-    <View style={styles.pagination}>
+  const controls = (
+    <View style={styles.controls}>
       <IconButton
         icon="chevron-left"
         label={t('preview.previous')}
@@ -33,9 +35,14 @@ export function MediaPreviewScreen({ navigation, route }: ScreenProps<'MediaPrev
         isDisabled={index === 0}
         onPress={() => pagerRef.current?.scrollToIndex({ index: index - 1 })}
       />
-      <Text variant="bodyMedium" color="inverse" isTabular>
-        {t('preview.pageNumber', { number: index + 1, total: items.length })}
-      </Text>
+      {item.kind === 'photo' && (
+        <IconButton
+          icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+          label={t(isZoomed ? 'preview.zoomOut' : 'preview.zoomIn')}
+          color="inverse"
+          onPress={() => setZoomedId(isZoomed ? null : item.id)}
+        />
+      )}
       <IconButton
         icon="chevron-right"
         label={t('preview.next')}
@@ -49,8 +56,9 @@ export function MediaPreviewScreen({ navigation, route }: ScreenProps<'MediaPrev
   return (
     <DarkScreen
       title={t(`domain:mediaKind.${item.kind}`)}
+      subtitle={t('preview.pageNumber', { number: index + 1, total: items.length })}
       onClose={() => navigation.goBack()}
-      footer={items.length > 1 && pagination}
+      footer={controls}
       trailing={
         openVisitId !== undefined && (
           <DeleteMediaButton visitId={openVisitId} item={item} onDeleted={removePage} />
@@ -65,10 +73,11 @@ export function MediaPreviewScreen({ navigation, route }: ScreenProps<'MediaPrev
         index={index}
         onIndexChange={setScrolledIndex}
       />
+      {isZoomed && <ZoomedPhoto item={item} />}
     </DarkScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  pagination: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

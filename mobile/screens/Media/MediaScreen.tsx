@@ -14,6 +14,7 @@ import { PermissionBanner } from '../../components/media/PermissionBanner';
 import { spacing } from '../../constants/theme';
 import { useMedia } from '../../hooks/useMedia';
 import { useOpenMediaPreview } from '../../hooks/useOpenMediaPreview';
+import { useVisit } from '../../hooks/useVisits';
 import type { ScreenProps } from '../../navigation/routes';
 
 const COLUMN_COUNT = 3;
@@ -23,13 +24,14 @@ export function MediaScreen({ navigation, route }: ScreenProps<'Media'>) {
   const { t } = useTranslation(['media', 'common', 'domain']);
   const target = { visitId, questionId: null };
   const { items, error, refetch } = useMedia(target);
+  const isRequired = useVisit(visitId).data?.visit.steps.includes('media');
   const openPreview = useOpenMediaPreview(items, visitId);
 
   const summary = MEDIA_KINDS.flatMap((kind) => {
     const count = items?.filter((item) => item.kind === kind).length;
     return count ? t(`count.${kind}`, { count }) : [];
   }).join(', ');
-  const hasPhoto = items?.some(({ kind }) => kind === 'photo');
+  const needsPhoto = isRequired && !items?.some(({ kind }) => kind === 'photo');
 
   function renderEmptyList() {
     if (error) return <ErrorState error={error} onRetry={refetch} />;
@@ -40,7 +42,7 @@ export function MediaScreen({ navigation, route }: ScreenProps<'Media'>) {
   const footer = (
     <>
       <CaptureButtons visitId={visitId} />
-      {hasPhoto ? (
+      {items?.length && !needsPhoto ? (
         <Button label={t('common:done')} onPress={() => navigation.goBack()} />
       ) : (
         <Button
@@ -54,7 +56,7 @@ export function MediaScreen({ navigation, route }: ScreenProps<'Media'>) {
   return (
     <Screen
       header={
-        <Header title={t('domain:step.media')} subtitle={hasPhoto ? summary : t('required')} />
+        <Header title={t('domain:step.media')} subtitle={needsPhoto ? t('required') : summary} />
       }
       footer={footer}
       isScrollable={false}
@@ -67,7 +69,10 @@ export function MediaScreen({ navigation, route }: ScreenProps<'Media'>) {
         contentContainerStyle={styles.grid}
         ListHeaderComponent={
           <View style={styles.banners}>
-            <PermissionBanner name="camera" message={t('permission.cameraRequired')} />
+            <PermissionBanner
+              name="camera"
+              message={t(needsPhoto ? 'permission.cameraRequired' : 'permission.cameraOptional')}
+            />
             <PermissionBanner name="microphone" message={t('permission.microphoneOptional')} />
           </View>
         }
