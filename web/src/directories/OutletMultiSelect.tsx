@@ -100,6 +100,7 @@ export function OutletMultiSelect(props: OutletMultiSelectProps) {
                 onChange={(event) => changeSearch(event.currentTarget.value)}
                 onBlur={() => combobox.closeDropdown()}
                 onKeyDown={(event) => {
+                  if (event.key === 'Enter' && search !== '') event.preventDefault();
                   if (event.key === 'Backspace' && search === '') onChange(value.slice(0, -1));
                 }}
               />

@@ -44,6 +44,10 @@ export function OutletSelect(props: OutletSelectProps) {
           onChange={(event) => changeSearch(event.currentTarget.value)}
           onClick={() => combobox.openDropdown()}
           onFocus={(event) => event.currentTarget.select()}
+          onKeyDown={(event) => {
+            // Enter during a search must not submit the enclosing form with the previous outlet.
+            if (event.key === 'Enter' && search !== null) event.preventDefault();
+          }}
           onBlur={() => combobox.closeDropdown()}
         />
       </Combobox.Target>

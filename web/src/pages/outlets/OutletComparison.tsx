@@ -32,7 +32,9 @@ export function OutletComparison({ outlets, survivorId, onSurvivorChange }: Outl
       <Table.Thead>
         <Table.Tr>
           <Table.Td w={160} pl={0} fw={600}>
-            {from && to && t('merge.distance', { distance: formatDistance(getDistanceM(from, to)) })}
+            {from &&
+              to &&
+              t('merge.distance', { distance: formatDistance(getDistanceM(from, to)) })}
           </Table.Td>
           {outlets.map((outlet) => (
             <Table.Th key={outlet.id} scope="col" py="sm" bg={getBackground(outlet)}>
@@ -40,7 +42,10 @@ export function OutletComparison({ outlets, survivorId, onSurvivorChange }: Outl
                 name="survivor"
                 label={outlet.name}
                 description={getRole(outlet)}
-                styles={{ label: { color: colors.text, fontWeight: 600 }, description: { fontWeight: 400 } }}
+                styles={{
+                  label: { color: colors.text, fontWeight: 600 },
+                  description: { fontWeight: 400 },
+                }}
                 checked={outlet.id === survivorId}
                 disabled={!isActiveOutlet(outlet)}
                 onChange={() => onSurvivorChange(outlet.id)}
@@ -70,7 +75,10 @@ export function OutletComparison({ outlets, survivorId, onSurvivorChange }: Outl
             {outlets.map((outlet) => (
               <Table.Td key={outlet.id} bg={getBackground(outlet)}>
                 {outlet.facade_media_id ? (
-                  <MediaGrid items={[{ id: outlet.facade_media_id, kind: 'photo' }]} minTileWidth={120} />
+                  <MediaGrid
+                    items={[{ id: outlet.facade_media_id, kind: 'photo' }]}
+                    minTileWidth={72}
+                  />
                 ) : (
                   '–'
                 )}

@@ -14,7 +14,13 @@ import { useSession } from '../../hooks/useSession';
 import { DeviceStatuses } from './DeviceStatuses';
 import { UserActionsMenu } from './UserActionsMenu';
 
-const STATUS_TONES = { active: 'success', invited: 'review', deactivated: 'muted' } satisfies Record<string, Tone>;
+/** Every reinstallation counts as a new phone, so only a user's most recent ones are listed. */
+const MAX_DEVICE_COUNT = 3;
+const STATUS_TONES = {
+  active: 'success',
+  invited: 'review',
+  deactivated: 'muted',
+} satisfies Record<string, Tone>;
 
 function getUserStatus(user: User): keyof typeof STATUS_TONES {
   if (!user.active) return 'deactivated';
@@ -27,7 +33,8 @@ export function useUserColumns(): Column<User>[] {
   const { formatRegion } = useFormatters();
   const devicesQuery = useLiveQuery(queryManaged(session, 'devices'));
   const devices = orderBy(devicesQuery.data ?? [], ['last_sync_at'], ['desc']);
-  const listDevices = (user: User) => devices.filter((device) => device.owner_id === user.id);
+  const listDevices = (user: User) =>
+    devices.filter((device) => device.owner_id === user.id).slice(0, MAX_DEVICE_COUNT);
 
   const columns: Column<User>[] = [
     {
