@@ -13,6 +13,7 @@ function findChromium(): string {
 
 export default defineConfig({
   testDir: 'e2e',
+  globalTeardown: './e2e/support/checkIndexes.ts',
   fullyParallel: true,
   workers: 2,
   reporter: 'list',

@@ -24,6 +24,7 @@ export default defineConfig({
         test: {
           name: 'emulator',
           include: [EMULATOR_TESTS],
+          setupFiles: ['dev/testing/checkIndexesAfterAll.ts'],
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },
