@@ -1,5 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { DAY_MS } from '@shelfroute/core/days';
+import { getTaskAssigneeFields } from '@shelfroute/core/taskFields';
+import { buildTask } from '@shelfroute/dev/testing/builders';
 import { runOrganisationJob } from '@shelfroute/functions/nightly/runNightlyJob';
+import { writeTasks } from '@shelfroute/functions/tasks/writeTasks';
 
 import { DashboardPage } from './pages/panel/DashboardPage';
 import { expect, test } from './support/fixtures';
@@ -9,10 +14,14 @@ test('acceptance 10: the nightly job marks an overdue task missed, and the dashb
   organisation,
   panel,
 }) => {
-  await organisation.addTask({
-    due_from: Date.now() - 3 * DAY_MS,
-    due_to: Date.now() - 2 * DAY_MS,
+  const task = buildTask({
+    id: randomUUID(),
+    org_id: organisation.id,
+    ...getTaskAssigneeFields(organisation.worker),
+    due_from: Date.now() - 2 * DAY_MS,
   });
+  // Unlike `addTask`, this also schedules the statistics, as creating a task in the panel does.
+  await writeTasks([task.id], () => task);
 
   await runOrganisationJob(organisation.id);
 

@@ -27,14 +27,14 @@ export function useProductColumns(barcodeIndex: BarcodeIndex): Column<Product>[]
       {
         key: 'sku',
         header: t('field.sku'),
-        width: '14%',
+        width: '12%',
         render: (product) => product.sku,
         getSortValue: (product) => product.sku || null,
       },
       {
         key: 'barcode',
         header: t('field.barcode'),
-        width: 220,
+        width: 212,
         render: (product) => (
           <Group gap="xs" wrap="nowrap">
             <Text size="sm" className="tabular" truncate>
@@ -50,23 +50,27 @@ export function useProductColumns(barcodeIndex: BarcodeIndex): Column<Product>[]
       {
         key: 'unit',
         header: t('field.unit'),
-        width: '9%',
+        width: 80,
         render: (product) => product.unit,
         getSortValue: (product) => product.unit || null,
       },
       {
         key: 'price',
         header: t('field.price', { currency }),
-        width: 120,
+        width: 108,
         align: 'right',
         render: ({ price_cents }) =>
-          price_cents === null ? <ToneLabel tone="muted">{t('noPrice')}</ToneLabel> : formatMoney(price_cents),
+          price_cents === null ? (
+            <ToneLabel tone="muted">{t('noPrice')}</ToneLabel>
+          ) : (
+            formatMoney(price_cents)
+          ),
         getSortValue: (product) => product.price_cents,
       },
       {
         key: 'actions',
         header: <VisuallyHidden>{t('actions')}</VisuallyHidden>,
-        width: 64,
+        width: 56,
         render: (product) => <ProductMenu product={product} />,
       },
     ],

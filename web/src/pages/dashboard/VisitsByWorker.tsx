@@ -15,6 +15,8 @@ import classes from './Dashboard.module.css';
 import { getTasksLink } from './recordLinks';
 
 const MAX_TABLE_HEIGHT = 640;
+const FIGURE_COLUMN_WIDTH = '10%';
+const MONEY_COLUMN_WIDTH = 124;
 
 type WorkerRow = WorkerSummary & { id: string };
 
@@ -27,7 +29,7 @@ function createFigureColumn(
   return {
     key,
     header,
-    width: key === 'orders' ? '13%' : '10%',
+    width: FIGURE_COLUMN_WIDTH,
     align: 'right',
     render: ({ totals }) => {
       const value = getValue(totals);
@@ -37,7 +39,13 @@ function createFigureColumn(
   };
 }
 
-export function VisitsByWorker({ workers, filters }: { workers: WorkerSummary[]; filters: ScopeFilterValues }) {
+export function VisitsByWorker({
+  workers,
+  filters,
+}: {
+  workers: WorkerSummary[];
+  filters: ScopeFilterValues;
+}) {
   const { t } = useTranslation(['dashboard', 'common']);
   const navigate = useNavigate();
   const { formatMoney, formatNumber, formatRegion } = useFormatters();
@@ -48,7 +56,12 @@ export function VisitsByWorker({ workers, filters }: { workers: WorkerSummary[];
       key: 'worker',
       header: t('common:filter.worker'),
       width: '16%',
-      render: (worker) => <TwoLineText primary={worker.worker_name} secondary={worker.regions.map(formatRegion).join(', ')} />,
+      render: (worker) => (
+        <TwoLineText
+          primary={worker.worker_name}
+          secondary={worker.regions.map(formatRegion).join(', ')}
+        />
+      ),
       getSortValue: (worker) => worker.worker_name,
     },
     {
@@ -56,7 +69,12 @@ export function VisitsByWorker({ workers, filters }: { workers: WorkerSummary[];
       header: t('figure.visits_done'),
       render: ({ totals: { done_count, planned_count } }) => (
         <Group gap="xs" wrap="nowrap">
-          <Progress flex={1} size={6} aria-label={t('figure.visits_done')} value={(done_count / (planned_count || 1)) * 100} />
+          <Progress
+            flex={1}
+            size={6}
+            aria-label={t('figure.visits_done')}
+            value={(done_count / (planned_count || 1)) * 100}
+          />
           <Text size="sm" miw={68} ta="right" className="tabular">
             {formatNumber(done_count)} / {formatNumber(planned_count)}
           </Text>
@@ -64,17 +82,45 @@ export function VisitsByWorker({ workers, filters }: { workers: WorkerSummary[];
       ),
       getSortValue: ({ totals }) => totals.done_count,
     },
-    createFigureColumn('not_possible', t('series.not_possible'), (totals) => totals.not_possible_count, formatNumber),
-    createFigureColumn('unplanned', t('series.unplanned'), (totals) => totals.unplanned_count, formatNumber),
-    createFigureColumn('on_time', t('column.onTime'), (totals) => getFigureValue('on_time_rate', totals), (rate) => `${rate}%`),
+    createFigureColumn(
+      'not_possible',
+      t('series.not_possible'),
+      (totals) => totals.not_possible_count,
+      formatNumber,
+    ),
+    createFigureColumn(
+      'unplanned',
+      t('series.unplanned'),
+      (totals) => totals.unplanned_count,
+      formatNumber,
+    ),
+    createFigureColumn(
+      'on_time',
+      t('column.onTime'),
+      (totals) => getFigureValue('on_time_rate', totals),
+      (rate) => `${rate}%`,
+    ),
     createFigureColumn(
       'average',
       t('figure.average_visit'),
       (totals) => getFigureValue('average_visit', totals),
       (amount) => t('change.minutes', { amount }),
     ),
-    createFigureColumn('orders', t('column.orders'), (totals) => totals.order_total_cents, formatMoney),
-    createFigureColumn('stock', t('figure.out_of_stock'), (totals) => totals.out_of_stock_count, formatNumber),
+    {
+      ...createFigureColumn(
+        'orders',
+        t('column.orders'),
+        (totals) => totals.order_total_cents,
+        formatMoney,
+      ),
+      width: MONEY_COLUMN_WIDTH,
+    },
+    createFigureColumn(
+      'stock',
+      t('figure.out_of_stock'),
+      (totals) => totals.out_of_stock_count,
+      formatNumber,
+    ),
   ];
 
   return (

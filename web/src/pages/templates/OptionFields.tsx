@@ -33,7 +33,7 @@ export function OptionFields({ options, error, onRename, onChange }: OptionField
             aria-label={t('question.option', { number: index + 1 })}
             placeholder={t('question.option', { number: index + 1 })}
             value={option}
-            error={Boolean(error) && option.trim() === ''}
+            error={Boolean(error)}
             autoFocus={index === addedIndex}
             onChange={(event) => onRename(index, event.currentTarget.value)}
           />

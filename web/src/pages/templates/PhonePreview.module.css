@@ -2,7 +2,7 @@
   display: flex;
   flex: none;
   flex-direction: column;
-  width: 336px;
+  width: clamp(288px, 26vw, 360px);
   height: min(680px, 100dvh - 160px);
   overflow: hidden;
   border-radius: 32px;

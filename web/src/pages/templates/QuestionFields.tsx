@@ -15,16 +15,24 @@ export interface QuestionEditProps {
   onChange: (questions: Question[]) => void;
 }
 
-export function QuestionFields({ question, index, questions, errors, onChange }: QuestionEditProps) {
+export function QuestionFields({
+  question,
+  index,
+  questions,
+  errors,
+  onChange,
+}: QuestionEditProps) {
   const { t } = useTranslation('templates');
   const getError = (field: keyof Question) => errors[`questions.${index}.${field}`];
-  const update = (changes: Partial<Question>) => onChange(questions.with(index, { ...question, ...changes }));
+  const update = (changes: Partial<Question>) =>
+    onChange(questions.with(index, { ...question, ...changes }));
 
   return (
     <Stack gap="md" px="lg" pb="lg">
-      <Group align="flex-start" wrap="nowrap">
+      <Group align="flex-start">
         <TextInput
-          flex={1}
+          flex={3}
+          miw={240}
           label={t('question.label')}
           value={question.label}
           error={getError('label')}
@@ -32,19 +40,24 @@ export function QuestionFields({ question, index, questions, errors, onChange }:
           onChange={(event) => update({ label: event.currentTarget.value })}
         />
         <Select
-          w={180}
+          flex={1}
+          miw={180}
           label={t('question.type')}
           data={QUESTION_TYPES.map((type) => ({ value: type, label: t(`type.${type}`) }))}
           value={question.type}
           allowDeselect={false}
-          onChange={(type) => type && onChange(questions.with(index, changeQuestionType(question, type)))}
+          onChange={(type) =>
+            type && onChange(questions.with(index, changeQuestionType(question, type)))
+          }
         />
       </Group>
       {question.options && (
         <OptionFields
           options={question.options}
           error={getError('options')}
-          onRename={(optionIndex, text) => onChange(renameOption(questions, question, optionIndex, text))}
+          onRename={(optionIndex, text) =>
+            onChange(renameOption(questions, question, optionIndex, text))
+          }
           onChange={(options) => update({ options })}
         />
       )}

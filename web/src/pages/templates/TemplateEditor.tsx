@@ -1,8 +1,13 @@
 import { Alert, Box, Button, Group, Modal, Stack, Text, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiHistory } from '@mdi/js';
-import { MAX_QUESTION_COUNT, type QuestionType, type Template } from '@shelfroute/core/records/template';
-import { useDeferredValue, useState } from 'react';
+import {
+  MAX_QUESTION_COUNT,
+  type QuestionType,
+  type Template,
+} from '@shelfroute/core/records/template';
+import { useDeferredValue, useRef, useState } from 'react';
+import { flushSync } from 'react-dom';
 import { useTranslation } from 'react-i18next';
 import { Link, Navigate } from 'react-router';
 
@@ -31,6 +36,7 @@ export function TemplateEditor({ latest, initialContent }: TemplateEditorProps) 
   const { title, questions } = draft.content;
   const previewContent = useDeferredValue(draft.content);
   const [expandedId, setExpandedId] = useState<string>();
+  const fieldsRef = useRef<HTMLDivElement>(null);
   const [isHistoryOpen, history] = useDisclosure();
 
   if (draft.isPublished) return <Navigate to="/templates" />;
@@ -42,8 +48,12 @@ export function TemplateEditor({ latest, initialContent }: TemplateEditorProps) 
   }
 
   function publish() {
-    const [, questionIndex] = draft.publish()?.split('.') ?? [];
-    if (questionIndex) setExpandedId(questions[Number(questionIndex)]?.id);
+    // The first invalid field can take focus only once its question is rendered.
+    flushSync(() => {
+      const [, questionIndex] = draft.publish()?.split('.') ?? [];
+      if (questionIndex) setExpandedId(questions[Number(questionIndex)]?.id);
+    });
+    fieldsRef.current?.querySelector<HTMLElement>('[aria-invalid=true]')?.focus();
   }
 
   function loadVersion(version: Template) {
@@ -62,7 +72,11 @@ export function TemplateEditor({ latest, initialContent }: TemplateEditorProps) 
   const actions = (
     <>
       {latest && (
-        <Button variant="default" leftSection={<Icon path={mdiHistory} size={18} />} onClick={history.open}>
+        <Button
+          variant="default"
+          leftSection={<Icon path={mdiHistory} size={18} />}
+          onClick={history.open}
+        >
           {t('versions.title')}
         </Button>
       )}
@@ -93,7 +107,7 @@ export function TemplateEditor({ latest, initialContent }: TemplateEditorProps) 
         </Alert>
       )}
       <Group align="stretch" wrap="nowrap" gap="md" flex={1} mih={0}>
-        <Box flex={1} miw={0} style={{ overflowY: 'auto' }}>
+        <Box ref={fieldsRef} flex={1} miw={0} style={{ overflowY: 'auto' }}>
           <Stack gap="xs">
             <SectionCard>
               <TextInput
@@ -125,7 +139,10 @@ export function TemplateEditor({ latest, initialContent }: TemplateEditorProps) 
                 </Text>
               }
             >
-              <AddQuestionButtons isDisabled={questions.length >= MAX_QUESTION_COUNT} onAdd={addQuestion} />
+              <AddQuestionButtons
+                isDisabled={questions.length >= MAX_QUESTION_COUNT}
+                onAdd={addQuestion}
+              />
             </SectionCard>
           </Stack>
         </Box>

@@ -1,4 +1,4 @@
-import { VisuallyHidden } from '@mantine/core';
+import { Text, VisuallyHidden } from '@mantine/core';
 import { queryManaged } from '@shelfroute/client/queries';
 import type { User } from '@shelfroute/core/records/user';
 import type { Tone } from '@shelfroute/core/theme';
@@ -28,7 +28,7 @@ function getUserStatus(user: User): keyof typeof STATUS_TONES {
 }
 
 export function useUserColumns(): Column<User>[] {
-  const { t } = useTranslation(['users', 'domain', 'common']);
+  const { t } = useTranslation(['users', 'domain']);
   const session = useSession();
   const { formatRegion } = useFormatters();
   const devicesQuery = useLiveQuery(queryManaged(session, 'devices'));
@@ -45,17 +45,19 @@ export function useUserColumns(): Column<User>[] {
     },
     {
       key: 'role',
-      header: t('field.role'),
-      width: '17%',
-      render: (user) => t(`domain:role.${user.role}`),
-      getSortValue: (user) => t(`domain:role.${user.role}`),
-    },
-    {
-      key: 'region',
-      header: t('common:filter.region'),
-      width: '13%',
-      render: (user) => formatRegion(user.region),
-      getSortValue: (user) => formatRegion(user.region),
+      header: t('column.roleAndRegion'),
+      width: '23%',
+      render: (user) => (
+        <>
+          <Text size="sm" truncate>
+            {t(`domain:role.${user.role}`)}
+          </Text>
+          <Text size="xs" c="dimmed" truncate>
+            {formatRegion(user.region)}
+          </Text>
+        </>
+      ),
+      getSortValue: (user) => `${user.role} ${formatRegion(user.region)}`,
     },
     {
       key: 'status',
