@@ -23,6 +23,9 @@ const PHONE_OPTIONS = { baseURL: PHONE_URL, viewport: { width: 390, height: 844 
 /** What Chromium and the Firestore SDK log while a test keeps a page offline. */
 const OFFLINE_ERRORS = [/ERR_INTERNET_DISCONNECTED/, /Could not reach Cloud Firestore backend/];
 
+/** The emulator aborts a write that waits for a trigger's lock. The phone then sends it again. */
+const LOCK_TIMEOUT_ERROR = /status of 409 .*documents:commit/;
+
 function definePageFixture(options: BrowserContextOptions) {
   return async (
     { browser, expectedErrors }: { browser: Browser; expectedErrors: RegExp[] },
@@ -49,7 +52,7 @@ export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
   organisation: async ({}, provide) => provide(await createOrganisation()),
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
-  expectedErrors: async ({}, provide) => provide([...OFFLINE_ERRORS]),
+  expectedErrors: async ({}, provide) => provide([...OFFLINE_ERRORS, LOCK_TIMEOUT_ERROR]),
   panel: definePageFixture(PANEL_OPTIONS),
   phone: definePageFixture(PHONE_OPTIONS),
 });
