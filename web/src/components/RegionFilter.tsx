@@ -21,7 +21,6 @@ export function RegionFilter(props: RegionFilterProps) {
 
   return (
     <FilterSelect
-      width={164}
       {...props}
       label={t('filter.region')}
       placeholder={formatRegion(null)}
