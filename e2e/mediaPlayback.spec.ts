@@ -21,18 +21,20 @@ test("video and audio recorded on the phone play in the panel's review", async (
   panel,
   phone,
 }) => {
+  const today = new TodayPage(phone);
   const visit = new VisitPage(phone);
   const media = new MediaPage(phone);
   const visits = new VisitsPage(panel);
   await organisation.addTask({ steps: ['media'], template_id: null, template_version: null });
   await Promise.all([signIn(phone, organisation.worker), signIn(panel, organisation.manager)]);
-  await new TodayPage(phone).startVisit('Corner Market');
+  await today.startVisit('Corner Market');
   await visit.openStep('Media');
   await visit.takePhotos(1);
   await media.recordVideo();
   await media.recordAudio();
   await visit.closeStep();
   await visit.finish();
+  await expect(today.syncBadge).toHaveAccessibleName('All sent');
 
   await visits.open();
   await visits.openVisit('Corner Market');
