@@ -17,7 +17,7 @@ import type { ImportRun } from './useImportRun';
 function listServerErrors({ job, reports }: ImportRun): RowError[] {
   return reports.flatMap(({ errors }, batchIndex) =>
     errors.map(({ index, code, message, parameters }) => ({
-      rowNumber: job.batches[batchIndex]!.rowNumbers[index]!,
+      rowNumber: job.batches[batchIndex]?.rowNumbers[index] as number,
       getMessage: () => getErrorMessage(new AppError(code, message, parameters)),
     })),
   );
