@@ -6,10 +6,12 @@ import { sortedIndexBy, sortedLastIndexBy } from 'es-toolkit/compat';
 export type PossibleDuplicate = ReturnType<typeof findPossibleDuplicates<Outlet>>[number];
 
 /**
- * Returns the possible duplicates of each pending outlet that has any, by outlet id. Each is
+ * Returns the possible duplicates of pending outlets, by the pending outlet id. Each is
  * compared only with the outlets in its band of latitude, so a large census stays quick.
  */
-export function indexPossibleDuplicates(outlets: readonly Outlet[]): Map<string, PossibleDuplicate[]> {
+export function indexPossibleDuplicates(
+  outlets: readonly Outlet[],
+): Map<string, PossibleDuplicate[]> {
   const locatedOutlets = outlets
     .flatMap((outlet) => {
       const position = toCoordinates(outlet.lat, outlet.lon);

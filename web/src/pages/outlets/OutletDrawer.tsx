@@ -10,6 +10,7 @@ import { MapMarker } from '../../components/map/MapMarker';
 import { MediaGrid } from '../../components/media/MediaGrid';
 import { StatusLabel } from '../../components/StatusLabel';
 import { ToneLabel } from '../../components/ToneLabel';
+import { useRestoreFocus } from '../../hooks/useRestoreFocus';
 import type { PossibleDuplicate } from '../../directories/duplicateIndex';
 import { DuplicateList } from './DuplicateList';
 import { OutletActions } from './OutletActions';
@@ -29,14 +30,28 @@ export function OutletDrawer({ outlet, survivor, duplicates, onClose }: OutletDr
   const facts = useOutletFacts().filter(({ getText }) => getText(outlet));
   const position = toCoordinates(outlet.lat, outlet.lon);
   const isConfirming = useModals().modals.length > 0;
+  useRestoreFocus();
 
   return (
-    <Drawer opened size={600} title={outlet.name} onClose={onClose} closeOnEscape={!isConfirming} trapFocus={!isConfirming}>
+    <Drawer
+      opened
+      size={600}
+      title={outlet.name}
+      onClose={onClose}
+      closeOnEscape={!isConfirming}
+      trapFocus={!isConfirming}
+    >
       <Stack>
         <Group gap="xs">
           <StatusLabel status={outlet.status} />
           {outlet.is_archived && <ToneLabel tone="muted">{t('archivedLabel')}</ToneLabel>}
-          <Anchor component={Link} to={`/visits?queue=all&outlet=${outlet.id}`} size="sm" fw={500} ml="auto">
+          <Anchor
+            component={Link}
+            to={`/visits?queue=all&outlet=${outlet.id}`}
+            size="sm"
+            fw={500}
+            ml="auto"
+          >
             {t('link.visits')}
           </Anchor>
           <Anchor component={Link} to={`/tasks?outlet=${outlet.id}`} size="sm" fw={500} ml="xs">
@@ -46,7 +61,13 @@ export function OutletDrawer({ outlet, survivor, duplicates, onClose }: OutletDr
         {survivor && (
           <Alert color="muted" role="note">
             {t('mergedInto')}{' '}
-            <Anchor component={Link} to={`/outlets?outlet=${survivor.id}`} inherit fw={600} underline="always">
+            <Anchor
+              component={Link}
+              to={`/outlets?outlet=${survivor.id}`}
+              inherit
+              fw={600}
+              underline="always"
+            >
               {survivor.name}
             </Anchor>
           </Alert>
@@ -55,7 +76,10 @@ export function OutletDrawer({ outlet, survivor, duplicates, onClose }: OutletDr
         {duplicates.length > 0 && <DuplicateList duplicates={duplicates} />}
         <SimpleGrid cols={position && outlet.facade_media_id ? 2 : 1} spacing="sm">
           {outlet.facade_media_id && (
-            <MediaGrid items={[{ id: outlet.facade_media_id, kind: 'photo', caption: t('facade') }]} minTileWidth={240} />
+            <MediaGrid
+              items={[{ id: outlet.facade_media_id, kind: 'photo', caption: t('facade') }]}
+              minTileWidth={240}
+            />
           )}
           {position && (
             <BaseMap label={t('mapLabel')} points={[position]} mih={180}>
@@ -71,7 +95,9 @@ export function OutletDrawer({ outlet, survivor, duplicates, onClose }: OutletDr
                 <Table.Th scope="row" w={180} c="dimmed" fw={400}>
                   {label}
                 </Table.Th>
-                <Table.Td style={{ whiteSpace: 'pre-line', overflowWrap: 'anywhere' }}>{getText(outlet)}</Table.Td>
+                <Table.Td style={{ whiteSpace: 'pre-line', overflowWrap: 'anywhere' }}>
+                  {getText(outlet)}
+                </Table.Td>
               </Table.Tr>
             ))}
           </Table.Tbody>
