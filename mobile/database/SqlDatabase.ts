@@ -21,6 +21,7 @@ type Work<Result> = (sql: SqlExecutor) => Promise<Result>;
 const CONNECTION_SETTINGS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -32000;
 `;
 

@@ -4,6 +4,7 @@ import type { Task } from '@shelfroute/core/records/task';
 import type { DeviceVisit } from '@shelfroute/core/records/visit';
 import { fetchRecord } from '@shelfroute/functions/shared/collections';
 import { processVisitWrite } from '@shelfroute/functions/visits/onVisitWritten';
+import { getSetting } from '@shelfroute/mobile/database/settings';
 import { getTask } from '@shelfroute/mobile/services/tasks';
 import { finishVisit } from '@shelfroute/mobile/services/visits/finishVisit';
 import { startVisit } from '@shelfroute/mobile/services/visits/startVisit';
@@ -13,6 +14,7 @@ import {
   setStockQuantity,
 } from '@shelfroute/mobile/services/visits/visitEdits';
 import { addMedia } from '@shelfroute/mobile/services/visits/visitMedia';
+import { doc, getDocFromServer } from 'firebase/firestore';
 import { FieldValue } from 'firebase-admin/firestore';
 import { expect } from 'vitest';
 
@@ -36,6 +38,17 @@ export async function processVisit(visitId: string): Promise<void> {
   await processVisitWrite((await fetchRecord('visits', visitId)) as DeviceVisit);
 }
 
+/**
+ * The first downloads must not consume a fault that a test means for a write. And the emulator can
+ * corrupt a listen stream when a write commits while a listener is being added to it.
+ */
+async function waitForListeners(phone: ConnectedPhone): Promise<void> {
+  for (const key of ['products_cursor', 'region_outlets_cursor', 'own_outlets_cursor'] as const)
+    await expectPolled(() => phone.read((sql) => getSetting(sql, key))).not.toBeNull();
+  // The stream answers in order, so this read follows the first answer of every listener.
+  await getDocFromServer(doc(phone.firebase.firestore, 'visits', randomUUID()));
+}
+
 /** Returns an organisation with one outlet, and the running phone of its worker. */
 export async function createWorkday() {
   const organisation = await createTestOrganisation();
@@ -43,6 +56,7 @@ export async function createWorkday() {
   const outlet = buildOutlet({ id: randomUUID(), org_id });
   await saveRecords('outlets', withUpdateTime(outlet));
   const phone = await ConnectedPhone.start(worker);
+  await waitForListeners(phone);
 
   /** Stores a task with stock and order steps, and waits until the phone has it. */
   async function assignTask(overrides: Partial<Task> = {}): Promise<Task> {

@@ -91,7 +91,7 @@ export function SyncScreen() {
         }
         ListEmptyComponent={
           <EmptyState
-            icon="tray"
+            icon="history"
             tone="muted"
             title={t('empty.title')}
             message={t('empty.message')}

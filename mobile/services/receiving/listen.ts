@@ -1,7 +1,5 @@
-import { listenToChanges } from '@shelfroute/client/changes';
 import { toAppError } from '@shelfroute/client/errors';
 import { fetchRecords, queryOrganisation } from '@shelfroute/client/queries';
-import type { ChangeCursor } from '@shelfroute/core/records/catalogue';
 import type { CollectionName } from '@shelfroute/core/records/collections';
 import {
   type DocumentReference,
@@ -26,7 +24,7 @@ type Subscribe = (
  * Stores a listener's results in order until `signal` aborts. The first failure rejects and skips
  * the later results, so a cursor never moves past records that were not stored.
  */
-function consume(signal: AbortSignal, subscribe: Subscribe): Promise<void> {
+export function consume(signal: AbortSignal, subscribe: Subscribe): Promise<void> {
   return new Promise((resolve, reject) => {
     if (signal.aborted) return resolve();
     let queue = Promise.resolve();
@@ -106,20 +104,5 @@ export function consumeDocument<Record>(
       },
       onError,
     ),
-  );
-}
-
-/** Passes the records that changed after `cursor`, with the cursor to store beside them. */
-export function consumeChanges<Record>(
-  signal: AbortSignal,
-  baseQuery: Query<Record>,
-  cursor: ChangeCursor,
-  store: (records: Record[], cursor: ChangeCursor) => Promise<void>,
-): Promise<void> {
-  return consume(signal, (enqueue, onError) =>
-    listenToChanges(baseQuery, cursor, {
-      onChanges: (records, nextCursor) => enqueue(() => store(records, nextCursor)),
-      onError,
-    }),
   );
 }

@@ -1,11 +1,10 @@
 import { INITIAL_CURSOR } from '@shelfroute/client/catalogue';
-import { where } from 'firebase/firestore';
 
 import { deleteOutletsNotOwnedBy, saveOutlets } from '../../database/outlets';
 import { getSetting, setSetting } from '../../database/settings';
 import { type Account, getAccount } from '../account';
+import { consumeChanges } from './consumeChanges';
 import type { RunFeed } from './Feed';
-import { consumeChanges, queryCollection } from './listen';
 
 /** Changes when the worker changes region or an outlet leaves it, which a cursor cannot observe. */
 export function getOutletScope({ user, organisation }: Account): string {
@@ -17,14 +16,12 @@ export const receiveRegionOutlets: RunFeed = async (context, signal) => {
   const account = await database.read(getAccount);
   const stored = await database.read((sql) => getSetting(sql, 'region_outlets_cursor'));
   const scope = getOutletScope(account);
-  const regionQuery = queryCollection(
-    context,
-    'outlets',
-    where('region', '==', account.user.region),
-    where('status', '==', 'approved'),
-  );
-  const initialCursor = stored?.scope === scope ? stored.cursor : INITIAL_CURSOR;
-  await consumeChanges(signal, regionQuery, initialCursor, (outlets, cursor) =>
+  const source = {
+    collectionName: 'outlets',
+    filters: { region: account.user.region, status: 'approved' },
+    cursor: stored?.scope === scope ? stored.cursor : INITIAL_CURSOR,
+  } as const;
+  await consumeChanges(context, signal, source, (outlets, cursor) =>
     database.write(['outlets', 'cursors'], async (sql) => {
       // The outlets of the previous scope stay usable until their replacement has arrived.
       if ((await getSetting(sql, 'region_outlets_cursor'))?.scope !== scope)
@@ -41,8 +38,12 @@ export const receiveRegionOutlets: RunFeed = async (context, signal) => {
 export const receiveOwnOutlets: RunFeed = async (context, signal) => {
   const { database, userId } = context;
   const storedCursor = await database.read((sql) => getSetting(sql, 'own_outlets_cursor'));
-  const ownQuery = queryCollection(context, 'outlets', where('owner_id', '==', userId));
-  await consumeChanges(signal, ownQuery, storedCursor ?? INITIAL_CURSOR, (outlets, cursor) =>
+  const source = {
+    collectionName: 'outlets',
+    filters: { owner_id: userId },
+    cursor: storedCursor ?? INITIAL_CURSOR,
+  } as const;
+  await consumeChanges(context, signal, source, (outlets, cursor) =>
     database.write(['outlets'], async (sql) => {
       await saveOutlets(sql, outlets);
       await setSetting(sql, 'own_outlets_cursor', cursor);

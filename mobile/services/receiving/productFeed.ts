@@ -20,8 +20,8 @@ import { saveProducts } from '../../database/products';
 import { getSetting, setSetting } from '../../database/settings';
 import { catalogueProgressed } from '../../store/transferSlice';
 import type { UserContext } from '../userContext';
+import { consumeChanges } from './consumeChanges';
 import type { RunFeed } from './Feed';
-import { consumeChanges, queryCollection } from './listen';
 
 /** From this many changes on, reloading the pages is cheaper than reading each product. */
 export const PAGE_RELOAD_CHANGE_COUNT = 1000;
@@ -73,7 +73,7 @@ export const receiveProducts: RunFeed = async (context, signal) => {
     storedCursor && !(await isCursorOutdated(context, storedCursor))
       ? storedCursor
       : await loadCataloguePages(context);
-  await consumeChanges(signal, queryCollection(context, 'products'), cursor, (products, next) =>
+  await consumeChanges(context, signal, { collectionName: 'products', cursor }, (products, next) =>
     database.write(['products', 'cursors'], async (sql) => {
       await saveProducts(sql, products);
       await setSetting(sql, 'products_cursor', next);
