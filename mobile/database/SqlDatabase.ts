@@ -14,6 +14,7 @@ export type Topic =
   | 'outlets'
   | 'visits'
   | 'draft'
+  | 'census'
   | 'queue';
 
 type Work<Result> = (sql: SqlExecutor) => Promise<Result>;

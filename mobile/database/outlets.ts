@@ -66,6 +66,11 @@ export function searchOutlets(sql: SqlExecutor, text: string, pageIndex = 0): Pr
   );
 }
 
+/** Returns the outlets that `ownerId` added by census, latest first. */
+export function listOwnOutlets(sql: SqlExecutor, ownerId: string): Promise<Outlet[]> {
+  return selectOutlets(sql, `owner_id = ? ORDER BY record ->> 'created_at' DESC`, [ownerId]);
+}
+
 /** Returns the nearest approved or pending outlets within `NEARBY_RADIUS_M`, nearest first. */
 export async function listNearbyOutlets(sql: SqlExecutor, origin: Coordinates) {
   const corner = offsetCoordinates(origin, NEARBY_RADIUS_M, NEARBY_RADIUS_M);

@@ -3,6 +3,7 @@ import type { Locale } from '@shelfroute/core/records/fields';
 import type { Organisation } from '@shelfroute/core/records/organisation';
 import type { User } from '@shelfroute/core/records/user';
 
+import type { CensusDraft } from '../types/records';
 import type { SqlExecutor } from '../types/sql';
 import { selectRecord, upsertRows } from './rows';
 
@@ -17,6 +18,7 @@ interface UserSettings {
   /** A language choice that the server does not have yet. */
   pending_locale: Locale;
   last_sync_at: number;
+  census_draft: CensusDraft;
   has_tasks: true;
   products_cursor: ChangeCursor;
   own_outlets_cursor: ChangeCursor;

@@ -3,8 +3,14 @@ import type { OutletDetails } from '@shelfroute/core/records/outlet';
 import { keepPreviousData, useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
 import { getMediaItems } from '../database/mediaItems';
-import { getOutlet, listNearbyOutlets, OUTLET_PAGE_SIZE, searchOutlets } from '../database/outlets';
-import { type CensusEntry, findDuplicateOutlets, saveCensusOutlet } from '../services/census';
+import {
+  getOutlet,
+  listNearbyOutlets,
+  listOwnOutlets,
+  OUTLET_PAGE_SIZE,
+  searchOutlets,
+} from '../database/outlets';
+import { findDuplicateOutlets, saveCensusOutlet } from '../services/census';
 import { listOutletHistory } from '../services/outletHistory';
 import { useUserContext } from './sessionContexts';
 import { getLocalQueryOptions, useLocalQuery } from './useLocalQuery';
@@ -31,6 +37,11 @@ export function useNearbyOutlets(origin: Coordinates | null) {
     async (sql) => (origin ? listNearbyOutlets(sql, origin) : []),
     { placeholderData: keepPreviousData, gcTime: 0 },
   );
+}
+
+export function useOwnOutlets() {
+  const { userId } = useUserContext();
+  return useLocalQuery(['ownOutlets'], ['outlets'], (sql) => listOwnOutlets(sql, userId));
 }
 
 export function useOutlet(outletId: string) {
@@ -64,5 +75,7 @@ export function useFindDuplicates() {
 /** Resolves with the id of the new pending outlet. */
 export function useSaveCensusOutlet() {
   const context = useUserContext();
-  return useMutation({ mutationFn: (entry: CensusEntry) => saveCensusOutlet(context, entry) });
+  return useMutation({
+    mutationFn: (details: OutletDetails) => saveCensusOutlet(context, details),
+  });
 }

@@ -13,7 +13,7 @@ export function useIsOnline(): boolean {
 }
 
 export function useUnsentWork() {
-  return useLocalQuery(['unsentWork'], ['queue', 'visits'], getUnsentWork);
+  return useLocalQuery(['unsentWork'], ['queue', 'visits', 'census'], getUnsentWork);
 }
 
 /** Returns the number on the sync badge. */

@@ -2,7 +2,6 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { MediaTarget, ViewableMedia } from '../types/media';
-import type { CapturedFile } from '../types/records';
 
 export type TabParamList = {
   Today: undefined;
@@ -37,7 +36,7 @@ export type StackParamList = {
 
   OutletHistory: { outletId: string };
   PastVisit: { visitId: string };
-  NewOutlet: { facadePhoto?: CapturedFile } | undefined;
+  NewOutlet: undefined;
   ReviewVisit: { visitId: string };
 };
 

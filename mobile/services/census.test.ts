@@ -5,12 +5,14 @@ import { expect, test } from 'vitest';
 
 import { listSyncGroups } from '../database/syncGroups';
 import { findDuplicateOutlets, saveCensusOutlet } from './census';
+import { setFacadePhoto } from './censusDraft';
 
 test('queues a new outlet followed by its facade photo', async () => {
   const { context, database, hardware } = await createOfflinePhone();
   const details = buildCensusOutlet({ name: 'Park Kiosk' });
+  await setFacadePhoto(context, await hardware.capturePhoto());
 
-  await saveCensusOutlet(context, { details, facadePhoto: await hardware.capturePhoto() });
+  await saveCensusOutlet(context, details);
 
   expect(await database.read((sql) => listSyncGroups(sql, 0))).toMatchObject([
     {
@@ -25,12 +27,9 @@ test.each([{ name: ' ' }, { lat: null }])(
   'refuses %o, which the rules would',
   async (overrides) => {
     const { context, hardware } = await createOfflinePhone();
-    const entry = {
-      details: buildCensusOutlet(overrides),
-      facadePhoto: await hardware.capturePhoto(),
-    };
+    await setFacadePhoto(context, await hardware.capturePhoto());
 
-    await expect(saveCensusOutlet(context, entry)).rejects.toMatchObject({
+    await expect(saveCensusOutlet(context, buildCensusOutlet(overrides))).rejects.toMatchObject({
       code: 'invalid_request',
     });
   },

@@ -1,3 +1,4 @@
+import { EMPTY_CENSUS_FORM } from '@shelfroute/core/censusForm';
 import { findPossibleDuplicates } from '@shelfroute/core/duplicates';
 import { AppError } from '@shelfroute/core/errors';
 import { toCoordinates } from '@shelfroute/core/geo';
@@ -10,19 +11,13 @@ import {
 } from '@shelfroute/core/records/outlet';
 import { v4 as createUuid } from 'uuid';
 
+import { changeCensusDraft } from '../database/censusDraft';
 import { saveMediaItems } from '../database/mediaItems';
 import { listNearbyOutlets, saveOutlets } from '../database/outlets';
 import { queueMediaItems, queueRecord } from '../database/syncItems';
-import type { CapturedFile } from '../types/records';
 import type { SqlExecutor } from '../types/sql';
 import { getAccount } from './account';
-import { storeCapturedFile } from './mediaFiles';
 import type { UserContext } from './userContext';
-
-export interface CensusEntry {
-  details: OutletDetails;
-  facadePhoto: CapturedFile;
-}
 
 /** The fields that the server adds to a census outlet, until it has. */
 const UNPROCESSED_OUTLET_FIELDS = {
@@ -58,20 +53,28 @@ function parseDetails(details: OutletDetails): OutletDetails {
   return data;
 }
 
-/** Saves a pending outlet with its facade photo, queues both, and returns the outlet's id. */
-export async function saveCensusOutlet(context: UserContext, entry: CensusEntry): Promise<string> {
-  const details = parseDetails(entry.details);
+/** Turns the draft into a pending outlet with its facade photo, queues both, and returns its id. */
+export async function saveCensusOutlet(
+  context: UserContext,
+  enteredDetails: OutletDetails,
+): Promise<string> {
+  const details = parseDetails(enteredDetails);
   const outletId = createUuid();
-  const photo: DeviceMediaItem = {
-    ...(await storeCapturedFile(context, entry.facadePhoto)),
-    outlet_id: outletId,
-    task_id: null,
-    visit_id: null,
-    question_id: null,
-    lat: details.lat,
-    lon: details.lon,
-  };
-  await context.database.write(['outlets', 'queue'], async (sql) => {
+  await context.database.write(['outlets', 'queue', 'census'], async (sql) => {
+    const { facadePhoto } = await changeCensusDraft(sql, EMPTY_CENSUS_FORM);
+    if (!facadePhoto)
+      throw new AppError('invalid_request', 'the census draft has no facadePhoto', {
+        field: 'facade_media_id',
+      });
+    const photo: DeviceMediaItem = {
+      ...facadePhoto,
+      outlet_id: outletId,
+      task_id: null,
+      visit_id: null,
+      question_id: null,
+      lat: details.lat,
+      lon: details.lon,
+    };
     const { user } = await getAccount(sql);
     const outlet: Outlet = {
       ...details,

@@ -10,16 +10,10 @@ import {
 import { v4 as createUuid } from 'uuid';
 
 import { toStorageError } from '../database/storageErrors';
-import type { CapturedFile } from '../types/records';
+import type { CapturedFile, StoredFile } from '../types/records';
 import type { UserContext } from './userContext';
 
 type MediaFile = Pick<DeviceMediaItem, 'id' | 'owner_id' | 'content_type'>;
-
-/** The fields of a media item that depend only on its file. */
-export type StoredFile = Omit<
-  DeviceMediaItem,
-  'outlet_id' | 'task_id' | 'visit_id' | 'question_id' | 'lat' | 'lon'
->;
 
 /** The iOS players choose a decoder by extension. */
 const EXTENSIONS: Record<MediaContentType, string> = {

@@ -12,7 +12,7 @@ export interface VisitPosition {
   flags: DeviceFlag[];
 }
 
-function isRecent(fix: PositionFix): boolean {
+export function isRecent(fix: PositionFix): boolean {
   return Date.now() - fix.timestamp <= MAX_FIX_AGE_MS;
 }
 

@@ -1,3 +1,4 @@
+import type { CensusFields } from '@shelfroute/core/censusForm';
 import type { ErrorCode } from '@shelfroute/core/errors';
 import type { DeviceMediaItem, MediaContentType, MediaKind } from '@shelfroute/core/records/media';
 import type { OrderLine } from '@shelfroute/core/records/order';
@@ -7,6 +8,8 @@ import type { StockLine } from '@shelfroute/core/records/stockCount';
 import type { Task } from '@shelfroute/core/records/task';
 import type { Template } from '@shelfroute/core/records/template';
 import type { DeviceVisit, ReviewFlag, ReviewStatus } from '@shelfroute/core/records/visit';
+
+import type { PositionFix } from './position';
 
 export type LocalProduct = Omit<Product, 'org_id' | 'external_code'>;
 
@@ -48,6 +51,18 @@ export interface CapturedFile {
   kind: MediaKind;
   contentType: MediaContentType;
   durationS: number | null;
+}
+
+/** The fields of a media item that depend only on its file. */
+export type StoredFile = Omit<
+  DeviceMediaItem,
+  'outlet_id' | 'task_id' | 'visit_id' | 'question_id' | 'lat' | 'lon'
+>;
+
+/** The New outlet form, stored as it changes. */
+export interface CensusDraft extends CensusFields {
+  position: PositionFix | null;
+  facadePhoto: StoredFile | null;
 }
 
 export type SyncEntity = 'visit' | 'outlet' | 'media';

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getErrorCode } from '@shelfroute/core/errors';
 import { listOpenVisits } from '@shelfroute/mobile/database/visits';
 import { saveCensusOutlet } from '@shelfroute/mobile/services/census';
+import { setFacadePhoto } from '@shelfroute/mobile/services/censusDraft';
 import { finishAsNotPossible, finishVisit } from '@shelfroute/mobile/services/visits/finishVisit';
 import { startVisit } from '@shelfroute/mobile/services/visits/startVisit';
 import {
@@ -62,8 +63,8 @@ export class SimulatedWorker {
   private async startAtNewOutlet(): Promise<void> {
     const { context, hardware } = this.phone;
     const content = randomUUID();
-    const facadePhoto = await hardware.capturePhoto(content);
-    const outletId = await saveCensusOutlet(context, { details: buildCensusOutlet(), facadePhoto });
+    await setFacadePhoto(context, await hardware.capturePhoto(content));
+    const outletId = await saveCensusOutlet(context, buildCensusOutlet());
     this.facadeContentsByOutletId.set(outletId, content);
     await startVisit(context, {
       outletId,

@@ -1,30 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import type { CapturedFile } from '../../types/records';
+import { useOpenMediaPreview } from '../../hooks/useOpenMediaPreview';
+import type { ViewableMedia } from '../../types/media';
 import { Button } from '../base/Button';
 import { AddPhotoTile, PHOTO_TILE_STYLE } from './AddPhotoTile';
+import { MediaTile } from './MediaTile';
 import { PermissionBanner } from './PermissionBanner';
 
 interface Props {
-  /** The `facadePhoto` parameter of the NewOutlet route, which the camera sets. */
-  photo: CapturedFile | undefined;
+  photo: ViewableMedia | null;
   hasError?: boolean;
 }
 
 export function FacadePhotoField({ photo, hasError }: Props) {
   const { t } = useTranslation('media');
   const navigation = useNavigation();
+  const openPreview = useOpenMediaPreview(photo ? [photo] : []);
   const openCamera = () => navigation.navigate('FacadeCamera');
 
   return (
     <View style={styles.field}>
       {photo ? (
         <View style={styles.row}>
-          <Image source={photo.uri} alt={t('facade.title')} style={PHOTO_TILE_STYLE} />
+          <MediaTile item={photo} index={0} onPress={openPreview} style={PHOTO_TILE_STYLE} />
           <Button
             label={t('facade.retake')}
             icon="camera-retake-outline"

@@ -2,17 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { useSignOutAndRemovePin } from '../../hooks/useSignOutAndRemovePin';
 import { useUnsentWork } from '../../hooks/useSync';
+import { isWorkSent } from '../../services/session/userData';
 import { Banner } from '../base/Banner';
 import { ConfirmDialog } from '../base/Dialog';
 
 export function SignOutDialog(props: { isVisible: boolean; onDismiss: () => void }) {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation(['profile', 'census']);
   const signOut = useSignOutAndRemovePin();
   const { data: unsentWork } = useUnsentWork();
   if (!unsentWork) return null;
 
-  const { itemCount, openVisitCount } = unsentWork;
-  const hasUnsentWork = itemCount > 0 || openVisitCount > 0;
+  const { itemCount, openVisitCount, hasCensusDraft } = unsentWork;
+  const hasUnsentWork = !isWorkSent(unsentWork);
   return (
     <ConfirmDialog
       {...props}
@@ -37,6 +38,9 @@ export function SignOutDialog(props: { isVisible: boolean; onDismiss: () => void
           icon="clipboard-clock-outline"
           message={t('signOut.openVisits', { count: openVisitCount })}
         />
+      )}
+      {hasCensusDraft && (
+        <Banner tone="warning" icon="store-plus-outline" message={t('census:unsavedDraft')} />
       )}
     </ConfirmDialog>
   );

@@ -1,20 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
 import { CameraCapture } from '../../components/camera/CameraCapture';
+import { useCensusDraftEditor } from '../../hooks/useCensusDraft';
 import type { ScreenProps } from '../../navigation/routes';
 
-/** Takes one photo and returns it to the New outlet form. */
+/** Takes one photo and stores it in the draft of the New outlet form. */
 export function FacadeCameraScreen({ navigation }: ScreenProps<'FacadeCamera'>) {
   const { t } = useTranslation('media');
+  const { setFacadePhoto } = useCensusDraftEditor();
 
   return (
     <CameraCapture
       mode="photo"
       title={t('facade.title')}
       subtitle={t('facade.hint')}
-      onCapture={async (facadePhoto) =>
-        navigation.popTo('NewOutlet', { facadePhoto }, { merge: true })
-      }
+      onCapture={async (file) => {
+        await setFacadePhoto(file);
+        navigation.goBack();
+      }}
     />
   );
 }

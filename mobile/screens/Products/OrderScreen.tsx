@@ -18,7 +18,7 @@ import { OrderSuggestions } from './OrderSuggestions';
 import { PriceDetails } from './PriceDetails';
 import { ProductStepLayout } from './ProductStepLayout';
 import { QuantityStepper } from './QuantityStepper';
-import { SegmentedList } from './SegmentedList';
+import { SegmentedList } from '../../components/base/SegmentedList';
 import { useLineEditor } from './useLineEditor';
 
 export function OrderScreen({ route }: ScreenProps<'Order'>) {

@@ -16,7 +16,7 @@ import { useVisit } from '../../hooks/useVisits';
 import type { ScreenProps } from '../../navigation/routes';
 import { listLatestFirst } from './lineProducts';
 import { OrderFooter } from './OrderFooter';
-import { SegmentedList } from './SegmentedList';
+import { SegmentedList } from '../../components/base/SegmentedList';
 
 export function OrderSummaryScreen({ route, navigation }: ScreenProps<'OrderSummary'>) {
   const { t } = useTranslation(['visit', 'common']);

@@ -9,7 +9,7 @@ import { useProductSearch } from '../../hooks/useProducts';
 import { useLoadStatus } from '../../hooks/useSync';
 import type { LocalProduct, LocalVisit } from '../../types/records';
 import { findQuantity, type ProductStep } from './lineProducts';
-import { SegmentedList } from './SegmentedList';
+import { SegmentedList } from '../../components/base/SegmentedList';
 
 interface Props {
   visit: LocalVisit;

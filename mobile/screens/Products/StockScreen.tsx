@@ -18,7 +18,7 @@ import { getProductId } from './lineProducts';
 import { LineRow } from './LineRow';
 import { ProductStepLayout } from './ProductStepLayout';
 import { QuantityStepper } from './QuantityStepper';
-import { SegmentedList } from './SegmentedList';
+import { SegmentedList } from '../../components/base/SegmentedList';
 import { getStockRows, type StockRow } from './stockRows';
 import { TotalFooter } from './TotalFooter';
 import { useLineEditor } from './useLineEditor';

@@ -12,7 +12,7 @@ import { TaskNotices } from '../../components/TaskNotices';
 import { useTask } from '../../hooks/useTasks';
 import type { ScreenProps } from '../../navigation/routes';
 import type { LocalTask } from '../../types/records';
-import { OutletCard } from './OutletCard';
+import { OutletCard } from '../../components/OutletCard';
 import { RequiredSteps } from './RequiredSteps';
 import { TaskActions } from './TaskActions';
 import { useDueWindowText } from './useDueWindowText';
@@ -58,7 +58,7 @@ function TaskDetail({ task }: { task: LocalTask }) {
       {task.status === 'missed' && (
         <Banner tone="error" icon="clock-alert-outline" message={t('missed')} />
       )}
-      <OutletCard task={task} />
+      <OutletCard outlet={task} />
       <TaskNotices task={task} />
       <RequiredSteps task={task} />
     </Screen>

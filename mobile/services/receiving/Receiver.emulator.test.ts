@@ -30,6 +30,7 @@ import { getOutlet, searchOutlets } from '../../database/outlets';
 import { searchProducts } from '../../database/products';
 import { getTemplate } from '../../database/templates';
 import { saveCensusOutlet } from '../census';
+import { setFacadePhoto } from '../censusDraft';
 import { listOutletHistory } from '../outletHistory';
 import { getTask } from '../tasks';
 import { startVisit } from '../visits/startVisit';
@@ -217,10 +218,8 @@ test("replaces the outlets when the worker's region changes", async () => {
 
 test("receives the manager's decision on a census outlet", async () => {
   const { phone, manager } = await createWorkday();
-  const outletId = await saveCensusOutlet(phone.context, {
-    details: buildCensusOutlet(),
-    facadePhoto: await phone.hardware.capturePhoto(),
-  });
+  await setFacadePhoto(phone.context, await phone.hardware.capturePhoto());
+  const outletId = await saveCensusOutlet(phone.context, buildCensusOutlet());
   await expectPolled(() => phone.getBadgeCount()).toBe(0);
   await completeCensusOutlet(outletId);
 

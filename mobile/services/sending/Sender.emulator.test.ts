@@ -9,6 +9,7 @@ import { reviewVisit } from '@shelfroute/functions/visits/reviewVisit';
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { saveCensusOutlet } from '../census';
+import { setFacadePhoto } from '../censusDraft';
 import { finishVisit } from '../visits/finishVisit';
 import { startVisit } from '../visits/startVisit';
 import { addMedia } from '../visits/visitMedia';
@@ -48,10 +49,8 @@ test('sends a census outlet before the visit to it', async () => {
   const { phone } = await createWorkday();
   const { context, hardware, network } = phone;
   network.nextFaults = ['stall'];
-  const outletId = await saveCensusOutlet(context, {
-    details: buildCensusOutlet(),
-    facadePhoto: await hardware.capturePhoto(),
-  });
+  await setFacadePhoto(context, await hardware.capturePhoto());
+  const outletId = await saveCensusOutlet(context, buildCensusOutlet());
   const visitId = await startVisit(context, { outletId, steps: ['media'], templateId: null });
   await addMedia(context, visitId, await hardware.capturePhoto());
   await finishVisit(context, visitId);
@@ -66,10 +65,11 @@ test('sends a census outlet before the visit to it', async () => {
 test('sends text that ends in half of an emoji', async () => {
   const { phone } = await createWorkday();
 
-  const outletId = await saveCensusOutlet(phone.context, {
-    details: buildCensusOutlet({ notes: '🙂🙂'.slice(0, 3) }),
-    facadePhoto: await phone.hardware.capturePhoto(),
-  });
+  await setFacadePhoto(phone.context, await phone.hardware.capturePhoto());
+  const outletId = await saveCensusOutlet(
+    phone.context,
+    buildCensusOutlet({ notes: '🙂🙂'.slice(0, 3) }),
+  );
 
   await expectPolled(() => fetchRecord('outlets', outletId)).toMatchObject({ notes: '🙂\uFFFD' });
 });

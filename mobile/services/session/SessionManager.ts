@@ -8,7 +8,13 @@ import { createAppStore } from '../../store/store';
 import type { DataDependencies, Unsubscribe } from '../../types/dataDependencies';
 import { getLastUserId, registerUser } from './deviceRecord';
 import { Session } from './Session';
-import { deleteUserData, getUnsentWork, loadAccount, openUserDatabase } from './userData';
+import {
+  deleteUserData,
+  getUnsentWork,
+  isWorkSent,
+  loadAccount,
+  openUserDatabase,
+} from './userData';
 
 /** Keeps one `Session` open for the user whom Firebase Authentication has signed in. */
 export class SessionManager {
@@ -58,7 +64,7 @@ export class SessionManager {
       // Closed first, so that no item is sent without a token and taken for refused.
       await this.closeSession();
       await signOut(auth).finally(() => this.activate(auth.currentUser?.uid ?? null));
-      if (context && unsentWork?.itemCount === 0 && unsentWork.openVisitCount === 0)
+      if (context && unsentWork && isWorkSent(unsentWork))
         await deleteUserData(this.dependencies, context.userId);
       await this.dependencies.backgroundScheduler.unregister();
     });

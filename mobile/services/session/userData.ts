@@ -1,9 +1,11 @@
 import { awaitResponse } from '@shelfroute/client/request';
+import { hasCensusInput } from '@shelfroute/core/censusForm';
 import { AppError } from '@shelfroute/core/errors';
 import type { Organisation } from '@shelfroute/core/records/organisation';
 import type { User } from '@shelfroute/core/records/user';
 import { doc, type Firestore, getDoc } from 'firebase/firestore/lite';
 
+import { getCensusDraft } from '../../database/censusDraft';
 import { USER_MIGRATIONS } from '../../database/migrations';
 import { setSetting } from '../../database/settings';
 import { SqlDatabase } from '../../database/SqlDatabase';
@@ -17,6 +19,7 @@ import { getMediaDirectory } from '../mediaFiles';
 export interface UnsentWork {
   itemCount: number;
   openVisitCount: number;
+  hasCensusDraft: boolean;
 }
 
 function getDatabaseName(userId: string): string {
@@ -37,7 +40,15 @@ export async function deleteUserData({ sqlDriver, fileStore }: DataDependencies,
 }
 
 export async function getUnsentWork(sql: SqlExecutor): Promise<UnsentWork> {
-  return { itemCount: await countUnsentItems(sql), openVisitCount: await countOpenVisits(sql) };
+  return {
+    itemCount: await countUnsentItems(sql),
+    openVisitCount: await countOpenVisits(sql),
+    hasCensusDraft: hasCensusInput(await getCensusDraft(sql)),
+  };
+}
+
+export function isWorkSent({ itemCount, openVisitCount, hasCensusDraft }: UnsentWork): boolean {
+  return itemCount === 0 && openVisitCount === 0 && !hasCensusDraft;
 }
 
 async function fetchDocument<Data>(firestore: Firestore, path: string): Promise<Data> {

@@ -12,16 +12,15 @@ import { SectionCard } from '../../components/SectionCard';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ScopeFilterValues } from '../../hooks/useScopeFilters';
 import { useToday } from '../../hooks/useToday';
-import { type DayCounts, getDayCounts, SERIES_NAMES, type SeriesName } from './daySeries';
+import {
+  type DayCounts,
+  getDayCounts,
+  SERIES_COLORS,
+  SERIES_NAMES,
+  type SeriesName,
+} from '@shelfroute/core/daySeries';
 import { getTasksLink } from './recordLinks';
 
-const SERIES_COLORS: Record<SeriesName, string> = {
-  done: colors.primary,
-  not_possible: colors.warning,
-  not_done: colors.chartNotDone,
-  to_do: colors.border,
-  unplanned: colors.navy,
-};
 /** Up to this many days, the day of the month alone is unambiguous. */
 const MAX_SHORT_LABEL_DAY_COUNT = 28;
 

@@ -1,14 +1,13 @@
 import { queryManaged, type ReadContext, whereIfSet } from '@shelfroute/client/queries';
+import { type Queue, QUEUES, whereInQueue } from '@shelfroute/client/visitQueue';
 import { REVIEW_FLAGS, type ReviewFlag } from '@shelfroute/core/records/visit';
 import { where } from 'firebase/firestore';
 
 import { useSession } from '../../hooks/useSession';
 import { useUrlParameters } from '../../hooks/useUrlParameters';
 
-export const QUEUES = ['review', 'flagged', 'all'] as const;
-
 export interface VisitFilters {
-  queue: (typeof QUEUES)[number];
+  queue: Queue;
   region: string | null;
   workerId: string | null;
   outletId: string | null;
@@ -42,8 +41,7 @@ export function queryVisits(
   return queryManaged(
     context,
     'visits',
-    ...(queue === 'all' ? [] : [where('review_status', '==', 'submitted')]),
-    ...(queue === 'flagged' ? [where('is_flagged', '==', true)] : []),
+    ...whereInQueue(queue),
     ...whereIfSet('region', region),
     ...whereIfSet('owner_id', workerId),
     ...(flag ? [where('review_flags', 'array-contains', flag)] : []),

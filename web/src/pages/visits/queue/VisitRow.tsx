@@ -7,7 +7,7 @@ import { StatusLabel } from '../../../components/StatusLabel';
 import { ToneLabel } from '../../../components/ToneLabel';
 import { useFormatters } from '../../../hooks/useFormatters';
 import classes from '../VisitsPage.module.css';
-import { getVisitInstant, getVisitMinutes } from '../visitTime';
+import { getVisitInstant, getVisitMinutes } from '@shelfroute/core/visitTime';
 
 function VisitLabel({ visit }: { visit: Visit }) {
   const { t } = useTranslation(['visits', 'domain']);

@@ -7,7 +7,7 @@ import { SectionCard } from '../../../components/SectionCard';
 import { StatusLabel } from '../../../components/StatusLabel';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useUrlParameters } from '../../../hooks/useUrlParameters';
-import { getVisitInstant } from '../visitTime';
+import { getVisitInstant } from '@shelfroute/core/visitTime';
 import classes from './Review.module.css';
 import { useReceivedVisits } from './useReceivedVisits';
 

@@ -8,7 +8,7 @@ import { MediaGrid } from '../../../components/media/MediaGrid';
 import { SectionCard } from '../../../components/SectionCard';
 import { ToneLabel } from '../../../components/ToneLabel';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { hasReliableClock } from '../visitTime';
+import { hasReliableClock } from '@shelfroute/core/visitTime';
 
 interface MediaCardProps {
   visit: Visit;

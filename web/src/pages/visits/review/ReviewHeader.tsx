@@ -11,7 +11,7 @@ import { Icon } from '../../../components/Icon';
 import { StatusLabel } from '../../../components/StatusLabel';
 import { useCallable } from '../../../hooks/useCallable';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { getVisitInstant, hasReliableClock } from '../visitTime';
+import { getVisitInstant, hasReliableClock } from '@shelfroute/core/visitTime';
 import { ReturnModal } from './ReturnModal';
 import classes from './Review.module.css';
 

@@ -1,8 +1,17 @@
-import { getNotDoneCount, type StatisticsSummary } from '@shelfroute/core/statistics';
+import { getNotDoneCount, type StatisticsSummary } from './statistics';
+import { colors } from './theme';
 
 export const SERIES_NAMES = ['done', 'not_possible', 'not_done', 'to_do', 'unplanned'] as const;
 export type SeriesName = (typeof SERIES_NAMES)[number];
 export type DayCounts = { day: string } & Record<SeriesName, number>;
+
+export const SERIES_COLORS: Record<SeriesName, string> = {
+  done: colors.primary,
+  not_possible: colors.warning,
+  not_done: colors.chartNotDone,
+  to_do: colors.border,
+  unplanned: colors.navy,
+};
 
 /** Splits each day's visits by result. A task of `today` or later that is not done is still to do. */
 export function getDayCounts(days: StatisticsSummary['days'], today: string): DayCounts[] {

@@ -1,27 +1,32 @@
 import { getOutletCoordinates, getOutletDistanceM } from '@shelfroute/core/dayProgress';
+import type { Task } from '@shelfroute/core/records/task';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/base/Card';
-import { IconButton } from '../../components/base/IconButton';
-import { useSnackbar } from '../../components/base/Snackbar';
-import { Text } from '../../components/base/Text';
-import { OutletLocationMap } from '../../components/OutletLocationMap';
-import { spacing } from '../../constants/theme';
-import { useCurrentPosition } from '../../hooks/useCurrentPosition';
-import { useDependencies } from '../../hooks/useDependencies';
-import { useFormatters } from '../../hooks/useFormatters';
-import type { LocalTask } from '../../types/records';
+import { Card } from './base/Card';
+import { IconButton } from './base/IconButton';
+import { useSnackbar } from './base/Snackbar';
+import { Text } from './base/Text';
+import { OutletLocationMap } from './OutletLocationMap';
+import { spacing } from '../constants/theme';
+import { useCurrentPosition } from '../hooks/useCurrentPosition';
+import { useDependencies } from '../hooks/useDependencies';
+import { useFormatters } from '../hooks/useFormatters';
 
-export function OutletCard({ task }: { task: LocalTask }) {
+type OutletFields = Pick<
+  Task,
+  'outlet_id' | 'outlet_name' | 'outlet_address' | 'outlet_lat' | 'outlet_lon'
+>;
+
+export function OutletCard({ outlet }: { outlet: OutletFields }) {
   const { t } = useTranslation('task');
   const { formatDistance } = useFormatters();
   const { showMessage } = useSnackbar();
   const { openDirections } = useDependencies();
   const position = useCurrentPosition();
-  const coordinates = getOutletCoordinates(task);
-  const distanceM = getOutletDistanceM(position, task);
-  const { outlet_id: id, outlet_name: name, outlet_address: address } = task;
+  const coordinates = getOutletCoordinates(outlet);
+  const distanceM = getOutletDistanceM(position, outlet);
+  const { outlet_id: id, outlet_name: name, outlet_address: address } = outlet;
   const details = [
     address,
     distanceM !== null && t('distanceAway', { distance: formatDistance(distanceM) }),

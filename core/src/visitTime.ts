@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '@shelfroute/core/days';
-import type { Visit } from '@shelfroute/core/records/visit';
+import { MINUTE_MS } from './days';
+import type { Visit } from './records/visit';
 
 export function hasReliableClock(visit: Visit): boolean {
   return !visit.review_flags.includes('device_clock_wrong');
@@ -10,7 +10,11 @@ export function getVisitInstant(visit: Visit): number {
   return hasReliableClock(visit) ? visit.started_at : visit.received_at;
 }
 
+/** Returns whole minutes, at least 1. */
+export function getDurationMinutes(startedAt: number, finishedAt: number): number {
+  return Math.max(1, Math.round((finishedAt - startedAt) / MINUTE_MS));
+}
+
 export function getVisitMinutes(visit: Visit): number | null {
-  if (!hasReliableClock(visit)) return null;
-  return Math.max(1, Math.round((visit.finished_at - visit.started_at) / MINUTE_MS));
+  return hasReliableClock(visit) ? getDurationMinutes(visit.started_at, visit.finished_at) : null;
 }

@@ -1,4 +1,4 @@
-import { createEmptyTotals } from '@shelfroute/core/statistics';
+import { createEmptyTotals } from './statistics';
 import { expect, test } from 'vitest';
 
 import { getDayCounts } from './daySeries';

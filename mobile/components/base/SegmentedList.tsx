@@ -2,12 +2,16 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CardSegment } from '../../components/base/Card';
+import { CardSegment } from './Card';
 import { spacing } from '../../constants/theme';
 
 interface Props<Item> extends Pick<
   FlashListProps<Item>,
-  'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent'
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'ListEmptyComponent'
+  | 'onEndReached'
+  | 'refreshControl'
 > {
   items: readonly Item[];
   getKey: (item: Item) => string;
