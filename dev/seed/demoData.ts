@@ -14,6 +14,7 @@ import {
   WORKER_LOGINS,
 } from '../testLogins';
 import { simulateTask } from './history';
+import { buildIntegration } from './integration';
 import { buildMediaFile, FACADE_PHOTOS } from './media';
 import { buildOutlets, CENSUS_DETAILS, CORNER_MARKET, REGIONS } from './outlets';
 import { buildPlans, type Territory } from './plans';
@@ -90,6 +91,7 @@ export function buildDemoData(now: number, timeZone: string) {
     id: DEMO_ORG_ID,
     time_zone: timeZone,
     currency: 'CZK',
+    integration_mode: 'file',
     regions: REGIONS,
     created_at: createdAt,
   });
@@ -125,8 +127,7 @@ export function buildDemoData(now: number, timeZone: string) {
     templates: TEMPLATES,
     plans,
     tasks: taskRecords.map(({ task }) => task),
-    visits,
-    orders: compact(taskRecords.map(({ order }) => order)),
+    ...buildIntegration(visits, compact(taskRecords.map(({ order }) => order)), now),
     stockCounts: compact(taskRecords.map(({ stockCount }) => stockCount)),
     mediaItems: mediaFiles.map(({ item }) => item),
   };

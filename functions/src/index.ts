@@ -4,6 +4,7 @@ import './initialise';
 export * from './auth';
 export * from './catalogue';
 export * from './imports';
+export * from './integration';
 export * from './media';
 export * from './nightly';
 export * from './organisation';

@@ -38,10 +38,14 @@ function getLookup({ external_code, sku, name = '' }: ProductImportRecord) {
   return sku ? { field: 'sku', value: sku } : { field: 'name', value: name };
 }
 
-/** Imports `ProductImportRecord`s. Call `publishCatalogueIfStale` after the last call of a run. */
+/**
+ * Imports `ProductImportRecord`s. `defaultsByCode` fills the absent fields of new products only.
+ * Call `publishCatalogueIfStale` after the last call of a run.
+ */
 export function importProductRecords(
   orgId: string,
   records: readonly unknown[],
+  defaultsByCode = new Map<string, ProductImportRecord>(),
 ): Promise<ImportReport> {
   return runImport(
     {
@@ -52,7 +56,12 @@ export function importProductRecords(
       listStoredKeys,
       getLookup,
       merge: (input, stored, id) =>
-        stored ? { ...stored, ...input } : createProduct(orgId, id, input),
+        stored
+          ? { ...stored, ...input }
+          : createProduct(orgId, id, {
+              ...defaultsByCode.get(input.external_code ?? ''),
+              ...input,
+            }),
       write: (transaction, changes) =>
         changes.forEach(({ after }) => writeProduct(transaction, after)),
     },

@@ -1,3 +1,5 @@
+import type { IntegrationRecords } from '../integration/records';
+
 /** The outstanding sign-in code of the user with this id. */
 export interface SignInCode {
   id: string;
@@ -40,7 +42,7 @@ export interface NightlyRun {
 }
 
 /** The record type of each Firestore collection that no client can read. */
-export interface ServerRecords {
+export interface ServerRecords extends IntegrationRecords {
   signInCodes: SignInCode;
   cataloguePublications: CataloguePublication;
   nightlyRuns: NightlyRun;

@@ -1,0 +1,60 @@
+import { Button, PasswordInput, Stack, TextInput } from '@mantine/core';
+import { useForm } from '@mantine/form';
+import {
+  type IntegrationOverview,
+  updateIntegrationContract,
+} from '@shelfroute/core/callables/integration';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useSchemaValidator } from '../../hooks/useSchemaValidator';
+import { useSwitchTransport } from './useSwitchTransport';
+
+const formSchema = updateIntegrationContract.request.extend({
+  api_url: z.string().trim().min(1).pipe(z.url()),
+});
+
+export function ApiForm({
+  overview: { settings, has_api_token },
+}: {
+  overview: IntegrationOverview;
+}) {
+  const { t } = useTranslation(['integration', 'common']);
+  const form = useForm({
+    initialValues: { api_url: settings.api_url, api_token: '' },
+    validate: useSchemaValidator(formSchema),
+  });
+  const { switchTransport, isPending } = useSwitchTransport(settings.transport, () =>
+    form.setFieldValue('api_token', ''),
+  );
+
+  return (
+    <form
+      noValidate
+      onSubmit={form.onSubmit(({ api_url, api_token }) =>
+        switchTransport({ transport: 'json_api', api_url, api_token: api_token || undefined }),
+      )}
+    >
+      <Stack>
+        <TextInput
+          label={t('api.address')}
+          placeholder="https://crm.example.com/shelfroute"
+          type="url"
+          required
+          {...form.getInputProps('api_url')}
+        />
+        <PasswordInput
+          label={t('api.token')}
+          description={t(has_api_token ? 'api.tokenStored' : 'api.tokenHint')}
+          autoComplete="new-password"
+          {...form.getInputProps('api_token')}
+        />
+        <Button type="submit" w="fit-content" loading={isPending}>
+          {settings.transport === 'json_api'
+            ? t('common:action.save')
+            : t('transport.json_api.activate')}
+        </Button>
+      </Stack>
+    </form>
+  );
+}

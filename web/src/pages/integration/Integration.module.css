@@ -1,0 +1,26 @@
+.transport {
+  display: flex;
+  height: 100%;
+  gap: var(--mantine-spacing-sm);
+  align-items: flex-start;
+  padding: var(--mantine-spacing-md);
+  border-color: var(--mantine-color-gray-2);
+  background: var(--mantine-color-white);
+}
+
+.transport:hover {
+  border-color: var(--mantine-color-primary-3);
+}
+
+.transport[data-checked] {
+  border-color: var(--mantine-color-primary-6);
+  box-shadow: inset 0 0 0 1px var(--mantine-color-primary-6);
+}
+
+.row {
+  padding: var(--mantine-spacing-sm) var(--mantine-spacing-md);
+}
+
+.row + .row {
+  border-top: 1px solid var(--mantine-color-gray-2);
+}

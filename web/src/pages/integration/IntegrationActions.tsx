@@ -1,0 +1,67 @@
+import { Button, Loader } from '@mantine/core';
+import { mdiLanConnect, mdiPlayOutline, mdiTrayArrowUp } from '@mdi/js';
+import {
+  type IntegrationOverview,
+  runIntegrationContract,
+  testIntegrationContract,
+} from '@shelfroute/core/callables/integration';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '../../components/Icon';
+import { useCallable } from '../../hooks/useCallable';
+import { UploadModal } from './UploadModal';
+import { useRefreshOverview } from './useOverview';
+
+const TEST_TIMEOUT_MS = 120_000;
+
+export function IntegrationActions({ overview }: { overview: IntegrationOverview }) {
+  const { t } = useTranslation('integration');
+  const [isUploading, setIsUploading] = useState(false);
+  const refreshOverview = useRefreshOverview();
+  const { transport } = overview.settings;
+  const test = useCallable(testIntegrationContract, {
+    successMessage: transport === 'none' ? undefined : t(`tested.${transport}`),
+    onSuccess: refreshOverview,
+    timeoutMs: TEST_TIMEOUT_MS,
+  });
+  const run = useCallable(runIntegrationContract, {
+    successMessage: t('runStarted'),
+    onSuccess: refreshOverview,
+  });
+  const isRunning = overview.is_running || run.isPending;
+
+  return (
+    <>
+      <Button
+        variant="default"
+        leftSection={<Icon path={mdiTrayArrowUp} />}
+        onClick={() => setIsUploading(true)}
+      >
+        {t('upload.open')}
+      </Button>
+      {transport !== 'none' && (
+        <>
+          <Button
+            variant="default"
+            leftSection={<Icon path={mdiLanConnect} />}
+            loading={test.isPending}
+            onClick={() => test.mutate({})}
+          >
+            {t('test')}
+          </Button>
+          <Button
+            leftSection={
+              isRunning ? <Loader size="xs" color="muted" /> : <Icon path={mdiPlayOutline} />
+            }
+            disabled={isRunning}
+            onClick={() => run.mutate({})}
+          >
+            {t(isRunning ? 'running' : 'runNow')}
+          </Button>
+        </>
+      )}
+      {isUploading && <UploadModal onClose={() => setIsUploading(false)} />}
+    </>
+  );
+}
