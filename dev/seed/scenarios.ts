@@ -56,8 +56,9 @@ export function buildReviewCases(context: SeedContext, territories: Territory[])
   const yesterday = getTodayInstant(context, '15:00') - DAY_MS;
   const reviewCases = REVIEW_CASES.map((options, index) => {
     const territory = getCyclicItem(territories, index);
-    const task = buildSingleTask(territory.worker, getSpareOutlet(territory, 0), yesterday);
-    const startedAt = yesterday + (4 + index * 9) * MINUTE_MS;
+    const dueFrom = yesterday - index * 15 * MINUTE_MS;
+    const task = buildSingleTask(territory.worker, getSpareOutlet(territory, 0), dueFrom);
+    const startedAt = dueFrom + 4 * MINUTE_MS;
     return finishTask(context, task, { startedAt, reviewStatus: 'submitted', ...options });
   });
   const unplannedVisits = territories.map((territory, index) => {
