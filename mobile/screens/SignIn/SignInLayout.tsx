@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import appIcon from '../../assets/icon.png';
 import { OfflineStrip } from '../../components/base/OfflineStrip';
 import { Screen } from '../../components/base/Screen';
 import { Text } from '../../components/base/Text';
@@ -29,7 +30,7 @@ export function SignInLayout({ title, message, footer, children }: Props) {
       footer={footer}
     >
       <View style={styles.brand}>
-        <Image source={require('../../assets/icon.png')} style={styles.logo} aria-hidden />
+        <Image source={appIcon} style={styles.logo} aria-hidden />
         <View style={styles.brandText}>
           <Text variant="title" color="navy">
             {t('appName')}

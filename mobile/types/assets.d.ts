@@ -1,0 +1,5 @@
+declare module '*.png' {
+  /** Metro's asset id. */
+  const source: number;
+  export default source;
+}
