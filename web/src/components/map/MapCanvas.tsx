@@ -45,6 +45,7 @@ export function MapCanvas({ label, points, children }: MapCanvasProps) {
       container: containerRef.current,
       style: mapStyle ?? PLAIN_STYLE,
       dragRotate: false,
+      attributionControl: { compact: true },
       locale: {
         'Map.Title': label,
         'NavigationControl.ZoomIn': t('map.zoomIn'),

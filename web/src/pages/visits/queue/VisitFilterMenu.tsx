@@ -19,7 +19,7 @@ export function VisitFilterMenu({ filters }: { filters: VisitFilters }) {
     setParameters({ ...changes, queue: filters.queue, page: null, visit: null });
 
   return (
-    <Popover position="bottom-end" width={292} radius="lg" shadow="md" trapFocus returnFocus>
+    <Popover position="bottom" width={292} radius="lg" shadow="md" trapFocus returnFocus>
       <Popover.Target>
         <Button
           variant={activeCount > 0 ? 'light' : 'default'}

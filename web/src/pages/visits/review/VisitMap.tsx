@@ -36,8 +36,8 @@ export function VisitMap({ visit }: { visit: Visit }) {
       {distanceM !== null && (
         <Text
           pos="absolute"
-          right={10}
-          bottom={10}
+          left={10}
+          top={10}
           px={6}
           py={2}
           bdrs="sm"
