@@ -37,7 +37,6 @@ test("video and audio recorded on the phone play in the panel's review", async (
   await expect(today.syncBadge).toHaveAccessibleName('All sent');
 
   await visits.open();
-  await visits.openVisit('Corner Market');
 
   await visits.media.getByRole('button', { name: /^Video/ }).click();
   expect(await playToEnd(panel.locator('video'))).toBeGreaterThan(0.5);
