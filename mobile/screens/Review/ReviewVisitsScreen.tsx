@@ -61,7 +61,7 @@ export function ReviewVisitsScreen() {
         key={queue}
         items={query.data ?? []}
         getKey={(visit) => visit.id}
-        renderRow={(visit) => <VisitRow visit={visit} />}
+        renderRow={(visit) => <VisitRow visit={visit} showsStatus={queue === 'all'} />}
         ListEmptyComponent={query.data ? emptyQueue : <ServerState query={query} />}
         ListFooterComponent={nextPageState}
         refreshControl={useRefreshControl(query)}

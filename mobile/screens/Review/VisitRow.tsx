@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Visit } from '@shelfroute/core/records/visit';
-import { getVisitInstant, getVisitMinutes } from '@shelfroute/core/visitTime';
+import { getVisitInstant } from '@shelfroute/core/visitTime';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,16 +10,11 @@ import { Label, StatusLabel } from '../../components/base/StatusLabel';
 import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 
-export function VisitRow({ visit }: { visit: Visit }) {
-  const { t } = useTranslation(['review', 'domain', 'common']);
+export function VisitRow({ visit, showsStatus }: { visit: Visit; showsStatus: boolean }) {
+  const { t } = useTranslation(['review', 'domain']);
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
-  const minutes = getVisitMinutes(visit);
-  const details = [
-    visit.owner_name,
-    formatDateTime(getVisitInstant(visit)),
-    minutes !== null && t('common:duration.minutes', { minutes }),
-  ].filter(Boolean);
+  const details = [visit.owner_name, formatDateTime(getVisitInstant(visit))];
   const status = t(`domain:status.${visit.review_status}`);
   const flags = visit.review_flags.map((flag) => t(`domain:flag.${flag}`));
 
@@ -32,7 +27,7 @@ export function VisitRow({ visit }: { visit: Visit }) {
       onPress={() => navigation.navigate('ReviewVisit', { visitId: visit.id })}
     >
       <View style={styles.labels}>
-        <StatusLabel status={visit.review_status} />
+        {showsStatus && <StatusLabel status={visit.review_status} />}
         {visit.outcome === 'not_possible' && <Label text={t('series.not_possible')} />}
         {flags.map((flag) => (
           <Label key={flag} tone="warning" text={flag} />
@@ -43,5 +38,5 @@ export function VisitRow({ visit }: { visit: Visit }) {
 }
 
 const styles = StyleSheet.create({
-  labels: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.sm },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
 });

@@ -22,27 +22,34 @@ function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
+/** Returns the value between rules: a whole number with one significant digit. */
+function getAxisStep(maxValue: number): number {
+  const minStep = Math.ceil(maxValue / SECTION_COUNT);
+  const magnitude = 10 ** Math.floor(Math.log10(minStep));
+  return Math.ceil(minStep / magnitude) * magnitude;
+}
+
 function DayChart({ dayCounts, width }: { dayCounts: DayCounts[]; width: number }) {
   const plotWidth = width - Y_AXIS_WIDTH;
   const dayWidth = plotWidth / dayCounts.length;
   const gapWidth = dayWidth * (1 - BAR_FRACTION);
   const dayTotals = dayCounts.map((counts) => sumValues(SERIES_NAMES.map((name) => counts[name])));
-  const stepValue = Math.ceil(Math.max(1, ...dayTotals) / SECTION_COUNT);
+  const stepValue = getAxisStep(Math.max(1, ...dayTotals));
 
   return (
     <BarChart
       stackData={dayCounts.map((counts) => ({
         stacks: SERIES_NAMES.map((name) => ({ value: counts[name], color: SERIES_COLORS[name] })),
       }))}
-      width={plotWidth}
+      width={plotWidth - gapWidth / 2}
       height={CHART_HEIGHT}
       barWidth={dayWidth - gapWidth}
       spacing={gapWidth}
-      initialSpacing={gapWidth / 2}
+      initialSpacing={0}
       endSpacing={0}
       noOfSections={SECTION_COUNT}
       maxValue={stepValue * SECTION_COUNT}
-      yAxisLabelWidth={Y_AXIS_WIDTH}
+      yAxisLabelWidth={Y_AXIS_WIDTH + gapWidth / 2}
       yAxisTextStyle={styles.axisText}
       yAxisThickness={0}
       xAxisColor={colors.border}
