@@ -11,7 +11,7 @@ export function Pager({ paging, totalCount }: { paging: Paging; totalCount?: num
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { offset, rowCount, showPreviousPage, showNextPage } = paging;
-  if (rowCount === 0 && !showPreviousPage) return null;
+  if (rowCount === 0 && !showPreviousPage && !showNextPage) return null;
 
   const range = `${formatNumber(offset + 1)}–${formatNumber(offset + rowCount)}`;
   const total = showNextPage ? totalCount : offset + rowCount;

@@ -1,8 +1,8 @@
-import { Skeleton, UnstyledButton } from '@mantine/core';
+import { Skeleton, Stack, UnstyledButton } from '@mantine/core';
 import { mdiPlayCircle } from '@mdi/js';
 import { formatTimer } from '@shelfroute/core/formatters';
 import type { MediaItem } from '@shelfroute/core/records/media';
-import { type CSSProperties, useState } from 'react';
+import { type CSSProperties, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMediaUrls } from '../../hooks/useMediaUrls';
@@ -14,6 +14,8 @@ import classes from './Media.module.css';
 export type MediaGridItem = Pick<MediaItem, 'id' | 'kind'> & {
   duration_s?: number | null;
   caption?: string;
+  /** Shown under the thumbnail. */
+  footer?: ReactNode;
 };
 
 interface MediaGridProps {
@@ -40,7 +42,7 @@ export function MediaGrid({ items, minTileWidth = 160 }: MediaGridProps) {
   const itemsWithUrls = items.map((item) => ({ ...item, url: urlsQuery.data?.[item.id] }));
   return (
     <div className={classes.grid} style={{ '--tile-width': `${minTileWidth}px` } as CSSProperties}>
-      {itemsWithUrls.map(({ id, kind, url, duration_s }, index) => {
+      {itemsWithUrls.map(({ id, kind, url, duration_s, footer }, index) => {
         if (!url && urlsQuery.isFetching) return <Skeleton key={id} className={classes.tile} />;
         const kindName = t(`domain:mediaKind.${kind}`);
         const label = t('media.position', {
@@ -49,16 +51,19 @@ export function MediaGrid({ items, minTileWidth = 160 }: MediaGridProps) {
           total: items.length,
         });
         return (
-          <UnstyledButton key={id} className={classes.tile} onClick={() => openItem(id)}>
-            {kind === 'photo' ? (
-              <img src={url} alt={label} loading="lazy" />
-            ) : (
-              <>
-                <Icon path={mdiPlayCircle} size={36} />
-                {kindName} · {formatTimer(duration_s ?? 0)}
-              </>
-            )}
-          </UnstyledButton>
+          <Stack key={id} gap={4} miw={0}>
+            <UnstyledButton className={classes.tile} onClick={() => openItem(id)}>
+              {kind === 'photo' ? (
+                <img src={url} alt={label} loading="lazy" />
+              ) : (
+                <>
+                  <Icon path={mdiPlayCircle} size={36} />
+                  {kindName} · {formatTimer(duration_s ?? 0)}
+                </>
+              )}
+            </UnstyledButton>
+            {footer}
+          </Stack>
         );
       })}
       <Lightbox
