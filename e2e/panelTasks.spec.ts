@@ -12,7 +12,7 @@ test('a bulk assignment whose response is lost creates each task once on Retry',
   expectedErrors,
 }) => {
   expectedErrors.push(/ERR_FAILED/);
-  const outlets = Array.from({ length: 12 }, (_, index) =>
+  const outlets = Array.from({ length: 260 }, (_, index) =>
     buildOutlet({ id: crypto.randomUUID(), org_id: organisation.id, name: `Kiosk ${index}` }),
   );
   await saveRecords('outlets', ...outlets);
@@ -28,7 +28,8 @@ test('a bulk assignment whose response is lost creates each task once on Retry',
   await expect(tasks.form.dialog.getByRole('alert')).toContainText("Can't reach the server");
   await tasks.form.submitAndClose();
 
-  expect(await organisation.listRecords('tasks')).toHaveLength(12);
+  expect(await organisation.listRecords('tasks')).toHaveLength(260);
+  await expect(panel.getByText('1–100 of 260')).toBeVisible();
 });
 
 test('the coming tasks of a recurring plan are handed over to a colleague', async ({
