@@ -1,3 +1,4 @@
+import { getErrorCode } from '@shelfroute/core/errors';
 import { emailSchema } from '@shelfroute/core/records/fields';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,7 @@ export function EmailStep({ email, onChangeEmail, onCodeSent }: Props) {
   const { requestCode } = useSignIn();
   const [isEmailInvalid, setIsEmailInvalid] = useState(false);
   const requestError = requestCode.error ? getErrorMessage(requestCode.error) : undefined;
+  const mayHaveCode = ['timeout', 'rate_limited'].includes(getErrorCode(requestCode.error));
 
   function handleChangeText(text: string) {
     setIsEmailInvalid(false);
@@ -59,6 +61,9 @@ export function EmailStep({ email, onChangeEmail, onCodeSent }: Props) {
         onChangeText={handleChangeText}
         onSubmitEditing={handleSubmit}
       />
+      {mayHaveCode && (
+        <Button variant="text" label={t('email.haveCode')} onPress={() => onCodeSent(0)} />
+      )}
     </SignInLayout>
   );
 }
