@@ -1,1 +1,52 @@
-export const ReportsPage = () => null;
+import { Tabs } from '@mantine/core';
+import { addDays } from '@shelfroute/core/days';
+import { useTranslation } from 'react-i18next';
+
+import { Page } from '../../components/Page';
+import { ScopeFilters } from '../../components/ScopeFilters';
+import { useScopeFilters } from '../../hooks/useScopeFilters';
+import { useToday } from '../../hooks/useToday';
+import { useUrlParameters } from '../../hooks/useUrlParameters';
+import classes from '../tasks/TasksPage.module.css';
+import { AnswersReport } from './answers/AnswersReport';
+import { OrdersReport } from './orders/OrdersReport';
+import { PhotosReport } from './photos/PhotosReport';
+import { StockReport } from './stock/StockReport';
+
+const DEFAULT_RANGE_DAY_COUNT = 14;
+const REPORTS = [
+  { name: 'answers', Report: AnswersReport },
+  { name: 'stock', Report: StockReport },
+  { name: 'orders', Report: OrdersReport },
+  { name: 'photos', Report: PhotosReport },
+] as const;
+
+export function ReportsPage() {
+  const { t } = useTranslation('reports');
+  const [parameters, setParameters] = useUrlParameters();
+  const today = useToday();
+  const filters = useScopeFilters({ from: addDays(today, 1 - DEFAULT_RANGE_DAY_COUNT), to: today });
+  const openReport = REPORTS.find(({ name }) => name === parameters.report) ?? REPORTS[0];
+
+  const showReport = (report: string | null) =>
+    setParameters({ report, view: null, search: null, sort: null, direction: null, page: null });
+
+  return (
+    <Page title={t('title')} actions={<ScopeFilters filters={filters} />} isFullHeight>
+      <Tabs classNames={classes} value={openReport.name} keepMounted={false} onChange={showReport}>
+        <Tabs.List>
+          {REPORTS.map(({ name }) => (
+            <Tabs.Tab key={name} value={name}>
+              {t(`${name}.title`)}
+            </Tabs.Tab>
+          ))}
+        </Tabs.List>
+        {REPORTS.map(({ name, Report }) => (
+          <Tabs.Panel key={name} value={name}>
+            <Report filters={filters} />
+          </Tabs.Panel>
+        ))}
+      </Tabs>
+    </Page>
+  );
+}

@@ -1,0 +1,95 @@
+import { fetchRecords, queryManaged, type ReadContext } from '@shelfroute/client/queries';
+import { MINUTE_MS } from '@shelfroute/core/days';
+import type { CollectionName, CollectionRecords } from '@shelfroute/core/records/collections';
+import type { Task } from '@shelfroute/core/records/task';
+import { chunk } from 'es-toolkit';
+import {
+  documentId,
+  limit,
+  orderBy,
+  type Query,
+  query,
+  startAfter,
+  where,
+} from 'firebase/firestore';
+
+import type { PageCursor } from '../../hooks/pageCursor';
+import type { ScopeFilterValues } from '../../hooks/useScopeFilters';
+import type { Session } from '../../hooks/useSession';
+import { queryTasks } from '../tasks/taskQuery';
+import { toReportVisits, type VisitRecord } from './reportVisit';
+
+/** Firestore's limit on the values of an `in` filter. */
+const MAX_IN_VALUE_COUNT = 30;
+const PAGE_TIMEOUT_MS = MINUTE_MS;
+
+/** Selects the tasks whose current visit the dashboard counts. */
+export function queryFinishedTasks(session: Session, filters: ScopeFilterValues): Query<Task> {
+  return query(queryTasks(session, filters), where('status', 'in', ['submitted', 'approved']));
+}
+
+interface TaskPageOptions {
+  direction: 'asc' | 'desc';
+  pageSize: number;
+  cursor?: Pick<PageCursor, 'sortValue' | 'id'> | null;
+  signal: AbortSignal;
+}
+
+/** Yields the tasks after `cursor` in pages ordered by `due_from`. Throws once `signal` aborts. */
+export async function* readTaskPages(
+  taskQuery: Query<Task>,
+  { direction, pageSize, cursor, signal }: TaskPageOptions,
+): AsyncGenerator<{ tasks: Task[]; nextCursor: TaskPageOptions['cursor'] }> {
+  do {
+    signal.throwIfAborted();
+    const tasks: Task[] = await fetchRecords(
+      query(
+        taskQuery,
+        orderBy('due_from', direction),
+        orderBy(documentId(), direction),
+        ...(cursor ? [startAfter(cursor.sortValue, cursor.id)] : []),
+        // The extra task tells whether there is a next page.
+        limit(pageSize + 1),
+      ),
+      PAGE_TIMEOUT_MS,
+    );
+    signal.throwIfAborted();
+    const lastTask = tasks.length > pageSize ? tasks[pageSize - 1] : undefined;
+    cursor = lastTask && { sortValue: lastTask.due_from, id: lastTask.id };
+    yield { tasks: tasks.slice(0, pageSize), nextCursor: cursor };
+  } while (cursor);
+}
+
+export async function fetchRecordsById<Name extends CollectionName>(
+  context: ReadContext,
+  name: Name,
+  ids: readonly string[],
+): Promise<Map<string, CollectionRecords[Name]>> {
+  const batches = await Promise.all(
+    chunk(ids, MAX_IN_VALUE_COUNT).map((batchIds) =>
+      fetchRecords(queryManaged(context, name, where('id', 'in', batchIds)), PAGE_TIMEOUT_MS),
+    ),
+  );
+  return new Map(batches.flatMap((records) => records.map((record) => [record.id, record])));
+}
+
+/** The collections whose documents have the id of their visit. */
+export type VisitCollectionName = 'visits' | 'orders' | 'stockCounts';
+
+/** Reads the document of each task's current visit, in the order of `tasks`. */
+export async function fetchVisitRecords<Name extends VisitCollectionName>(
+  context: ReadContext,
+  name: Name,
+  tasks: readonly Task[],
+): Promise<VisitRecord<CollectionRecords[Name]>[]> {
+  const visits = toReportVisits(tasks);
+  const recordsById = await fetchRecordsById(
+    context,
+    name,
+    visits.map(({ id }) => id),
+  );
+  return visits.flatMap((visit) => {
+    const record = recordsById.get(visit.id);
+    return record ? [{ visit, record }] : [];
+  });
+}

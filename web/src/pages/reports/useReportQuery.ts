@@ -1,0 +1,33 @@
+import { MINUTE_MS } from '@shelfroute/core/days';
+import { type QueryKey, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { ProgressOptions, ReportProgress } from './fetchReportRows';
+
+/** Coming back from a visit within this time does not read the whole report again. */
+const REPORT_REUSE_MS = 5 * MINUTE_MS;
+
+export type ReportQuery<Data> = ReturnType<typeof useReportQuery<Data>>;
+
+/** Runs `fetchReport` until it ends, is cancelled, `key` changes or the report is closed. */
+export function useReportQuery<Data>(
+  key: QueryKey,
+  fetchReport: (options: ProgressOptions) => Promise<Data>,
+) {
+  const queryClient = useQueryClient();
+  const [progress, setProgress] = useState<ReportProgress | null>(null);
+  const queryKey = ['report', ...key];
+  const { data, error, isFetching, dataUpdatedAt, refetch } = useQuery({
+    queryKey,
+    queryFn: ({ signal }) => {
+      setProgress(null);
+      return fetchReport({ signal, onProgress: setProgress });
+    },
+    staleTime: REPORT_REUSE_MS,
+    gcTime: REPORT_REUSE_MS,
+    refetchOnReconnect: false,
+    structuralSharing: false,
+  });
+  const cancel = () => void queryClient.cancelQueries({ queryKey });
+  return { data, error, isFetching, dataUpdatedAt, refetch, progress, cancel };
+}
