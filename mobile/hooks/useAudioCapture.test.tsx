@@ -1,3 +1,4 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 
 import { useAudioCapture } from './useAudioCapture';
@@ -26,7 +27,11 @@ async function renderRecording() {
     start: async () => undefined,
     stop: async () => ({ uri: 'file:///note.m4a', durationS: mockRecorder.durationS }),
   };
-  const hook = renderHook(() => useAudioCapture('visit-1'));
+  const client = new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } });
+  const wrapper = ({ children }) => (
+    <QueryClientProvider client={client}>{children}</QueryClientProvider>
+  );
+  const hook = renderHook(() => useAudioCapture('visit-1'), { wrapper });
   await act(async () => hook.result.current.start());
   return hook;
 }

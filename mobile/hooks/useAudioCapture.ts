@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_AUDIO_DURATION_S } from '@shelfroute/core/records/media';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useSnackbar } from '../components/base/Snackbar';
@@ -35,8 +36,6 @@ export function useAudioCapture(visitId: string) {
   }
 
   async function saveRecording() {
-    if (!isRecordingRef.current) return;
-    isRecordingRef.current = false;
     setPhase('saving');
     const recording = await recorder.stop();
     if (recording.durationS < MIN_RECORDING_DURATION_S) return setPhase('idle');
@@ -46,8 +45,14 @@ export function useAudioCapture(visitId: string) {
     setPhase('idle');
   }
 
-  const start = () => void startRecording().catch(reportFailure);
-  const stop = () => void saveRecording().catch(reportFailure);
+  const { mutate: start } = useMutation({ mutationFn: startRecording, onError: reportFailure });
+  const { mutate: save } = useMutation({ mutationFn: saveRecording, onError: reportFailure });
+
+  function stop() {
+    if (!isRecordingRef.current) return;
+    isRecordingRef.current = false;
+    save();
+  }
 
   const mustStop =
     phase === 'recording' &&
