@@ -89,7 +89,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
   const firestore: { processId?: number } = {};
   onShutdown(async () => {
     if (firestore.processId && !(await isPortFree(getPorts(portOffset).firestore))) {
-      process.kill(firestore.processId);
+      process.kill(firestore.processId, 'SIGKILL');
     }
   });
 

@@ -5,6 +5,7 @@ import * as lite from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 
 import { renderPanel } from '../../web/src/renderPanel';
+import { closeListenersOnUnload } from '../closeListenersOnUnload';
 import { getLocalUrl, LOOPBACK_HOST, PROJECT_ID } from '../ports';
 import { localPorts } from './localPorts';
 import { TestLoginMenu } from './TestLoginMenu';
@@ -18,5 +19,6 @@ connectAuthEmulator(auth, getLocalUrl(localPorts.auth), { disableWarnings: true 
 connectFunctionsEmulator(functions, LOOPBACK_HOST, localPorts.functions);
 connectFirestoreEmulator(getFirestore(firebaseApp), LOOPBACK_HOST, localPorts.firestore);
 lite.connectFirestoreEmulator(lite.getFirestore(firebaseApp), LOOPBACK_HOST, localPorts.firestore);
+closeListenersOnUnload(getFirestore(firebaseApp));
 
 renderPanel({ firebaseApp, auth, functions, mapStyle: townMapStyle }, <TestLoginMenu />);

@@ -43,6 +43,8 @@ function definePageFixture(options: BrowserContextOptions) {
     const unexpectedErrors = errors.filter(
       (error) => !expectedErrors.some((pattern) => pattern.test(error)),
     );
+    // Unloading the app closes its listeners on the emulator, which closing the page does not.
+    await page.goto('about:blank');
     await page.context().close();
     expect(unexpectedErrors, 'unexpected console errors').toEqual([]);
   };

@@ -6,6 +6,7 @@ import type { AppDependencies } from '@shelfroute/mobile/types/dependencies';
 import type { MediaStore } from '@shelfroute/mobile/types/files';
 import { browserLocalPersistence } from 'firebase/auth';
 
+import { closeListenersOnUnload } from '../../closeListenersOnUnload';
 import { FakeMediaStore } from '../../FakeMediaStore';
 import { uploadBlob } from '../../fakes/uploadBlob';
 import { fakeBackgroundScheduler } from '../../fakes/fakeBackgroundScheduler';
@@ -49,6 +50,7 @@ export function createPreviewDependencies(): AppDependencies {
   const firebase = createEmulatorClients(browserLocalPersistence);
   const deviceEvents = new FakeDeviceEvents();
   installOfflineSwitch(firebase.firestore, deviceEvents);
+  closeListenersOnUnload(firebase.firestore);
 
   return {
     firebase,
