@@ -2,6 +2,8 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** Chromium otherwise renders two hidden pages for each window, at a second of CPU time. */
+const DISABLE_ADDRESS_BAR_PAGES = '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup';
 
 function findChromium(): string {
   const path =
@@ -24,6 +26,6 @@ export default defineConfig({
     actionTimeout: 30_000,
     locale: 'en-GB',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: [DISABLE_ADDRESS_BAR_PAGES] },
   },
 });

@@ -5,7 +5,7 @@ import * as lite from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 
 import { renderPanel } from '../../web/src/renderPanel';
-import { closeListenersOnUnload } from '../closeListenersOnUnload';
+import { closeListenersOnUnload } from './closeListenersOnUnload';
 import { getLocalUrl, LOOPBACK_HOST, PROJECT_ID } from '../ports';
 import { localPorts } from './localPorts';
 import { TestLoginMenu } from './TestLoginMenu';

@@ -6,7 +6,7 @@ import type { AppDependencies } from '@shelfroute/mobile/types/dependencies';
 import type { MediaStore } from '@shelfroute/mobile/types/files';
 import { browserLocalPersistence } from 'firebase/auth';
 
-import { closeListenersOnUnload } from '../../closeListenersOnUnload';
+import { closeListenersOnUnload } from '../../web/closeListenersOnUnload';
 import { FakeMediaStore } from '../../FakeMediaStore';
 import { uploadBlob } from '../../fakes/uploadBlob';
 import { fakeBackgroundScheduler } from '../../fakes/fakeBackgroundScheduler';
