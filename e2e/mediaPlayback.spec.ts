@@ -34,7 +34,9 @@ test("video and audio recorded on the phone play in the panel's review", async (
   await media.recordAudio();
   await visit.closeStep();
   await visit.finish();
-  await expect(today.syncBadge).toHaveAccessibleName('All sent');
+  await expect
+    .poll(() => organisation.listRecords('visits'))
+    .toMatchObject([{ received_media_count: 3 }]);
 
   await visits.open();
 
