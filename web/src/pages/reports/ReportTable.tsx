@@ -1,4 +1,4 @@
-import { Button } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import { mdiMagnify } from '@mdi/js';
 import { getSearchTerms, matchesSearchTerms, toSearchText } from '@shelfroute/core/search';
 import { useMemo } from 'react';
@@ -66,7 +66,20 @@ export function ReportTable<Row extends { id: string; visit: ReportVisit }>({
         return type === 'money' ? formatMoney(value) : formatNumber(value);
       }
       const align = type === 'number' || type === 'money' ? 'right' : 'left';
-      return { key, header, width, align, getSortValue: getValue, render: render ?? renderValue };
+      // A header can be a question of 300 characters.
+      const clampedHeader = (
+        <Text span inherit lineClamp={3} title={header}>
+          {header}
+        </Text>
+      );
+      return {
+        key,
+        header: clampedHeader,
+        width,
+        align,
+        getSortValue: getValue,
+        render: render ?? renderValue,
+      };
     }
     return columns.filter(({ isDownloadOnly }) => !isDownloadOnly).map(toTableColumn);
   }, [columns, formatMoney, formatNumber]);

@@ -21,7 +21,7 @@ export function ReportToolbar({ hasSearch, actions, children }: ReportToolbarPro
       {hasSearch && (
         <SearchInput
           label={t('action.search')}
-          width={200}
+          width={160}
           value={search}
           onChange={(text) => setParameters({ search: text })}
         />

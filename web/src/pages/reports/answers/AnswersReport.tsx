@@ -42,7 +42,7 @@ export function AnswersReport({ filters }: { filters: ScopeFilterValues }) {
     const templateSelect = (
       <Select
         aria-label={t('answers.template')}
-        w={220}
+        w={200}
         leftSection={<Icon path={mdiFormatListChecks} size={18} />}
         data={templates.map(({ template_id, title, is_archived }) => ({
           value: template_id,

@@ -59,7 +59,7 @@ export function useAnswerTables(templateAnswers: TemplateAnswers | undefined) {
         key: question.key,
         header: getHeader(question),
         type: question.type === 'number' || question.type === 'photo' ? 'number' : 'text',
-        width: question.type === 'text' || question.type === 'multi_choice' ? 240 : 160,
+        width: question.type === 'text' || question.type === 'multi_choice' ? 240 : 180,
         getValue: (row) => getValue(row, question),
       })),
     ];

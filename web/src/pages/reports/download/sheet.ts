@@ -1,9 +1,7 @@
 import type { ReportColumn, ReportValue, ValueType } from '../reportColumn';
 
-/** Keeps the workbook within a browser's memory. */
-export const MAX_DOWNLOAD_CELL_COUNT = 10_000_000;
-/** Excel opens at most 1,048,576 rows of a sheet. */
-export const MAX_SHEET_ROW_COUNT = 1_000_000;
+/** Bounds the browser's memory. At 5 or more columns, it is also within Excel's 1,048,576 rows. */
+export const MAX_DOWNLOAD_CELL_COUNT = 5_000_000;
 
 export interface SheetLayout {
   name: string;
@@ -30,13 +28,6 @@ export function createSheet<Row>(
   };
 }
 
-export function isWithinDownloadLimits(sheets: readonly ReportSheet[]): boolean {
-  const cellCount = sheets.reduce(
-    (sum, { rowCount, layout }) => sum + rowCount * layout.columns.length,
-    0,
-  );
-  return (
-    cellCount <= MAX_DOWNLOAD_CELL_COUNT &&
-    sheets.every(({ rowCount }) => rowCount <= MAX_SHEET_ROW_COUNT)
-  );
+export function countCells(sheets: readonly ReportSheet[]): number {
+  return sheets.reduce((sum, { rowCount, layout }) => sum + rowCount * layout.columns.length, 0);
 }

@@ -8,12 +8,7 @@ import { useSession } from '../../../hooks/useSession';
 import { notifyError, notifySuccess } from '../../../notifications';
 import type { ReportProgress } from '../fetchReportRows';
 import { createWorkbookFile } from './createWorkbookFile';
-import {
-  isWithinDownloadLimits,
-  MAX_DOWNLOAD_CELL_COUNT,
-  MAX_SHEET_ROW_COUNT,
-  type ReportSheet,
-} from './sheet';
+import { countCells, MAX_DOWNLOAD_CELL_COUNT, type ReportSheet } from './sheet';
 
 function saveFile(file: Blob, fileName: string): void {
   const link = document.createElement('a');
@@ -33,9 +28,8 @@ export function useDownload() {
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   async function startDownload(sheets: readonly ReportSheet[], fileName: string) {
-    if (!isWithinDownloadLimits(sheets)) {
+    if (countCells(sheets) > MAX_DOWNLOAD_CELL_COUNT) {
       const message = t('download.tooLarge', {
-        rowLimit: formatNumber(MAX_SHEET_ROW_COUNT),
         cellLimit: formatNumber(MAX_DOWNLOAD_CELL_COUNT),
       });
       notifications.show({ message, color: 'warning', autoClose: false });

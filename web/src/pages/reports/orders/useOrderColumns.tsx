@@ -29,7 +29,7 @@ export function useOrderColumns() {
       key: 'number',
       header: t('orders.number'),
       type: 'number',
-      width: 80,
+      width: 72,
       getValue: ({ order }) => order.number,
       render: ({ order }) => order.number ?? '–',
     };
@@ -48,7 +48,7 @@ export function useOrderColumns() {
         key: 'status',
         header: t('orders.exportStatus'),
         type: 'text',
-        width: 170,
+        width: 156,
         getValue: getStatusText,
         render: (row) => (
           <ToneLabel tone={EXPORT_STATUS_TONES[getStatus(row)]}>{getStatusText(row)}</ToneLabel>
@@ -61,6 +61,7 @@ export function useOrderColumns() {
         type: 'number',
         width: 88,
         getValue: ({ order }) => order.lines.length,
+        isDownloadOnly: true,
       },
       {
         key: 'total',

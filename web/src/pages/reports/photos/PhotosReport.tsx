@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
-import { MediaGrid } from '../../../components/media/MediaGrid';
+import { MediaGrid, type MediaGridItem } from '../../../components/media/MediaGrid';
 import { Pager } from '../../../components/Pager';
 import { TwoLineText } from '../../../components/TwoLineText';
 import { formatPageCursor, parsePageCursor } from '../../../hooks/pageCursor';
@@ -45,14 +45,14 @@ export function PhotosReport({ filters }: { filters: ScopeFilterValues }) {
     setParameters({ page: nextPage });
   }
 
-  function toGridItem({ id, visit }: Photo) {
+  function toGridItem({ id, visit }: Photo): MediaGridItem {
     const details = `${visit.workerName} · ${formatDateTime(visit.startedAt)}`;
     const footer = (
       <Anchor component={Link} to={getVisitLink(visit)} display="block">
         <TwoLineText primary={visit.outletName} secondary={details} />
       </Anchor>
     );
-    return { id, kind: 'photo' as const, caption: `${visit.outletName} · ${details}`, footer };
+    return { id, kind: 'photo', caption: `${visit.outletName} · ${details}`, footer };
   }
 
   function renderPage({ photos, nextCursor }: PhotoPage) {
