@@ -58,6 +58,9 @@ const DOCUMENTS = [
   { name: 'integrationRuns', record: regionalRecord, readers: ['admin'] },
   { name: 'signInCodes', record: regionalRecord, readers: [] },
   { name: 'integrationCredentials', record: regionalRecord, readers: [] },
+  { name: 'integrationSettings', record: regionalRecord, readers: [] },
+  { name: 'integrationJobs', record: regionalRecord, readers: [] },
+  { name: 'exchangeSessions', record: regionalRecord, readers: [] },
 ];
 
 const REGIONAL_COLLECTIONS = [

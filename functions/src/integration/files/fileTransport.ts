@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { AppError } from '@shelfroute/core/errors';
 import { getExportPrefix, getImportPrefix } from '@shelfroute/core/records/integration';
+import * as logger from 'firebase-functions/logger';
 
 import { fetchRecordsById, getReference } from '../../shared/collections';
 import { deriveId } from '../../shared/deriveId';
-import { getObjectStorage } from '../../shared/objectStorage';
+import { getObjectStorage, type StoredObject } from '../../shared/objectStorage';
 import type { DeliverBatch } from '../export/exportRecords';
 import { formatBatch } from '../export/formatBatch';
 import { importFile } from '../import/importFile';
@@ -14,7 +15,8 @@ import { recordRun } from '../recordRun';
 const IMPORTED_EXTENSION = /\.(csv|tsv|txt|xlsx|xml)$/i;
 
 function throwStorageError(error: unknown): never {
-  throw new AppError('storage_unavailable', `object storage failed: ${String(error)}`);
+  logger.error('object storage failed', error);
+  throw new AppError('storage_unavailable', 'object storage request failed');
 }
 
 export const deliverFile: DeliverBatch = async (batchContent) => {
@@ -25,10 +27,21 @@ export const deliverFile: DeliverBatch = async (batchContent) => {
   return new Map();
 };
 
+/** Records a failed run, and returns no files, when the prefix cannot be listed. */
+async function listImportFiles(orgId: string): Promise<StoredObject[]> {
+  try {
+    return await getObjectStorage().listObjects(getImportPrefix(orgId));
+  } catch (error) {
+    const fields = { org_id: orgId, direction: 'import', subject: 'products' } as const;
+    await recordRun(fields, async () => throwStorageError(error));
+    return [];
+  }
+}
+
 /** Imports the new and changed files of the import prefix in name order, until `deadline`. */
 export async function importChangedFiles(orgId: string, deadline: number): Promise<void> {
   const prefix = getImportPrefix(orgId);
-  const files = (await getObjectStorage().listObjects(prefix))
+  const files = (await listImportFiles(orgId))
     .filter(({ path }) => IMPORTED_EXTENSION.test(path))
     .map((object) => ({ ...object, id: deriveId(object.path) }));
   const importedFiles = await fetchRecordsById(

@@ -13,6 +13,7 @@ import { createImportUploadUrl } from '../callables/createImportUploadUrl';
 import { downloadExportBatch } from '../callables/downloadExportBatch';
 import { retryExports } from '../callables/retryExports';
 import { runIntegration } from '../callables/runIntegration';
+import { onIntegrationSchedule } from '../jobs/onIntegrationSchedule';
 
 const storage = getObjectStorage();
 let scenario;
@@ -46,6 +47,22 @@ test('imports a file once while it is unchanged', async () => {
 
   expect(await scenario.listRecords('integrationRuns')).toMatchObject([
     { subject: 'outlets', created_count: 1 },
+  ]);
+});
+
+test('the hourly schedule queues a job for the organisation', async () => {
+  await onIntegrationSchedule.run({});
+
+  expect(await scenario.listRecords('integrationJobs')).toHaveLength(1);
+});
+
+test('records a failed run when the import prefix cannot be listed', async () => {
+  vi.spyOn(storage, 'listObjects').mockRejectedValueOnce(new Error('connection reset'));
+
+  await scenario.runExchange();
+
+  expect(await scenario.listRecords('integrationRuns')).toMatchObject([
+    { failure: { code: 'storage_unavailable' } },
   ]);
 });
 
