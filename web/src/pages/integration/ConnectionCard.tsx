@@ -1,4 +1,5 @@
-import { Button, List, Stack, Text } from '@mantine/core';
+import { Button, List, Stack } from '@mantine/core';
+import { mdiSwapHorizontal } from '@mdi/js';
 import type { IntegrationOverview } from '@shelfroute/core/callables/integration';
 import {
   getExportPrefix,
@@ -7,6 +8,7 @@ import {
 } from '@shelfroute/core/records/integration';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyState } from '../../components/EmptyState';
 import { SectionCard } from '../../components/SectionCard';
 import { ApiForm } from './ApiForm';
 import { CopyField } from './CopyField';
@@ -30,7 +32,7 @@ export function ConnectionCard({ transport, overview }: ConnectionCardProps) {
     <SectionCard title={t(`transport.${transport}.title`)} h="100%">
       <Stack>
         {transport === 'none' ? (
-          <Text size="sm">{t('offMessage')}</Text>
+          <EmptyState icon={mdiSwapHorizontal} message={t('offMessage')} />
         ) : (
           <List type="ordered" size="sm" spacing={6}>
             {STEP_KEYS.map((key) => (

@@ -73,7 +73,7 @@ export function OptionsCard({
       <UnsavedChangesGuard isDirty={form.isDirty()} />
       <form onSubmit={submit} noValidate>
         <Stack>
-          {transport !== 'json_api' && (
+          {(transport !== 'json_api' || settings.price_types.length > 0) && (
             <Select
               label={t('options.priceType')}
               placeholder={t(
@@ -87,7 +87,7 @@ export function OptionsCard({
               {...form.getInputProps('price_type_id')}
             />
           )}
-          <Group align="flex-start" grow>
+          <Group align="flex-end" grow>
             <NumberInput
               label={t('options.nextNumber')}
               allowDecimal={false}

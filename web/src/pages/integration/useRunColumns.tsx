@@ -62,7 +62,7 @@ export function useRunColumns(
     {
       key: 'records',
       header: t('runs.records'),
-      width: '20%',
+      width: '19%',
       render: (run) => (
         <TwoLineText primary={formatNumber(run.records)} secondary={describeChanges(run)} />
       ),
@@ -70,7 +70,7 @@ export function useRunColumns(
     {
       key: 'status',
       header: t('runs.result'),
-      width: 140,
+      width: 124,
       render: (run) => {
         const status = getRunStatus(run, Date.now());
         return <ToneLabel tone={TONES[status]}>{t(`runs.status.${status}`)}</ToneLabel>;
@@ -79,7 +79,7 @@ export function useRunColumns(
     {
       key: 'details',
       header: t('runs.details'),
-      width: 170,
+      width: 140,
       align: 'right',
       render: (run) => (
         <Group justify="flex-end" wrap="nowrap" gap="xs">
