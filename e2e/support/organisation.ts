@@ -78,10 +78,10 @@ export async function createOrganisation() {
     return saveRecord('visits', visit);
   }
 
-  /** Uploads a sample photo and stores its media item, by default as the worker's. */
+  /** Uploads a sample photo as a phone does, by default the worker's. The trigger sets its region. */
   async function addPhoto(fields: Partial<MediaItem>) {
     const content = await readFile(getProjectPath('dev/media/shelf-1.jpg'));
-    const item = builders.buildMediaItem({
+    const item = builders.buildDeviceMediaItem({
       ...createIds(),
       owner_id: worker.id,
       outlet_id: outlet.id,
