@@ -41,9 +41,13 @@ export async function serveBuiltPreview(portOffset: number): Promise<void> {
   // Metro's cache, in TMPDIR, holds inlined EXPO_PUBLIC_ values, so each offset needs its own.
   const cacheDirectory = join(getWorkDirectory(portOffset), 'cache');
   await mkdir(cacheDirectory, { recursive: true });
-  await runProgram('expo', ['export', '--platform', 'web', '--output-dir', outputDirectory], {
-    cwd: getProjectPath('dev/mobile'),
-    env: { EXPO_PUBLIC_PORT_OFFSET: String(portOffset), TMPDIR: cacheDirectory },
-  });
+  await runProgram(
+    'expo',
+    ['export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
+    {
+      cwd: getProjectPath('dev/mobile'),
+      env: { EXPO_PUBLIC_PORT_OFFSET: String(portOffset), TMPDIR: cacheDirectory },
+    },
+  );
   await serveApp(outputDirectory, getPorts(portOffset).phone, ISOLATION_HEADERS);
 }
