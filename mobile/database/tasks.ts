@@ -72,11 +72,13 @@ export async function replaceTasks(sql: SqlExecutor, tasks: readonly Task[]): Pr
   await sql.run('DELETE FROM tasks WHERE is_removed AND id NOT IN (SELECT task_id FROM visits)');
 }
 
-/** Returns the earliest `due_to` among tasks with a visit that the server has not processed. */
-export function getEarliestUnprocessedDueTo(sql: SqlExecutor): Promise<number | null> {
+/** Returns the earliest `due_to` of tasks with a visit unprocessed or finished since `finishedAt`. */
+export function getEarliestVisitedDueTo(sql: SqlExecutor, finishedAt: number) {
   return selectNumber(
     sql,
-    `SELECT min(due_to) AS value FROM tasks WHERE id IN ${UNPROCESSED_TASK_IDS}`,
+    `SELECT min(due_to) AS value FROM tasks
+     WHERE id IN (SELECT task_id FROM visits WHERE review IS NULL OR finished_at >= ?)`,
+    [finishedAt],
   );
 }
 

@@ -86,6 +86,20 @@ test('receives a returned task however old it is', async () => {
   expect(await phone.read((sql) => getTask(sql, task.id))).toMatchObject({ status: 'returned' });
 });
 
+test('keeps an old returned task once it is redone and submitted', async () => {
+  const { phone, assignTask, completeVisit } = await createWorkday();
+  const task = await assignTask({ status: 'returned', due_from: Date.now() - 5 * DAY_MS });
+  const visitId = await completeVisit(task);
+  await expectPolled(() => phone.getBadgeCount()).toBe(0);
+
+  await processVisit(visitId);
+
+  await expectPolled(() => phone.read((sql) => getTask(sql, task.id))).toMatchObject({
+    current_visit_id: visitId,
+    change: null,
+  });
+});
+
 test('removes a cancelled task', async () => {
   const { phone, manager, assignTask } = await createWorkday();
   const task = await assignTask();

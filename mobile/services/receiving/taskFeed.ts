@@ -4,7 +4,7 @@ import type { Task } from '@shelfroute/core/records/task';
 import { and, or, query, where } from 'firebase/firestore';
 
 import { setSetting } from '../../database/settings';
-import { getEarliestUnprocessedDueTo, replaceTasks } from '../../database/tasks';
+import { getEarliestVisitedDueTo, replaceTasks } from '../../database/tasks';
 import type { SqlExecutor } from '../../types/sql';
 import { notifyUser } from '../notifications';
 import { listTasks } from '../tasks';
@@ -13,7 +13,7 @@ import type { RunFeed } from './Feed';
 import { consumeQuery } from './listen';
 import { downloadMissingTemplates } from './templateFeed';
 
-export const RECENT_TASK_PERIOD_MS = 2 * DAY_MS;
+const RECENT_TASK_PERIOD_MS = 2 * DAY_MS;
 
 async function listChangedTaskIds(sql: SqlExecutor): Promise<string[]> {
   return (await listTasks(sql)).filter((task) => task.change).map((task) => task.id);
@@ -31,24 +31,35 @@ export async function storeTasks(context: UserContext, tasks: readonly Task[]): 
   if (hasNewChange) await notifyUser(context, 'taskChanged');
 }
 
-export const receiveTasks: RunFeed = async (context, signal) => {
-  const { database, firebase, orgId, userId } = context;
-  // The range covers every task with unsent work, so such a task leaves it only by reassignment.
-  const earliestDueTo = Math.min(
-    Date.now() - RECENT_TASK_PERIOD_MS,
-    (await database.read(getEarliestUnprocessedDueTo)) ?? Infinity,
-  );
+/** The range covers every task being worked on, so such a task leaves it only by reassignment. */
+async function getRangeStart({ database }: UserContext): Promise<number> {
+  const recentStart = Date.now() - RECENT_TASK_PERIOD_MS;
+  const visitedDueTo = await database.read((sql) => getEarliestVisitedDueTo(sql, recentStart));
+  return Math.min(recentStart, visitedDueTo ?? Infinity);
+}
+
+/** Resolves when `signal` aborts, or when the worker has visited a task due before the range. */
+async function receiveTaskRange(context: UserContext, signal: AbortSignal): Promise<void> {
+  const { firebase, orgId, userId } = context;
+  const rangeStart = await getRangeStart(context);
+  const rangeController = new AbortController();
   const tasksQuery = query(
     getCollection(firebase.firestore, 'tasks'),
     and(
       where('org_id', '==', orgId),
       where('assignee_id', '==', userId),
-      or(where('due_to', '>=', earliestDueTo), where('status', 'in', ['in_progress', 'returned'])),
+      or(where('due_to', '>=', rangeStart), where('status', 'in', ['in_progress', 'returned'])),
     ),
   );
-  await consumeQuery(signal, tasksQuery, async (tasks) => {
+  const rangeSignal = AbortSignal.any([signal, rangeController.signal]);
+  await consumeQuery(rangeSignal, tasksQuery, async (tasks) => {
     // Templates come first, so that every listed task can be started offline.
     await downloadMissingTemplates(context, tasks);
-    if (!signal.aborted) await storeTasks(context, tasks);
+    if ((await getRangeStart(context)) < rangeStart) rangeController.abort();
+    if (!rangeSignal.aborted) await storeTasks(context, tasks);
   });
+}
+
+export const receiveTasks: RunFeed = async (context, signal) => {
+  while (!signal.aborted) await receiveTaskRange(context, signal);
 };
