@@ -1,15 +1,27 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useSyncExternalStore } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+function subscribeToKeyboard(onChange: () => void) {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+function getKeyboardTop(): number | undefined {
+  return Keyboard.isVisible() ? Keyboard.metrics()?.screenY : undefined;
+}
 
 /** A touch-transparent layer that ends at the keyboard, for absolutely positioned children. */
 export function KeyboardOverlay({ children }: { children: ReactNode }) {
-  return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
-      <View style={styles.layer}>{children}</View>
-    </KeyboardAvoidingView>
-  );
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted, as after a search.
+  const keyboardTop = useSyncExternalStore(subscribeToKeyboard, getKeyboardTop);
+
+  // iOS reports a top of 0 when "Prefer Cross-Fade Transitions" is on.
+  return <View style={[styles.layer, { height: keyboardTop || '100%' }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  layer: { flex: 1, pointerEvents: 'box-none' },
+  layer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
 });
