@@ -1,6 +1,5 @@
 import {
   getPermissionsAsync,
-  PermissionStatus,
   requestPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationHandler,
@@ -20,8 +19,9 @@ setNotificationHandler({
 
 export const expoNotifier: Notifier = {
   async requestPermission() {
-    const { status } = await getPermissionsAsync();
-    if (status === PermissionStatus.UNDETERMINED) await requestPermissionsAsync();
+    // From Android 13 on, `status` is `denied` even before the first prompt.
+    const { granted, canAskAgain } = await getPermissionsAsync();
+    if (!granted && canAskAgain) await requestPermissionsAsync();
   },
   async show(content) {
     await scheduleNotificationAsync({ identifier: content.title, content, trigger: null });

@@ -7,7 +7,7 @@ import {
 } from 'expo-location';
 import { Linking } from 'react-native';
 
-import type { Permissions, PermissionState } from '../types/device';
+import type { PermissionName, Permissions, PermissionState } from '../types/device';
 
 const PERMISSION_METHODS = {
   location: { get: getForegroundPermissionsAsync, request: requestForegroundPermissionsAsync },
@@ -15,13 +15,24 @@ const PERMISSION_METHODS = {
   microphone: { get: getRecordingPermissionsAsync, request: requestRecordingPermissionsAsync },
 };
 
+/** The permissions requested since the app started. */
+const requestedNames = new Set<PermissionName>();
+
 function toPermissionState({ status, android, ios }: LocationPermissionResponse): PermissionState {
   const isApproximate = android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
   return status === 'granted' && isApproximate ? 'approximate' : status;
 }
 
 export const expoPermissions: Permissions = {
-  getState: async (name) => toPermissionState(await PERMISSION_METHODS[name].get()),
-  request: async (name) => toPermissionState(await PERMISSION_METHODS[name].request()),
+  async getState(name) {
+    const response = await PERMISSION_METHODS[name].get();
+    // Android reports an expired "Only this time" grant as denied, yet still shows the prompt.
+    const canPrompt = !response.granted && response.canAskAgain && !requestedNames.has(name);
+    return canPrompt ? 'undetermined' : toPermissionState(response);
+  },
+  async request(name) {
+    requestedNames.add(name);
+    return toPermissionState(await PERMISSION_METHODS[name].request());
+  },
   openSettings: () => Linking.openSettings(),
 };

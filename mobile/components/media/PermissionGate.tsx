@@ -18,7 +18,7 @@ interface Props {
 export function PermissionGate({ name, message, children }: Props) {
   const { t } = useTranslation('media');
   const { state, request, openSettings } = usePermission(name);
-  // Android reports an expired one-time grant as denied, yet still shows the prompt.
+  // Android can show the prompt again after a denial.
   const isMissing = state === 'undetermined' || state === 'denied';
 
   useEffect(() => {
