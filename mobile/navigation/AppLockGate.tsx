@@ -25,6 +25,9 @@ export function AppLockGate({ children }: { children: ReactNode }) {
     };
   }, [dispatch, isAppActive]);
 
+  // The store outlives this component: after a sign-out, or when Android destroys the activity.
+  useEffect(() => () => void dispatch(verificationExpired()), [dispatch]);
+
   useEffect(() => {
     if (isLocked) Keyboard.dismiss();
   }, [isLocked]);
