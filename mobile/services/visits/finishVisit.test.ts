@@ -1,6 +1,8 @@
+import { HOUR_MS } from '@shelfroute/core/days';
+import { buildFix, FakePositionSource } from '@shelfroute/dev/fakes/FakePositionSource';
 import { buildProduct, buildQuestion } from '@shelfroute/dev/testing/builders';
 import { createOfflinePhone, readVisit } from '@shelfroute/dev/testing/phone/offlinePhone';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { countUnsentItems } from '../../database/syncItems';
 import { finishAsNotPossible, finishVisit } from './finishVisit';
@@ -124,4 +126,19 @@ test('a visit that is not possible needs a photo', async () => {
   const finish = finishAsNotPossible(context, visitId, { reason: 'closed', comment: '' });
 
   await expect(finish).rejects.toMatchObject({ code: 'visit_incomplete' });
+});
+
+test('the wait for a fix does not lengthen the visit', async () => {
+  const { context, visitId } = await openVisitWithPhotos();
+  const location = new FakePositionSource(() => null);
+  const finish = finishVisit({ ...context, location }, visitId);
+  await expect.poll(() => location.watchers.size).toBe(1);
+  const waitStart = Date.now();
+  onTestFinished(() => void vi.useRealTimers());
+
+  vi.setSystemTime(waitStart + HOUR_MS);
+  location.emitFix(buildFix());
+  await finish;
+
+  expect((await readVisit(context, visitId)).visit.finished_at).toBeLessThanOrEqual(waitStart);
 });

@@ -70,6 +70,8 @@ async function closeVisit(context: UserContext, visitId: string, submit: Submit)
   if (!initialDraft) return;
   // Validate before the fix, which can take 30 s, and again after it.
   submit(initialDraft);
+  // The system suspends the wait for a fix while the app is in the background.
+  const finishedAt = Date.now();
   const { fix, flags } = await acquirePosition(location);
 
   const droppedItems = await database.write(['visits', 'queue'], async (sql) => {
@@ -78,7 +80,7 @@ async function closeVisit(context: UserContext, visitId: string, submit: Submit)
     const visit: LocalVisit = {
       ...submit(draft),
       revision: draft.visit.revision + 1,
-      finished_at: Date.now(),
+      finished_at: finishedAt,
       end_lat: fix?.lat ?? null,
       end_lon: fix?.lon ?? null,
       device_flags: [...new Set([...draft.visit.device_flags, ...flags])],
