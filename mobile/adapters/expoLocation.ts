@@ -26,10 +26,15 @@ export const expoLocation: PositionSource = {
     const location = await getLastKnownPositionAsync();
     return location && toPositionFix(location);
   },
-  async watchFixes(onFix) {
+  async watchFixes(onFix, { mayPrompt }) {
     const subscription = await watchPositionAsync(
-      // With the default distance interval, a phone that is standing still gets one fix only.
-      { accuracy: Accuracy.High, timeInterval: FIX_INTERVAL_MS, distanceInterval: 0 },
+      {
+        accuracy: Accuracy.High,
+        timeInterval: FIX_INTERVAL_MS,
+        // With the default distance interval, a phone that is standing still gets one fix only.
+        distanceInterval: 0,
+        mayShowUserSettingsDialog: mayPrompt,
+      },
       (location) => onFix(toPositionFix(location)),
     );
     return () => subscription.remove();

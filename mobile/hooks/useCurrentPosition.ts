@@ -27,7 +27,8 @@ export function useCurrentPosition(): Coordinates | null {
       (fix) => setPosition((previous) => previous ?? fix),
       () => undefined,
     );
-    const subscription = location.watchFixes(followFix).catch(() => null);
+    // A prompt hides the screen, so dismissing it would rerun this effect and prompt again.
+    const subscription = location.watchFixes(followFix, { mayPrompt: false }).catch(() => null);
     return () => void subscription.then((stopWatching) => stopWatching?.());
   }, [isAllowed, isScreenVisible, location]);
 

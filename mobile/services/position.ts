@@ -12,8 +12,8 @@ export interface VisitPosition {
   flags: DeviceFlag[];
 }
 
-export function isRecent(fix: PositionFix): boolean {
-  return Date.now() - fix.timestamp <= MAX_FIX_AGE_MS;
+export function isRecent(fix: PositionFix, instant = Date.now()): boolean {
+  return instant - fix.timestamp <= MAX_FIX_AGE_MS;
 }
 
 function getAccuracyM(fix: PositionFix): number {
@@ -36,7 +36,7 @@ function waitForFix(source: PositionSource): Promise<PositionFix | null> {
   return new Promise((resolve) => {
     let bestFix: PositionFix | null = null;
     const timer = setTimeout(finish, FIX_TIMEOUT_MS);
-    const subscription = source.watchFixes(considerFix).catch(() => null);
+    const subscription = source.watchFixes(considerFix, { mayPrompt: true }).catch(() => null);
     source.getLastKnownFix().then(considerFix, () => undefined);
 
     function considerFix(fix: PositionFix | null) {

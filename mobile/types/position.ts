@@ -12,6 +12,12 @@ export interface PositionFix extends Coordinates {
 export interface PositionSource {
   /** Returns the platform's cached fix, of any age, without waiting for a new one. */
   getLastKnownFix(): Promise<PositionFix | null>;
-  /** Reports high-accuracy fixes until the returned function is called. */
-  watchFixes(onFix: (fix: PositionFix) => void): Promise<() => void>;
+  /**
+   * Reports high-accuracy fixes until the returned function is called. With `mayPrompt`, Android
+   * asks the user to turn location on if it is off.
+   */
+  watchFixes(
+    onFix: (fix: PositionFix) => void,
+    options: { mayPrompt: boolean },
+  ): Promise<() => void>;
 }

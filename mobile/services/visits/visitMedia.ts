@@ -7,6 +7,7 @@ import { updateVisit } from '../../database/visits';
 import type { CapturedFile, LocalVisit } from '../../types/records';
 import type { SqlExecutor } from '../../types/sql';
 import { deleteLocalFiles, storeCapturedFile } from '../mediaFiles';
+import { isRecent } from '../position';
 import type { UserContext } from '../userContext';
 import { setAnswer } from './visitEdits';
 import { requireOpenVisit } from './visitContents';
@@ -33,7 +34,7 @@ export async function addMedia(
   questionId: string | null = null,
 ): Promise<DeviceMediaItem> {
   const storedFile = await storeCapturedFile(context, file);
-  const fix = await context.location.getLastKnownFix().catch(() => null);
+  const lastKnownFix = await context.location.getLastKnownFix().catch(() => null);
   try {
     return await context.database.write(['draft'], async (sql) => {
       const visit = await requireOpenVisit(sql, visitId);
@@ -41,6 +42,8 @@ export async function addMedia(
         throw new AppError('too_many_files', `visit ${visitId} has the maximum number of files`, {
           max_count: MAX_VISIT_MEDIA_COUNT,
         });
+      // A fix from before the visit may be of another outlet.
+      const fix = lastKnownFix && isRecent(lastKnownFix, visit.started_at) ? lastKnownFix : null;
       const item: DeviceMediaItem = {
         ...storedFile,
         outlet_id: visit.outlet_id,
