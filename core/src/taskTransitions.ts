@@ -68,6 +68,16 @@ export function startTask(task: Task, visit: DeviceVisit): Task {
   return { ...task, status: 'in_progress', current_visit_id: visit.id };
 }
 
+/** Reverses `startTask`. An unplanned task exists only for its visit, and is deleted with it. */
+export function undoTaskStart(task: Task, visit: DeviceVisit): Task {
+  if (task.status !== 'in_progress' || task.current_visit_id !== visit.id) return task;
+  const unstarted = { ...task, current_visit_id: visit.previous_visit_id };
+  if (visit.previous_visit_id) return { ...unstarted, status: 'returned' };
+  return task.origin === 'unplanned'
+    ? { ...unstarted, status: 'cancelled', is_deleted: true }
+    : { ...unstarted, status: 'planned' };
+}
+
 /** Makes a finished visit the current one of its task. */
 export function submitTask(task: Task, visit: Visit, figures: VisitFigures): Task {
   const first_started_at = task.first_started_at ?? getTrustedStart(visit, visit.received_at);

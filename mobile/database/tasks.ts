@@ -88,3 +88,7 @@ export async function deleteRemovedTasksBefore(sql: SqlExecutor, dueTo: number):
     [dueTo],
   );
 }
+
+export async function deleteTask(sql: SqlExecutor, taskId: string): Promise<void> {
+  await sql.run('DELETE FROM tasks WHERE id = ?', [taskId]);
+}

@@ -66,3 +66,7 @@ export async function deleteProcessedVisitsBefore(sql: SqlExecutor, finishedAt: 
     [finishedAt],
   );
 }
+
+export async function deleteVisit(sql: SqlExecutor, visitId: string): Promise<void> {
+  await sql.run('DELETE FROM visits WHERE id = ?', [visitId]);
+}

@@ -2,6 +2,7 @@ import type { NotPossibleReport } from '@shelfroute/core/visitProgress';
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 
 import type { UserContext } from '../services/userContext';
+import { discardVisit } from '../services/visits/discardVisit';
 import { finishAsNotPossible, finishVisit } from '../services/visits/finishVisit';
 import { startVisit, type StartVisitRequest } from '../services/visits/startVisit';
 import { getVisitContents, listOpenVisitContents } from '../services/visits/visitContents';
@@ -41,4 +42,9 @@ export function useFinishNotPossible(visitId: string) {
   return useMutation({
     mutationFn: (report: NotPossibleReport) => finishAsNotPossible(context, visitId, report),
   });
+}
+
+export function useDiscardVisit(visitId: string) {
+  const context = useUserContext();
+  return useMutation({ mutationFn: () => discardVisit(context, visitId) });
 }

@@ -25,3 +25,10 @@ export const approveVisitsContract = {
   request: z.object({ visit_ids: z.array(idSchema).min(1).max(MAX_VISITS_PER_APPROVAL) }),
   response: z.object({ approved_count: z.int(), skipped_count: z.int() }),
 } satisfies CallableContract;
+
+/** Deletes the caller's unfinished visit and undoes its start. An unknown visit is not an error. */
+export const discardVisitContract = {
+  name: 'discardVisit',
+  request: z.object({ visit_id: idSchema }),
+  response: emptySchema,
+} satisfies CallableContract;

@@ -17,6 +17,7 @@ import { useTask } from '../../hooks/useTasks';
 import { useFinishVisit, useVisit } from '../../hooks/useVisits';
 import type { ScreenProps } from '../../navigation/routes';
 import type { VisitContents } from '../../types/records';
+import { DiscardVisitButton } from './DiscardVisitButton';
 import { StepCard } from './StepCard';
 import { useFinishCallbacks } from './useFinishCallbacks';
 import { useStepSummaries } from './useStepSummaries';
@@ -115,6 +116,7 @@ function Checklist({ contents }: { contents: VisitContents }) {
         isDisabled={finish.isPending}
         onPress={() => navigation.navigate('NotPossible', { visitId })}
       />
+      <DiscardVisitButton visitId={visitId} isDisabled={finish.isPending} />
     </Screen>
   );
 }

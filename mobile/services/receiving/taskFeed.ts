@@ -16,7 +16,9 @@ import { downloadMissingTemplates } from './templateFeed';
 const RECENT_TASK_PERIOD_MS = 2 * DAY_MS;
 
 async function listChangedTaskIds(sql: SqlExecutor): Promise<string[]> {
-  return (await listTasks(sql)).filter((task) => task.change).map((task) => task.id);
+  const tasks = await listTasks(sql);
+  // An unplanned task is also withdrawn when the worker discards its visit, which is no news.
+  return tasks.filter((task) => task.change && task.origin === 'planned').map((task) => task.id);
 }
 
 /** Stores the server's list of the worker's tasks, and reports one withdrawn during a visit. */
