@@ -1,8 +1,9 @@
 import { DAY_MS, getDay } from '@shelfroute/core/days';
 import { buildTask } from '@shelfroute/dev/testing/builders';
-import { createOfflinePhone } from '@shelfroute/dev/testing/phone/offlinePhone';
+import { createOfflinePhone, readVisit } from '@shelfroute/dev/testing/phone/offlinePhone';
 import { expect, test } from 'vitest';
 
+import { updateVisit } from '../database/visits';
 import { storeTasks } from './receiving/taskFeed';
 import { getTask, listTasksAfterDay, listTasksOfDay } from './tasks';
 import { finishVisit } from './visits/finishVisit';
@@ -88,4 +89,15 @@ test('an unplanned task is not taken for reassigned before the server has create
   await storeTasks(context, []);
 
   expect(await database.read((sql) => getTask(sql, id))).toMatchObject({ change: null });
+});
+
+test('a task that was moved to another outlet during its visit is planned again', async () => {
+  const { context, database, startTask } = await createOfflinePhone();
+  const { visit } = await readVisit(context, await startTask());
+  const review = { status: 'submitted', comment: null, flags: ['task_changed'] };
+  await database.write([], (sql) => updateVisit(sql, { ...visit, finished_at: NOON, review }));
+
+  await storeTasks(context, [buildTask({ outlet_id: 'outlet-2' })]);
+
+  expect(await database.read((sql) => getTask(sql, 'task-1'))).toMatchObject({ status: 'planned' });
 });

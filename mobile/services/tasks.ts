@@ -5,12 +5,16 @@ import { getStoredTask, listStoredTasks, type StoredTask } from '../database/tas
 import type { LocalTask } from '../types/records';
 import type { SqlExecutor } from '../types/sql';
 
-function getLocalStatus({ task, latestVisit }: StoredTask): TaskStatus {
+function getLocalStatus(stored: StoredTask): TaskStatus {
+  const { task, latestVisit } = stored;
   if (!latestVisit) return task.status;
   if (latestVisit.finished_at === null) return 'in_progress';
   const isReviewed = task.status === 'approved' || task.status === 'returned';
   if (isReviewed && task.current_visit_id === latestVisit.id) return task.status;
   if (latestVisit.review?.status === 'returned' || task.status === 'approved') return task.status;
+  // A task that was moved to another outlet during the visit still has to be done.
+  if (latestVisit.review?.flags.includes('task_changed') && !isWithdrawn(stored))
+    return task.status;
   return latestVisit.review?.status ?? 'submitted';
 }
 
