@@ -11,6 +11,7 @@ import { saveOutlets } from '../../database/outlets';
 import { countUnsentItems } from '../../database/syncItems';
 import { saveTasks } from '../../database/tasks';
 import { saveTemplates } from '../../database/templates';
+import { updateVisit } from '../../database/visits';
 import { getLocalPath } from '../mediaFiles';
 import { finishVisit } from './finishVisit';
 import { startVisit } from './startVisit';
@@ -65,6 +66,20 @@ test('reopening a returned task starts a new visit prefilled from the last one',
     answers: { note: 'First attempt' },
     media_ids: [photo.id],
   });
+});
+
+test('a returned task that another phone reopened is prefilled too', async () => {
+  const { context, database, startTask } = await createOfflinePhone();
+  const { visit } = await readVisit(context, await startTask({}, QUESTIONS));
+  const answers = { note: 'First attempt' };
+  const review = { status: 'returned', comment: 'Blurry', flags: [] };
+  await database.write([], (sql) =>
+    updateVisit(sql, { ...visit, answers, finished_at: 1, review }),
+  );
+
+  const visitId = await startTask({ status: 'in_progress', current_visit_id: 'other' }, QUESTIONS);
+
+  expect((await readVisit(context, visitId)).visit.answers).toEqual(answers);
 });
 
 test('a reused photo is not queued again', async () => {

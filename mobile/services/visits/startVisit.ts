@@ -6,7 +6,7 @@ import { v4 as createUuid } from 'uuid';
 import { saveTasks } from '../../database/tasks';
 import { getTemplate } from '../../database/templates';
 import { getVisit, insertVisit, listOpenVisits } from '../../database/visits';
-import type { LocalVisit } from '../../types/records';
+import type { LocalTask, LocalVisit } from '../../types/records';
 import type { SqlExecutor } from '../../types/sql';
 import { acquirePosition, type VisitPosition } from '../position';
 import { getTask } from '../tasks';
@@ -25,6 +25,14 @@ async function findOpenVisit(sql: SqlExecutor, request: StartVisitRequest) {
   );
 }
 
+async function findReturnedVisitId(sql: SqlExecutor, task: LocalTask): Promise<string | null> {
+  if (task.status === 'returned') return task.current_visit_id;
+  // A returned task is in progress if it was reopened on another phone or before a reinstall.
+  if (task.status !== 'in_progress' || !task.visit_id) return null;
+  const latestVisit = await getVisit(sql, task.visit_id);
+  return latestVisit?.review?.status === 'returned' ? latestVisit.id : null;
+}
+
 async function prepareTask(sql: SqlExecutor, visitId: string, request: StartVisitRequest) {
   if ('outletId' in request) {
     const task = await buildUnplannedTask(sql, visitId, request);
@@ -34,7 +42,7 @@ async function prepareTask(sql: SqlExecutor, visitId: string, request: StartVisi
   const task = await getTask(sql, request.taskId);
   if (!task || !STARTABLE_STATUSES.includes(task.status))
     throw new AppError('task_not_startable', `task ${request.taskId} has status ${task?.status}`);
-  return { task, previousVisitId: task.status === 'returned' ? task.current_visit_id : null };
+  return { task, previousVisitId: await findReturnedVisitId(sql, task) };
 }
 
 /** Returns the entries of a returned visit that still apply under `template`. */
