@@ -13,7 +13,7 @@ import { getSearchConditions, selectRecord, upsertRows } from './rows';
 
 export const OUTLET_PAGE_SIZE = 100;
 export const NEARBY_RADIUS_M = 3000;
-export const MAX_NEARBY_OUTLET_COUNT = 100;
+const MAX_NEARBY_OUTLET_COUNT = 100;
 
 /** `last_visit_at` also reflects the worker's own visits that the server has not processed. */
 async function selectOutlets(sql: SqlExecutor, clauses: string, parameters: SqlValue[]) {

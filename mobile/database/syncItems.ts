@@ -7,7 +7,7 @@ import { JSON_LIST, selectNumber, upsertRows } from './rows';
 
 /** Records and files are sent through separate pools. */
 export type Pool = 'records' | 'files';
-export type ItemRevision = Pick<SyncItem, 'id' | 'revision'>;
+type ItemRevision = Pick<SyncItem, 'id' | 'revision'>;
 
 const RECORD_PRIORITY = 0;
 const MEDIA_PRIORITIES = { photo: 1, audio: 2, video: 3 };

@@ -18,7 +18,7 @@ import type { CapturedFile } from '../types/records';
 import { useUserContext } from './sessionContexts';
 import { getVisitQueryOptions } from './useVisits';
 
-export type VisitEditor = ReturnType<typeof createVisitEditor>;
+type VisitEditor = ReturnType<typeof createVisitEditor>;
 
 export function createVisitEditor(context: UserContext, queryClient: QueryClient, visitId: string) {
   const { queryKey } = getVisitQueryOptions(context, visitId);

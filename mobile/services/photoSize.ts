@@ -1,4 +1,4 @@
-export const MAX_PHOTO_EDGE_PX = 1600;
+const MAX_PHOTO_EDGE_PX = 1600;
 export const PHOTO_JPEG_QUALITY = 0.8;
 
 interface Size {

@@ -65,7 +65,7 @@ export interface CensusDraft extends CensusFields {
   facadePhoto: StoredFile | null;
 }
 
-export type SyncEntity = 'visit' | 'outlet' | 'media';
+type SyncEntity = 'visit' | 'outlet' | 'media';
 
 export interface SyncItem {
   /** The id of the visit, outlet or media item. */

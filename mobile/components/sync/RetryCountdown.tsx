@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useNow } from '../../hooks/useNow';
 import { Text } from '../base/Text';
 
 export function RetryCountdown({ nextAttemptAt }: { nextAttemptAt: number }) {
   const { t } = useTranslation('sync');
-  const seconds = Math.ceil((nextAttemptAt - useCurrentTime(1000)) / 1000);
+  const seconds = Math.ceil((nextAttemptAt - useNow(1000)) / 1000);
   if (seconds <= 0) return null;
 
   return (

@@ -1,6 +1,8 @@
 import { AppError } from '@shelfroute/core/errors';
 import type { Outlet } from '@shelfroute/core/records/outlet';
 import { stepsSchema, type Task, type TaskStep } from '@shelfroute/core/records/task';
+import { UNSTARTED_TASK_FIELDS } from '@shelfroute/core/taskEdits';
+import { getTaskAssigneeFields, getTaskOutletFields } from '@shelfroute/core/taskFields';
 
 import { getOutletRecord } from '../../database/outlets';
 import { listOfferedTemplates } from '../../database/templates';
@@ -37,17 +39,11 @@ export async function buildUnplannedTask(
   const { user } = await getAccount(sql);
   const now = Date.now();
   return {
+    ...getTaskOutletFields(outlet),
+    ...getTaskAssigneeFields(user),
+    ...UNSTARTED_TASK_FIELDS,
     id: visitId,
     org_id: user.org_id,
-    region: outlet.region,
-    outlet_id: outlet.id,
-    outlet_name: outlet.name,
-    outlet_address: outlet.address,
-    outlet_lat: outlet.lat,
-    outlet_lon: outlet.lon,
-    assignee_id: user.id,
-    assignee_name: user.full_name,
-    assignee_ids: [user.id],
     template_id: template?.template_id ?? null,
     template_version: template?.version ?? null,
     steps,
@@ -55,13 +51,9 @@ export async function buildUnplannedTask(
     due_from: now,
     due_to: now,
     status: 'in_progress',
-    manager_comment: null,
     origin: 'unplanned',
     plan_id: null,
-    is_deleted: false,
     current_visit_id: visitId,
-    first_started_at: null,
-    result: null,
     created_at: now,
   };
 }
