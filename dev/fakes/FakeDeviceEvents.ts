@@ -3,6 +3,7 @@ import type { DeviceEvents, Unsubscribe } from '@shelfroute/mobile/types/dataDep
 export class FakeDeviceEvents implements DeviceEvents {
   private readonly connectivityListeners = new Set<(isOnline: boolean) => void>();
   private readonly foregroundListeners = new Set<() => void>();
+  private readonly backgroundListeners = new Set<() => void>();
   private isOnline = true;
 
   onConnectivityChange(listener: (isOnline: boolean) => void): Unsubscribe {
@@ -16,9 +17,18 @@ export class FakeDeviceEvents implements DeviceEvents {
     return () => this.foregroundListeners.delete(listener);
   }
 
+  onBackground(listener: () => void): Unsubscribe {
+    this.backgroundListeners.add(listener);
+    return () => this.backgroundListeners.delete(listener);
+  }
+
   setOnline(isOnline: boolean): void {
     this.isOnline = isOnline;
     this.connectivityListeners.forEach((listener) => listener(isOnline));
+  }
+
+  enterBackground(): void {
+    this.backgroundListeners.forEach((listener) => listener());
   }
 
   enterForeground(): void {

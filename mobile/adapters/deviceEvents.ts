@@ -1,10 +1,17 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import type { DeviceEvents } from '../types/dataDependencies';
 
 // By default NetInfo polls a Google address to test reachability, which this app does not use.
 NetInfo.configure({ reachabilityShouldRun: () => false });
+
+function subscribeToAppState(status: AppStateStatus, listener: () => void) {
+  const subscription = AppState.addEventListener('change', (nextStatus) => {
+    if (nextStatus === status) listener();
+  });
+  return () => subscription.remove();
+}
 
 export const deviceEvents: DeviceEvents = {
   onConnectivityChange(listener) {
@@ -18,10 +25,6 @@ export const deviceEvents: DeviceEvents = {
       unsubscribeFromForeground();
     };
   },
-  onForeground(listener) {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') listener();
-    });
-    return () => subscription.remove();
-  },
+  onForeground: (listener) => subscribeToAppState('active', listener),
+  onBackground: (listener) => subscribeToAppState('background', listener),
 };

@@ -31,11 +31,12 @@ function isBetter(candidate: PositionFix, best: PositionFix | null): boolean {
     : candidate.timestamp >= best.timestamp;
 }
 
-/** Resolves with the first acceptable fix, or after `FIX_TIMEOUT_MS` with the best one seen. */
-function waitForFix(source: PositionSource): Promise<PositionFix | null> {
+/** Resolves with the first acceptable fix, or on timeout or abort with the best one seen. */
+function waitForFix(source: PositionSource, signal?: AbortSignal): Promise<PositionFix | null> {
   return new Promise((resolve) => {
     let bestFix: PositionFix | null = null;
     const timer = setTimeout(finish, FIX_TIMEOUT_MS);
+    signal?.addEventListener('abort', finish);
     const subscription = source.watchFixes(considerFix, { mayPrompt: true }).catch(() => null);
     source.getLastKnownFix().then(considerFix, () => undefined);
 
@@ -56,8 +57,11 @@ function waitForFix(source: PositionSource): Promise<PositionFix | null> {
 }
 
 /** Returns the position for Start or Finish. A poor or missing fix is flagged and never an error. */
-export async function acquirePosition(source: PositionSource): Promise<VisitPosition> {
-  const fix = await waitForFix(source);
+export async function acquirePosition(
+  source: PositionSource,
+  signal?: AbortSignal,
+): Promise<VisitPosition> {
+  const fix = await waitForFix(source, signal);
   if (!fix) return { fix, flags: ['no_position'] };
   const flags: DeviceFlag[] = [];
   if (!isAcceptable(fix)) flags.push('low_accuracy');

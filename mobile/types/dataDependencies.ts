@@ -22,6 +22,8 @@ export interface DeviceEvents {
   onConnectivityChange(listener: (isOnline: boolean) => void): Unsubscribe;
   /** Calls `listener` each time that the app returns to the foreground. */
   onForeground(listener: () => void): Unsubscribe;
+  /** Calls `listener` each time that the app leaves the screen, before the system suspends it. */
+  onBackground(listener: () => void): Unsubscribe;
 }
 
 /** Asks the operating system to run the background sync periodically. */

@@ -21,6 +21,15 @@ async function openVisitWithPhotos() {
   return { ...phone, visitId };
 }
 
+/** Returns once Finish is waiting for a position. */
+async function finishWithoutFix() {
+  const phone = await openVisitWithPhotos();
+  const location = new FakePositionSource(() => null);
+  const finish = finishVisit({ ...phone.context, location }, phone.visitId);
+  await expect.poll(() => location.watchers.size).toBe(1);
+  return { ...phone, location, finish };
+}
+
 test('field case 2: Finish is blocked after a kill with 1 of 3 required answers', async () => {
   const { context, startTask, restart } = await createOfflinePhone();
   const visitId = await startTask(
@@ -129,10 +138,7 @@ test('a visit that is not possible needs a photo', async () => {
 });
 
 test('the wait for a fix does not lengthen the visit', async () => {
-  const { context, visitId } = await openVisitWithPhotos();
-  const location = new FakePositionSource(() => null);
-  const finish = finishVisit({ ...context, location }, visitId);
-  await expect.poll(() => location.watchers.size).toBe(1);
+  const { context, visitId, location, finish } = await finishWithoutFix();
   const waitStart = Date.now();
   onTestFinished(() => void vi.useRealTimers());
 
@@ -141,4 +147,13 @@ test('the wait for a fix does not lengthen the visit', async () => {
   await finish;
 
   expect((await readVisit(context, visitId)).visit.finished_at).toBeLessThanOrEqual(waitStart);
+});
+
+test('leaving the app during the wait for a fix queues the visit at once', async () => {
+  const { database, hardware, finish } = await finishWithoutFix();
+
+  hardware.deviceEvents.enterBackground();
+  await finish;
+
+  expect(await database.read(countUnsentItems)).toBe(3);
 });

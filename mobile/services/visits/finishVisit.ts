@@ -64,15 +64,21 @@ async function loadDraft(sql: SqlExecutor, visitId: string): Promise<VisitConten
   return visit.finished_at === null ? loadContents(sql, visit) : null;
 }
 
+/** Stops waiting when the app leaves the screen: suspended, it would keep the visit open and unsent. */
+function acquireEndPosition({ deviceEvents, location }: UserContext) {
+  const controller = new AbortController();
+  const unsubscribe = deviceEvents.onBackground(() => controller.abort());
+  return acquirePosition(location, controller.signal).finally(unsubscribe);
+}
+
 async function closeVisit(context: UserContext, visitId: string, submit: Submit): Promise<void> {
-  const { database, location } = context;
+  const { database } = context;
   const initialDraft = await database.read((sql) => loadDraft(sql, visitId));
   if (!initialDraft) return;
   // Validate before the fix, which can take 30 s, and again after it.
   submit(initialDraft);
-  // The system suspends the wait for a fix while the app is in the background.
   const finishedAt = Date.now();
-  const { fix, flags } = await acquirePosition(location);
+  const { fix, flags } = await acquireEndPosition(context);
 
   const droppedItems = await database.write(['visits', 'queue'], async (sql) => {
     const draft = await loadDraft(sql, visitId);
