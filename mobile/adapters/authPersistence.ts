@@ -1,22 +1,15 @@
 import {
-  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-  deleteItemAsync,
-  getItemAsync,
-  setItemAsync,
-} from 'expo-secure-store';
-import {
   getReactNativePersistence,
   type Persistence,
   type ReactNativeAsyncStorage,
 } from 'firebase/auth';
 
+import { expoSecureStorage } from './expoSecureStorage';
+
 declare module 'firebase/auth' {
   // The package declares this export only in its React Native entry, which TypeScript does not pick.
   export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
 }
-
-/** The background task reads the session while the phone is locked. */
-const STORE_OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** SecureStore keys may hold only letters, digits, `.`, `-` and `_`. */
 function toSecureKey(key: string): string {
@@ -25,7 +18,7 @@ function toSecureKey(key: string): string {
 
 /** Keeps the Firebase refresh token in the keychain or keystore. */
 export const authPersistence = getReactNativePersistence({
-  getItem: (key) => getItemAsync(toSecureKey(key), STORE_OPTIONS),
-  setItem: (key, value) => setItemAsync(toSecureKey(key), value, STORE_OPTIONS),
-  removeItem: (key) => deleteItemAsync(toSecureKey(key), STORE_OPTIONS),
+  getItem: (key) => expoSecureStorage.getItem(toSecureKey(key)),
+  setItem: (key, value) => expoSecureStorage.setItem(toSecureKey(key), value),
+  removeItem: (key) => expoSecureStorage.removeItem(toSecureKey(key)),
 });

@@ -1,4 +1,3 @@
-import { MEDIA_KINDS } from '@shelfroute/core/records/media';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import { MediaTile } from '../../components/media/MediaTile';
 import { PermissionBanner } from '../../components/media/PermissionBanner';
 import { spacing } from '../../constants/theme';
 import { useMedia } from '../../hooks/useMedia';
+import { useMediaSummary } from '../../hooks/useMediaSummary';
 import { useOpenMediaPreview } from '../../hooks/useOpenMediaPreview';
 import { useVisit } from '../../hooks/useVisits';
 import type { ScreenProps } from '../../navigation/routes';
@@ -27,10 +27,7 @@ export function MediaScreen({ navigation, route }: ScreenProps<'Media'>) {
   const isRequired = useVisit(visitId).data?.visit.steps.includes('media');
   const openPreview = useOpenMediaPreview(items, visitId);
 
-  const summary = MEDIA_KINDS.flatMap((kind) => {
-    const count = items?.filter((item) => item.kind === kind).length;
-    return count ? t(`count.${kind}`, { count }) : [];
-  }).join(', ');
+  const summary = useMediaSummary(items ?? []);
   const needsPhoto = isRequired && !items?.some(({ kind }) => kind === 'photo');
 
   function renderEmptyList() {

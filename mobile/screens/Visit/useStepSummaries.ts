@@ -1,11 +1,11 @@
 import { getOrderTotalCents } from '@shelfroute/core/money';
 import { type AnswerError, countAnswers } from '@shelfroute/core/questionnaire';
-import { MEDIA_KINDS } from '@shelfroute/core/records/media';
 import { countOutOfStock } from '@shelfroute/core/records/stockCount';
 import type { TaskStep } from '@shelfroute/core/records/task';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useMediaSummary } from '../../hooks/useMediaSummary';
 import type { VisitContents } from '../../types/records';
 
 /** Returns, for each step, what it holds so far and what Finish would still require of it. */
@@ -13,8 +13,9 @@ export function useStepSummaries(
   { visit, template, media }: VisitContents,
   answerErrors: Record<string, AnswerError>,
 ): Record<TaskStep, { content: string; requirement: string }> {
-  const { t } = useTranslation(['visit', 'media']);
+  const { t } = useTranslation('visit');
   const { formatMoney } = useFormatters();
+  const mediaSummary = useMediaSummary(media.filter((item) => item.question_id === null));
 
   function getQuestionnaireRequirement() {
     const errors = Object.values(answerErrors);
@@ -22,14 +23,6 @@ export function useStepSummaries(
     if (missingCount > 0) return t('steps.requiredLeft', { count: missingCount });
     if (errors.length > 0) return t('steps.invalidAnswers', { count: errors.length });
     return t('steps.answerRequired');
-  }
-
-  function getMediaContent() {
-    const parts = MEDIA_KINDS.flatMap((kind) => {
-      const count = media.filter((item) => item.kind === kind && item.question_id === null).length;
-      return count > 0 ? t(`media:count.${kind}`, { count }) : [];
-    });
-    return parts.length > 0 ? parts.join(', ') : t('steps.noMedia');
   }
 
   function getStockContent() {
@@ -51,7 +44,7 @@ export function useStepSummaries(
       content: t('steps.answered', countAnswers(template?.questions ?? [], visit.answers)),
       requirement: getQuestionnaireRequirement(),
     },
-    media: { content: getMediaContent(), requirement: t('steps.photoRequired') },
+    media: { content: mediaSummary || t('steps.noMedia'), requirement: t('steps.photoRequired') },
     stock: { content: getStockContent(), requirement: t('steps.stockRequired') },
     order: { content: getOrderContent(), requirement: t('steps.orderRequired') },
   };
