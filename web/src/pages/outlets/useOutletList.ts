@@ -4,6 +4,8 @@ import { useMemo } from 'react';
 
 import { searchOutlets } from '../../directories/searchRecords';
 import { useOutlets } from '../../directories/useOutlets';
+import { getRegionFilter } from '../../hooks/regionFilter';
+import { useSession } from '../../hooks/useSession';
 import { useUrlParameters } from '../../hooks/useUrlParameters';
 import { indexPossibleDuplicates } from '../../directories/duplicateIndex';
 import { getOutletCategory, OUTLET_CATEGORIES } from './outletCategories';
@@ -14,7 +16,8 @@ const NO_OUTLETS: Outlet[] = [];
 export function useOutletList() {
   const outletsQuery = useOutlets();
   const outlets = outletsQuery.data ?? NO_OUTLETS;
-  const [{ status, search = '', region, type }] = useUrlParameters();
+  const [{ status, search = '', region: regionParameter, type }] = useUrlParameters();
+const region = getRegionFilter(useSession().user, regionParameter);
   const category = OUTLET_CATEGORIES.find((name) => name === status) ?? 'approved';
 
   const duplicatesById = useMemo(() => indexPossibleDuplicates(outlets), [outlets]);

@@ -13,6 +13,7 @@ import { RegionFilter } from '../../components/RegionFilter';
 import { SearchInput } from '../../components/SearchInput';
 import { searchUsers } from '../../directories/searchRecords';
 import { useUsers } from '../../directories/useUsers';
+import { getRegionFilter } from '../../hooks/regionFilter';
 import { useSession } from '../../hooks/useSession';
 import { useUrlParameters } from '../../hooks/useUrlParameters';
 import { useUrlSort } from '../../hooks/useUrlSort';
@@ -30,9 +31,11 @@ const CATEGORY_PREDICATES: Record<(typeof USER_CATEGORIES)[number], (user: User)
 
 export function UsersPage() {
   const { t } = useTranslation('users');
-  const isAdmin = useSession().user.role === 'admin';
+  const session = useSession();
+const isAdmin = session.user.role === 'admin';
   const usersQuery = useUsers();
-  const [{ search = '', status, region, user: userId, create }, setParameters] = useUrlParameters();
+  const [{ search = '', status, region: regionParameter, user: userId, create }, setParameters] = useUrlParameters();
+const region = getRegionFilter(session.user, regionParameter);
   const [sort, setSort] = useUrlSort({ key: 'name', direction: 'asc' });
   const columns = useUserColumns();
   const category = USER_CATEGORIES.find((name) => name === status) ?? 'active';
@@ -60,7 +63,7 @@ export function UsersPage() {
         />
         <Group gap="sm">
           <SearchInput label={t('search')} value={search} onChange={(text) => setParameters({ search: text })} />
-          <RegionFilter value={region ?? null} onChange={(value) => setParameters({ region: value })} />
+          <RegionFilter value={region} onChange={(value) => setParameters({ region: value })} />
         </Group>
       </Group>
       <QueryBoundary query={usersQuery}>
