@@ -1,9 +1,11 @@
 import { BarChart, ChartTooltip } from '@mantine/charts';
 import { Anchor, Box, Group, Text } from '@mantine/core';
 import { mdiChartBar } from '@mdi/js';
+import { type DayCounts, getDayCounts, SERIES_COLORS, SERIES_NAMES, type SeriesName } from '@shelfroute/core/daySeries';
 import { hasActivity } from '@shelfroute/core/figures';
 import type { StatisticsSummary } from '@shelfroute/core/statistics';
 import { colors } from '@shelfroute/core/theme';
+import { sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
@@ -12,14 +14,7 @@ import { SectionCard } from '../../components/SectionCard';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ScopeFilterValues } from '../../hooks/useScopeFilters';
 import { useToday } from '../../hooks/useToday';
-import {
-  type DayCounts,
-  getDayCounts,
-  SERIES_COLORS,
-  SERIES_NAMES,
-  type SeriesName,
-} from '@shelfroute/core/daySeries';
-import { getTasksLink } from './recordLinks';
+import { getSeriesLink } from './recordLinks';
 
 /** Up to this many days, the day of the month alone is unambiguous. */
 const MAX_SHORT_LABEL_DAY_COUNT = 28;
@@ -33,18 +28,13 @@ interface LegendItemProps {
 function LegendItem({ name, dayCounts, filters }: LegendItemProps) {
   const { t } = useTranslation('dashboard');
   const { formatNumber } = useFormatters();
-  const days = dayCounts.filter((counts) => counts[name] > 0);
-  const total = days.reduce((sum, counts) => sum + counts[name], 0);
-  const range = {
-    from: days[0]?.day ?? filters.range.from,
-    to: days.at(-1)?.day ?? filters.range.to,
-  };
+  const total = sumBy(dayCounts, (counts) => counts[name]);
 
   if (name === 'to_do' && total === 0) return null;
   return (
     <Anchor
       component={Link}
-      to={getTasksLink({ ...filters, range }, name === 'to_do' ? 'not_done' : name)}
+      to={getSeriesLink(name, dayCounts, filters)}
       size="xs"
       c="dimmed"
     >
