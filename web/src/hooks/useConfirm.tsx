@@ -1,5 +1,6 @@
 import { Text } from '@mantine/core';
 import { modals } from '@mantine/modals';
+import { once } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 interface Confirmation {
@@ -12,16 +13,23 @@ interface Confirmation {
   onConfirm: () => void;
 }
 
-/** Returns a function that opens a confirmation dialog. */
+export function getConfirmModalProps(confirmation: Confirmation) {
+  const { title, message, confirmLabel, cancelLabel, isDestructive, onConfirm } = confirmation;
+  return {
+    title,
+    children: <Text size="sm">{message}</Text>,
+    labels: { confirm: confirmLabel, cancel: cancelLabel },
+    confirmProps: { color: isDestructive ? 'error' : 'primary' },
+    // The button stays clickable during the closing transition.
+    onConfirm: once(onConfirm),
+  };
+}
+
+/** Returns a function that opens a confirmation dialog and returns its modal id. */
 export function useConfirm() {
   const { t } = useTranslation();
-  return ({ title, message, confirmLabel, cancelLabel, isDestructive, onConfirm }: Confirmation) => {
-    modals.openConfirmModal({
-      title,
-      children: <Text size="sm">{message}</Text>,
-      labels: { confirm: confirmLabel, cancel: cancelLabel ?? t('action.cancel') },
-      confirmProps: { color: isDestructive ? 'error' : 'primary' },
-      onConfirm,
-    });
-  };
+  return (confirmation: Confirmation): string =>
+    modals.openConfirmModal(
+      getConfirmModalProps({ cancelLabel: t('action.cancel'), ...confirmation }),
+    );
 }
