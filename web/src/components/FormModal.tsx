@@ -1,17 +1,17 @@
 import { Modal, type ModalProps, Stack } from '@mantine/core';
 import { useModals } from '@mantine/modals';
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../hooks/useConfirm';
+import { useConfirmDiscard } from '../hooks/useConfirmDiscard';
 import { useRestoreFocus } from '../hooks/useRestoreFocus';
 import { FormActions } from './FormActions';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
 interface FormModalProps {
   title: string;
   size?: ModalProps['size'];
   submitLabel: string;
-  /** Closing a form with unsaved input asks first. */
+  /** Closing or leaving a form with unsaved input asks first. */
   isDirty: boolean;
   isPending: boolean;
   onSubmit: ComponentProps<'form'>['onSubmit'];
@@ -22,22 +22,14 @@ interface FormModalProps {
 /** A dialog around a form. It is open while it is mounted. */
 export function FormModal(props: FormModalProps) {
   const { title, size, submitLabel, isDirty, isPending, onSubmit, onClose, children } = props;
-  const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const isConfirming = useModals().modals.length > 0;
   useRestoreFocus();
 
   function requestClose() {
     if (isPending) return;
-    if (!isDirty) return onClose();
-    confirm({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      isDestructive: true,
-      onConfirm: onClose,
-    });
+    if (isDirty) confirmDiscard(onClose);
+    else onClose();
   }
 
   return (
@@ -49,6 +41,7 @@ export function FormModal(props: FormModalProps) {
       closeOnEscape={!isConfirming}
       trapFocus={!isConfirming}
     >
+      {(isDirty || isPending) && <UnsavedChangesGuard />}
       <form onSubmit={onSubmit} noValidate>
         <Stack>
           {children}

@@ -1,28 +1,29 @@
-import { Button, Group, Modal, Text } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
-import { useTranslation } from 'react-i18next';
-import { useBlocker } from 'react-router';
+import { modals } from '@mantine/modals';
+import { useEffect, useEffectEvent } from 'react';
+import { type BlockerFunction, NavigationType, useBlocker } from 'react-router';
 
-/** Asks before the user leaves a page that has unsaved input. */
-export function UnsavedChangesGuard({ isDirty }: { isDirty: boolean }) {
-  const { t } = useTranslation();
-  const blocker = useBlocker(isDirty);
-  useWindowEvent('beforeunload', (event) => {
-    if (isDirty) event.preventDefault();
-  });
+import { useConfirmDiscard } from '../hooks/useConfirmDiscard';
 
-  if (blocker.state !== 'blocked') return null;
-  return (
-    <Modal opened centered title={t('discard.title')} onClose={blocker.reset}>
-      <Text size="sm">{t('discard.message')}</Text>
-      <Group justify="flex-end" mt="md">
-        <Button variant="default" data-autofocus onClick={blocker.reset}>
-          {t('discard.cancel')}
-        </Button>
-        <Button color="error" onClick={blocker.proceed}>
-          {t('discard.confirm')}
-        </Button>
-      </Group>
-    </Modal>
-  );
+/** A page changes its own URL parameters without losing input, but Back can close its dialog. */
+export const isLeavingPage: BlockerFunction = ({ historyAction, currentLocation, nextLocation }) =>
+  historyAction === NavigationType.Pop || nextLocation.pathname !== currentLocation.pathname;
+
+/**
+ * Asks before the user navigates away, reloads or closes the tab. Mount it only while there is
+ * unsaved input, because the router supports one blocker at a time.
+ */
+export function UnsavedChangesGuard() {
+  const blocker = useBlocker(isLeavingPage);
+  const confirmDiscard = useEffectEvent(useConfirmDiscard());
+  useWindowEvent('beforeunload', (event) => event.preventDefault());
+
+  // Each blocked navigation yields a new `blocker`, so cancelling needs no reset.
+  useEffect(() => {
+    if (blocker.state !== 'blocked') return;
+    const modalId = confirmDiscard(blocker.proceed);
+    return () => modals.close(modalId);
+  }, [blocker]);
+
+  return null;
 }

@@ -4,6 +4,7 @@ import type { ImportKind } from '@shelfroute/importers/kinds/formats';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnsavedChangesGuard } from '../components/UnsavedChangesGuard';
 import { FileDropzone } from './FileDropzone';
 import { FileReview } from './FileReview';
 import { ImportProgress } from './ImportProgress';
@@ -38,6 +39,7 @@ export function ImportDialog({ kind, onClose }: { kind: ImportKind; onClose: () 
       closeOnEscape={!isRunning}
       withCloseButton={!isRunning}
     >
+      {isRunning && <UnsavedChangesGuard />}
       {renderStep()}
     </Modal>
   );

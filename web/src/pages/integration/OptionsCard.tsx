@@ -70,7 +70,7 @@ export function OptionsCard({
 
   return (
     <SectionCard title={t('options.title')} h="100%">
-      <UnsavedChangesGuard isDirty={form.isDirty()} />
+      {form.isDirty() && <UnsavedChangesGuard />}
       <form onSubmit={submit} noValidate>
         <Stack>
           {(transport !== 'json_api' || settings.price_types.length > 0) && (

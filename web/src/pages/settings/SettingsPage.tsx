@@ -17,7 +17,10 @@ export function SettingsPage() {
   const { user, organisation } = useSession();
   const { name, time_zone, currency, regions } = organisation;
   const timeZones = useMemo(() => listTimeZoneOptions(time_zone), [time_zone]);
-  const currencies = useMemo(() => listCurrencyOptions(currency, user.locale), [currency, user.locale]);
+  const currencies = useMemo(
+    () => listCurrencyOptions(currency, user.locale),
+    [currency, user.locale],
+  );
   const form = useForm({
     initialValues: { name, time_zone, currency, regions },
     validate: useSchemaValidator(updateOrganisationContract.request),
@@ -26,16 +29,25 @@ export function SettingsPage() {
     successMessage: t('saved'),
     onSuccess: (_, request) => form.resetDirty(request),
   });
-  const selectProps = { searchable: true, allowDeselect: false, nothingFoundMessage: t('common:filter.noMatch') };
+  const selectProps = {
+    searchable: true,
+    allowDeselect: false,
+    nothingFoundMessage: t('common:filter.noMatch'),
+  };
 
   return (
     <Page title={t('title')}>
-      <UnsavedChangesGuard isDirty={form.isDirty()} />
+      {form.isDirty() && <UnsavedChangesGuard />}
       <form onSubmit={form.onSubmit((values) => save.mutate(values))} noValidate>
         <Stack maw={720}>
           <SectionCard title={t('organisation')}>
             <Stack>
-              <TextInput label={t('name')} description={t('nameHint')} required {...form.getInputProps('name')} />
+              <TextInput
+                label={t('name')}
+                description={t('nameHint')}
+                required
+                {...form.getInputProps('name')}
+              />
               <Group align="flex-start" grow>
                 <Select
                   label={t('timeZone')}

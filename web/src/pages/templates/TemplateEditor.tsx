@@ -95,7 +95,7 @@ export function TemplateEditor({ latest, initialContent }: TemplateEditorProps) 
 
   return (
     <Page title={latest?.title ?? t('create')} actions={actions} isFullHeight>
-      <UnsavedChangesGuard isDirty={draft.isDirty} />
+      {draft.isDirty && <UnsavedChangesGuard />}
       {draft.isOutdated && (
         <Alert color="warning" flex="none">
           <Group justify="space-between">
