@@ -16,6 +16,7 @@
   background: var(--mantine-color-primary-light);
   color: var(--mantine-color-primary-filled);
   font-size: var(--mantine-font-size-sm);
+  text-align: center;
 
   &:hover {
     filter: brightness(0.95);

@@ -1,5 +1,5 @@
 import { Skeleton, Stack, UnstyledButton } from '@mantine/core';
-import { mdiPlayCircle } from '@mdi/js';
+import { mdiCloudUploadOutline, mdiPlayCircle } from '@mdi/js';
 import { formatTimer } from '@shelfroute/core/formatters';
 import type { MediaItem } from '@shelfroute/core/records/media';
 import { type CSSProperties, type ReactNode, useState } from 'react';
@@ -23,9 +23,9 @@ interface MediaGridProps {
   minTileWidth?: number;
 }
 
-/** Thumbnails of uploaded files, each of which opens the lightbox. */
+/** Thumbnails of files, each of which opens the lightbox. */
 export function MediaGrid({ items, minTileWidth = 160 }: MediaGridProps) {
-  const { t } = useTranslation(['common', 'domain']);
+  const { t } = useTranslation(['common', 'domain', 'visits']);
   const urlsQuery = useMediaUrls(items.map(({ id }) => id));
   // An id and not an index, because a file that arrives can move the others.
   const [openId, setOpenId] = useState<string>();
@@ -39,11 +39,19 @@ export function MediaGrid({ items, minTileWidth = 160 }: MediaGridProps) {
     setOpenId(id);
   }
 
+  const isLoading = urlsQuery.isPending || urlsQuery.isPlaceholderData;
   const itemsWithUrls = items.map((item) => ({ ...item, url: urlsQuery.data?.[item.id] }));
   return (
     <div className={classes.grid} style={{ '--tile-width': `${minTileWidth}px` } as CSSProperties}>
       {itemsWithUrls.map(({ id, kind, url, duration_s, footer }, index) => {
-        if (!url && urlsQuery.isFetching) return <Skeleton key={id} className={classes.tile} />;
+        if (!url && isLoading) return <Skeleton key={id} className={classes.tile} />;
+        if (!url)
+          return (
+            <div key={id} role="status" className={classes.tile}>
+              <Icon path={mdiCloudUploadOutline} size={24} />
+              {t('visits:media.arriving')}
+            </div>
+          );
         const kindName = t(`domain:mediaKind.${kind}`);
         const label = t('media.position', {
           kind: kindName,
