@@ -5,8 +5,8 @@ import 'dayjs/locale/ru';
 
 import { MantineThemeProvider } from '@mantine/core';
 import { DatesProvider } from '@mantine/dates';
-import { Notifications } from '@mantine/notifications';
-import { useMemo } from 'react';
+import { Notifications, notifications } from '@mantine/notifications';
+import { useLayoutEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RouterProvider } from 'react-router/dom';
 
@@ -20,12 +20,17 @@ export function Panel() {
   const { t } = useTranslation();
   const { user } = useSession();
   const labelTheme = useMemo(() => createLabelTheme(t), [t]);
+  // The notification store is global, and may still hold messages for the previous user.
+  useLayoutEffect(() => notifications.clean(), []);
+
   return (
     <QueryProvider>
       <MantineThemeProvider theme={labelTheme}>
         <DatesProvider settings={{ locale: user.locale, weekendDays: [] }}>
           <Notifications position="bottom-right" limit={3} />
-          <DirectoryProvider><RouterProvider router={router} /></DirectoryProvider>
+          <DirectoryProvider>
+            <RouterProvider router={router} />
+          </DirectoryProvider>
         </DatesProvider>
       </MantineThemeProvider>
     </QueryProvider>
