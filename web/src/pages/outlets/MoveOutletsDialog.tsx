@@ -10,6 +10,7 @@ import { useSession } from '../../hooks/useSession';
 import { notifyError, notifySuccess } from '../../notifications';
 
 interface MoveOutletsDialogProps {
+  /** Live, so that a second attempt sends only the outlets that have not moved yet. */
   outlets: Outlet[];
   onClose: () => void;
 }
@@ -18,8 +19,8 @@ export function MoveOutletsDialog({ outlets, onClose }: MoveOutletsDialogProps) 
   const { t } = useTranslation(['outlets', 'common']);
   const { regions } = useSession().organisation;
   const [region, setRegion] = useState(regions[0] ?? '');
-  const count = outlets.length;
   const move = useBatchCallable(saveOutletContract);
+  const count = move.isPending ? move.variables.length : outlets.length;
 
   function moveOutlets() {
     move.mutate(
@@ -55,7 +56,7 @@ export function MoveOutletsDialog({ outlets, onClose }: MoveOutletsDialogProps) 
         disabled={move.isPending}
         onChange={(value) => setRegion(value ?? region)}
       />
-      {!move.isIdle && (
+      {move.isPending && (
         <Progress aria-label={t('move.title')} value={(move.completedCount / count) * 100} />
       )}
     </FormModal>

@@ -20,8 +20,10 @@ export function UnassignedNotice({ outlets, matches }: UnassignedNoticeProps) {
   const { t } = useTranslation('outlets');
   const { user, organisation } = useSession();
   const [{ region }, setParameters] = useUrlParameters();
-  const [outletsToMove, setOutletsToMove] = useState<Outlet[] | null>(null);
-  const count = outlets.filter((outlet) => outlet.region === UNASSIGNED_REGION && isActiveOutlet(outlet)).length;
+  const [isMoving, setIsMoving] = useState(false);
+  const count = outlets.filter(
+    (outlet) => outlet.region === UNASSIGNED_REGION && isActiveOutlet(outlet),
+  ).length;
 
   if (user.region || organisation.regions.length === 0) return null;
   return (
@@ -31,18 +33,29 @@ export function UnassignedNotice({ outlets, matches }: UnassignedNoticeProps) {
           <Group justify="space-between" wrap="nowrap">
             {t('unassigned.message', { count })}
             {region === UNASSIGNED_REGION ? (
-              <Button variant="default" size="xs" flex="none" disabled={matches.length === 0} onClick={() => setOutletsToMove(matches)}>
+              <Button
+                variant="default"
+                size="xs"
+                flex="none"
+                disabled={matches.length === 0}
+                onClick={() => setIsMoving(true)}
+              >
                 {t('move.action')}
               </Button>
             ) : (
-              <Button variant="default" size="xs" flex="none" onClick={() => setParameters({ region: UNASSIGNED_REGION })}>
+              <Button
+                variant="default"
+                size="xs"
+                flex="none"
+                onClick={() => setParameters({ region: UNASSIGNED_REGION })}
+              >
                 {t('unassigned.show')}
               </Button>
             )}
           </Group>
         </Alert>
       )}
-      {outletsToMove && <MoveOutletsDialog outlets={outletsToMove} onClose={() => setOutletsToMove(null)} />}
+      {isMoving && <MoveOutletsDialog outlets={matches} onClose={() => setIsMoving(false)} />}
     </>
   );
 }
