@@ -1,6 +1,6 @@
-export type SortValue = string | number | null;
+import { compareText } from '../directories/namedRecords';
 
-const collator = new Intl.Collator(undefined, { numeric: true });
+export type SortValue = string | number | null;
 
 /** Returns a sorted copy of `rows`. Null values come last in both directions. */
 export function sortRows<Row>(
@@ -12,9 +12,10 @@ export function sortRows<Row>(
   return rows
     .map((row) => ({ row, value: getSortValue(row) }))
     .sort(({ value: first }, { value: second }) => {
-      if (first === null || second === null) return Number(first === null) - Number(second === null);
+      if (first === null || second === null)
+        return Number(first === null) - Number(second === null);
       if (typeof first === 'number' && typeof second === 'number') return sign * (first - second);
-      return sign * collator.compare(String(first), String(second));
+      return sign * compareText(String(first), String(second));
     })
     .map(({ row }) => row);
 }

@@ -1,4 +1,5 @@
 import { queryManaged } from '@shelfroute/client/queries';
+import { isActiveWorker } from '@shelfroute/core/assignment';
 import type { User } from '@shelfroute/core/records/user';
 import { useMemo } from 'react';
 
@@ -20,9 +21,6 @@ export function useUsers(): Directory<User> {
 /** Returns the active field workers of `useUsers`. */
 export function useWorkers(): Directory<User> {
   const { data, error, refetch } = useUsers();
-  const workers = useMemo(
-    () => data?.filter((user) => user.role === 'worker' && user.active),
-    [data],
-  );
+  const workers = useMemo(() => data?.filter(isActiveWorker), [data]);
   return { data: workers, error, refetch };
 }

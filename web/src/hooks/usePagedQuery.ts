@@ -1,10 +1,9 @@
 import { documentId, limit, orderBy, type Query, query, startAfter } from 'firebase/firestore';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
-import { formatPageCursor, parsePageCursor } from './pageCursor';
 import { useLiveQuery } from './useLiveQuery';
+import { usePageParameter } from './usePageParameter';
 import type { QueryState } from './useSubscription';
-import { useUrlParameters } from './useUrlParameters';
 
 export const PAGE_SIZE = 100;
 
@@ -29,10 +28,7 @@ export function usePagedQuery<
   sortField: Field,
   direction: 'asc' | 'desc',
 ): QueryState<Row[]> & { paging: Paging } {
-  const [{ page }, setParameters] = useUrlParameters();
-  // A page that was opened from a link has no entry here, and goes back to the first page.
-  const [previousPages, setPreviousPages] = useState<Record<string, string | undefined>>({});
-  const cursor = parsePageCursor(page);
+  const { cursor, showPage, showPreviousPage } = usePageParameter();
   const offset = cursor?.offset ?? 0;
 
   const { data, error, refetch } = useLiveQuery(
@@ -50,19 +46,17 @@ export function usePagedQuery<
   const lastRow = data && data.length > PAGE_SIZE ? rows?.at(-1) : undefined;
 
   function showPageAfter(row: Row) {
-    const nextPage = formatPageCursor({
+    showPage({
       offset: offset + PAGE_SIZE,
       sortValue: row[sortField],
       id: row.id,
     });
-    setPreviousPages({ ...previousPages, [nextPage]: page });
-    setParameters({ page: nextPage });
   }
 
   const paging = {
     offset,
     rowCount: rows?.length ?? 0,
-    showPreviousPage: page ? () => setParameters({ page: previousPages[page] ?? null }) : undefined,
+    showPreviousPage,
     showNextPage: lastRow && (() => showPageAfter(lastRow)),
   };
   return { data: rows, error, refetch, paging };

@@ -1,11 +1,14 @@
-import { countDays, type DayRange } from '@shelfroute/core/days';
+import { addDays, countDays, type DayRange } from '@shelfroute/core/days';
 import { daySchema } from '@shelfroute/core/records/fields';
 import { z } from 'zod';
 
+import { getRegionFilter } from './regionFilter';
 import { useSession } from './useSession';
+import { useToday } from './useToday';
 import { useUrlParameters } from './useUrlParameters';
 
 export const MAX_RANGE_DAY_COUNT = 366;
+const RECENT_RANGE_DAY_COUNT = 14;
 
 const rangeSchema = z
   .object({ from: daySchema, to: daySchema })
@@ -24,7 +27,13 @@ export function useScopeFilters(defaultRange: DayRange): ScopeFilterValues {
   const [{ from, to, region, worker }] = useUrlParameters();
   return {
     range: rangeSchema.catch(defaultRange).parse({ from, to }),
-    region: user.region ? null : (region ?? null),
+    region: getRegionFilter(user, region),
     workerId: worker ?? null,
   };
+}
+
+/** `useScopeFilters` with a default range that ends today, which the dashboard and reports share. */
+export function useRecentScopeFilters(): ScopeFilterValues {
+  const today = useToday();
+  return useScopeFilters({ from: addDays(today, 1 - RECENT_RANGE_DAY_COUNT), to: today });
 }

@@ -1,7 +1,6 @@
 import { Grid, Stack } from '@mantine/core';
 import { queryManaged } from '@shelfroute/client/queries';
 import { fetchStatistics } from '@shelfroute/client/statistics';
-import { addDays } from '@shelfroute/core/days';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { limit } from 'firebase/firestore';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +9,8 @@ import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { ScopeFilters } from '../../components/ScopeFilters';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { useScopeFilters } from '../../hooks/useScopeFilters';
+import { useRecentScopeFilters } from '../../hooks/useScopeFilters';
 import { useSession } from '../../hooks/useSession';
-import { useToday } from '../../hooks/useToday';
 import { DashboardSkeleton } from './DashboardSkeleton';
 import { FigureCards } from './FigureCards';
 import { NeedsAttention } from './NeedsAttention';
@@ -20,15 +18,13 @@ import { SetupChecklist } from './SetupChecklist';
 import { VisitsByDay } from './VisitsByDay';
 import { VisitsByWorker } from './VisitsByWorker';
 
-const DEFAULT_RANGE_DAY_COUNT = 14;
 const MAIN_COLUMN_SPAN = { base: 12, md: 7, lg: 8 };
 const SIDE_COLUMN_SPAN = { base: 12, md: 5, lg: 4 };
 
 export function DashboardPage() {
   const { t } = useTranslation('dashboard');
   const session = useSession();
-  const today = useToday();
-  const filters = useScopeFilters({ from: addDays(today, 1 - DEFAULT_RANGE_DAY_COUNT), to: today });
+  const filters = useRecentScopeFilters();
   const hasNoTasks = useLiveQuery(queryManaged(session, 'tasks', limit(1))).data?.length === 0;
   const statisticsQuery = useQuery({
     queryKey: ['statistics', filters],
@@ -68,7 +64,9 @@ export function DashboardPage() {
               </Grid.Col>
               {attentionColumn}
             </Grid>
-            {current.workers.length > 0 && <VisitsByWorker workers={current.workers} filters={filters} />}
+            {current.workers.length > 0 && (
+              <VisitsByWorker workers={current.workers} filters={filters} />
+            )}
           </Stack>
         )}
       </QueryBoundary>

@@ -1,7 +1,12 @@
-import { fetchRecords, queryManaged, type ReadContext, whereIfSet } from '@shelfroute/client/queries';
-import { awaitResponse } from '@shelfroute/client/request';
+import { fetchCount } from '@shelfroute/client/fetchCount';
+import {
+  fetchRecords,
+  queryManaged,
+  type ReadContext,
+  whereIfSet,
+} from '@shelfroute/client/queries';
 import { UNASSIGNED_REGION } from '@shelfroute/core/records/fields';
-import { getCountFromServer, limit, orderBy, type Query, query, where } from 'firebase/firestore';
+import { limit, orderBy, query, where } from 'firebase/firestore';
 
 export type AttentionCounts = Awaited<ReturnType<typeof fetchAttentionCounts>>;
 
@@ -11,31 +16,46 @@ interface AttentionScope {
   includesUnassignedOutlets: boolean;
 }
 
-async function fetchCount<Record>(recordQuery: Query<Record>): Promise<number> {
-  const snapshot = await awaitResponse(getCountFromServer(recordQuery));
-  return snapshot.data().count;
-}
-
 /** Counts what awaits a decision now, whatever its date. */
 export async function fetchAttentionCounts(context: ReadContext, scope: AttentionScope) {
   const inRegion = whereIfSet('region', scope.region);
-  const visits = queryManaged(context, 'visits', ...inRegion, where('review_status', '==', 'submitted'));
+  const visits = queryManaged(
+    context,
+    'visits',
+    ...inRegion,
+    where('review_status', '==', 'submitted'),
+  );
   const outlets = queryManaged(context, 'outlets', where('is_archived', '==', false));
 
-  const [reviewCount, [oldestVisit], farCount, pendingOutletCount, unassignedOutletCount, failedOrderCount, failedVisitCount] =
-    await Promise.all([
-      fetchCount(visits),
-      fetchRecords(query(visits, orderBy('received_at'), limit(1))),
-      fetchCount(query(visits, where('review_flags', 'array-contains', 'far_from_outlet'))),
-      fetchCount(query(outlets, ...inRegion, where('status', '==', 'pending'))),
-      scope.includesUnassignedOutlets
-        ? fetchCount(query(outlets, where('region', '==', UNASSIGNED_REGION), where('status', '==', 'approved')))
-        : 0,
-      scope.includesFailedExports ? fetchCount(queryManaged(context, 'orders', where('status', '==', 'export_failed'))) : 0,
-      scope.includesFailedExports
-        ? fetchCount(queryManaged(context, 'visits', where('export_status', '==', 'export_failed')))
-        : 0,
-    ]);
+  const [
+    reviewCount,
+    [oldestVisit],
+    farCount,
+    pendingOutletCount,
+    unassignedOutletCount,
+    failedOrderCount,
+    failedVisitCount,
+  ] = await Promise.all([
+    fetchCount(visits),
+    fetchRecords(query(visits, orderBy('received_at'), limit(1))),
+    fetchCount(query(visits, where('review_flags', 'array-contains', 'far_from_outlet'))),
+    fetchCount(query(outlets, ...inRegion, where('status', '==', 'pending'))),
+    scope.includesUnassignedOutlets
+      ? fetchCount(
+          query(
+            outlets,
+            where('region', '==', UNASSIGNED_REGION),
+            where('status', '==', 'approved'),
+          ),
+        )
+      : 0,
+    scope.includesFailedExports
+      ? fetchCount(queryManaged(context, 'orders', where('status', '==', 'export_failed')))
+      : 0,
+    scope.includesFailedExports
+      ? fetchCount(queryManaged(context, 'visits', where('export_status', '==', 'export_failed')))
+      : 0,
+  ]);
 
   return {
     reviewCount,

@@ -6,21 +6,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/Icon';
 import { useCallable } from '../../hooks/useCallable';
+import { saveFile } from '../../saveFile';
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
-
-function saveFile(file: { file_name: string; content_type: string; content: string }): void {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([file.content], { type: file.content_type }));
-  link.download = file.file_name;
-  link.click();
-  URL.revokeObjectURL(link.href);
-}
 
 export function DownloadMenu({ batchId, hasOrders }: { batchId: string; hasOrders: boolean }) {
   const { t } = useTranslation('integration');
   const download = useCallable(downloadExportBatchContract, {
-    onSuccess: saveFile,
+    onSuccess: ({ content, content_type, file_name }) =>
+      saveFile(new Blob([content], { type: content_type }), file_name),
     timeoutMs: DOWNLOAD_TIMEOUT_MS,
   });
   return (

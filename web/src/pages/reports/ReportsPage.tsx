@@ -1,11 +1,9 @@
 import { Tabs } from '@mantine/core';
-import { addDays } from '@shelfroute/core/days';
 import { useTranslation } from 'react-i18next';
 
 import { Page } from '../../components/Page';
 import { ScopeFilters } from '../../components/ScopeFilters';
-import { useScopeFilters } from '../../hooks/useScopeFilters';
-import { useToday } from '../../hooks/useToday';
+import { useRecentScopeFilters } from '../../hooks/useScopeFilters';
 import { useUrlParameters } from '../../hooks/useUrlParameters';
 import classes from '../tasks/TasksPage.module.css';
 import { AnswersReport } from './answers/AnswersReport';
@@ -13,7 +11,6 @@ import { OrdersReport } from './orders/OrdersReport';
 import { PhotosReport } from './photos/PhotosReport';
 import { StockReport } from './stock/StockReport';
 
-const DEFAULT_RANGE_DAY_COUNT = 14;
 const REPORTS = [
   { name: 'answers', Report: AnswersReport },
   { name: 'stock', Report: StockReport },
@@ -24,8 +21,7 @@ const REPORTS = [
 export function ReportsPage() {
   const { t } = useTranslation('reports');
   const [parameters, setParameters] = useUrlParameters();
-  const today = useToday();
-  const filters = useScopeFilters({ from: addDays(today, 1 - DEFAULT_RANGE_DAY_COUNT), to: today });
+  const filters = useRecentScopeFilters();
   const openReport = REPORTS.find(({ name }) => name === parameters.report) ?? REPORTS[0];
 
   const showReport = (report: string | null) =>

@@ -1,8 +1,8 @@
+import { fetchCount } from '@shelfroute/client/fetchCount';
 import type { ReadContext } from '@shelfroute/client/queries';
-import { awaitResponse } from '@shelfroute/client/request';
 import type { CollectionRecords } from '@shelfroute/core/records/collections';
 import type { Task } from '@shelfroute/core/records/task';
-import { getCountFromServer, limit, type Query, query } from 'firebase/firestore';
+import { limit, type Query, query } from 'firebase/firestore';
 
 import { fetchVisitRecords, readTaskPages, type VisitCollectionName } from './reportQueries';
 import type { VisitRecord } from './reportVisit';
@@ -43,7 +43,7 @@ export async function fetchReportRows<Name extends VisitCollectionName, Row>(
   { signal, onProgress }: ProgressOptions,
 ): Promise<Row[]> {
   const countQuery = query(taskQuery, limit(MAX_REPORT_VISIT_COUNT + 1));
-  const totalCount = (await awaitResponse(getCountFromServer(countQuery))).data().count;
+  const totalCount = await fetchCount(countQuery);
   if (totalCount > MAX_REPORT_VISIT_COUNT) throw new ReportTooLargeError();
 
   const rowsByPage: Row[][] = [];

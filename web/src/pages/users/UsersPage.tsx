@@ -1,5 +1,6 @@
 import { Button, Group } from '@mantine/core';
 import { mdiAccountPlusOutline, mdiMagnify } from '@mdi/js';
+import { isActiveWorker } from '@shelfroute/core/assignment';
 import type { User } from '@shelfroute/core/records/user';
 import { useTranslation } from 'react-i18next';
 
@@ -24,7 +25,7 @@ const USER_CATEGORIES = ['active', 'workers', 'managers', 'deactivated'] as cons
 
 const CATEGORY_PREDICATES: Record<(typeof USER_CATEGORIES)[number], (user: User) => boolean> = {
   active: (user) => user.active,
-  workers: (user) => user.active && user.role === 'worker',
+  workers: isActiveWorker,
   managers: (user) => user.active && user.role !== 'worker',
   deactivated: (user) => !user.active,
 };
@@ -32,18 +33,24 @@ const CATEGORY_PREDICATES: Record<(typeof USER_CATEGORIES)[number], (user: User)
 export function UsersPage() {
   const { t } = useTranslation('users');
   const session = useSession();
-const isAdmin = session.user.role === 'admin';
+  const isAdmin = session.user.role === 'admin';
   const usersQuery = useUsers();
-  const [{ search = '', status, region: regionParameter, user: userId, create }, setParameters] = useUrlParameters();
-const region = getRegionFilter(session.user, regionParameter);
+  const [{ search = '', status, region: regionParameter, user: userId, create }, setParameters] =
+    useUrlParameters();
+  const region = getRegionFilter(session.user, regionParameter);
   const [sort, setSort] = useUrlSort({ key: 'name', direction: 'asc' });
   const columns = useUserColumns();
   const category = USER_CATEGORIES.find((name) => name === status) ?? 'active';
-  const matches = searchUsers(usersQuery.data ?? [], search).filter((user) => !region || user.region === region);
+  const matches = searchUsers(usersQuery.data ?? [], search).filter(
+    (user) => !region || user.region === region,
+  );
   const openUser = usersQuery.data?.find(({ id }) => id === userId);
 
   const inviteButton = isAdmin && (
-    <Button leftSection={<Icon path={mdiAccountPlusOutline} size={18} />} onClick={() => setParameters({ create: '1' })}>
+    <Button
+      leftSection={<Icon path={mdiAccountPlusOutline} size={18} />}
+      onClick={() => setParameters({ create: '1' })}
+    >
       {t('invite.title')}
     </Button>
   );
@@ -62,7 +69,11 @@ const region = getRegionFilter(session.user, regionParameter);
           onChange={(value) => setParameters({ status: value })}
         />
         <Group gap="sm">
-          <SearchInput label={t('search')} value={search} onChange={(text) => setParameters({ search: text })} />
+          <SearchInput
+            label={t('search')}
+            value={search}
+            onChange={(text) => setParameters({ search: text })}
+          />
           <RegionFilter value={region} onChange={(value) => setParameters({ region: value })} />
         </Group>
       </Group>
@@ -80,7 +91,11 @@ const region = getRegionFilter(session.user, regionParameter);
         )}
       </QueryBoundary>
       {isAdmin && (openUser || create) && (
-        <UserForm key={openUser?.id} user={openUser} onClose={() => setParameters({ user: null, create: null })} />
+        <UserForm
+          key={openUser?.id}
+          user={openUser}
+          onClose={() => setParameters({ user: null, create: null })}
+        />
       )}
     </Page>
   );

@@ -3,6 +3,7 @@ import { type Queue, QUEUES, whereInQueue } from '@shelfroute/client/visitQueue'
 import { REVIEW_FLAGS, type ReviewFlag } from '@shelfroute/core/records/visit';
 import { where } from 'firebase/firestore';
 
+import { getRegionFilter } from '../../hooks/regionFilter';
 import { useSession } from '../../hooks/useSession';
 import { useUrlParameters } from '../../hooks/useUrlParameters';
 
@@ -20,7 +21,7 @@ export function useVisitFilters(): VisitFilters {
   const [{ queue, region, worker, outlet, flag }] = useUrlParameters();
   return {
     queue: QUEUES.find((name) => name === queue) ?? (outlet ? 'all' : 'review'),
-    region: user.region ? null : (region ?? null),
+    region: getRegionFilter(user, region),
     workerId: worker ?? null,
     outletId: outlet ?? null,
     flag: REVIEW_FLAGS.find((name) => name === flag) ?? null,

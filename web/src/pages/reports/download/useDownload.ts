@@ -1,22 +1,14 @@
 import { notifications } from '@mantine/notifications';
-import { MINUTE_MS } from '@shelfroute/core/days';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSession } from '../../../hooks/useSession';
 import { notifyError, notifySuccess } from '../../../notifications';
+import { saveFile } from '../../../saveFile';
 import type { ReportProgress } from '../fetchReportRows';
 import { createWorkbookFile } from './createWorkbookFile';
 import { countCells, MAX_DOWNLOAD_CELL_COUNT, type ReportSheet } from './sheet';
-
-function saveFile(file: Blob, fileName: string): void {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(file);
-  link.download = fileName;
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS);
-}
 
 /** Saves sheets as an XLSX file. `progress` is null while no download runs. */
 export function useDownload() {

@@ -1,17 +1,15 @@
 import { Anchor, Paper, SimpleGrid, Skeleton } from '@mantine/core';
 import { mdiImageMultipleOutline } from '@mdi/js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
 import { MediaGrid, type MediaGridItem } from '../../../components/media/MediaGrid';
 import { Pager } from '../../../components/Pager';
 import { TwoLineText } from '../../../components/TwoLineText';
-import { formatPageCursor, parsePageCursor } from '../../../hooks/pageCursor';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { usePageParameter } from '../../../hooks/usePageParameter';
 import type { ScopeFilterValues } from '../../../hooks/useScopeFilters';
 import { useSession } from '../../../hooks/useSession';
-import { useUrlParameters } from '../../../hooks/useUrlParameters';
 import { EmptyReport } from '../EmptyReport';
 import { ReportBoundary } from '../ReportBoundary';
 import { queryFinishedTasks } from '../reportQueries';
@@ -32,18 +30,10 @@ export function PhotosReport({ filters }: { filters: ScopeFilterValues }) {
   const { t } = useTranslation('reports');
   const { formatDateTime } = useFormatters();
   const session = useSession();
-  const [{ page }, setParameters] = useUrlParameters();
-  // A page that was opened from a link has no entry here, and goes back to the first page.
-  const [previousPages, setPreviousPages] = useState<Record<string, string | undefined>>({});
-  const cursor = parsePageCursor(page);
+  const { cursor, showPage, showPreviousPage } = usePageParameter();
   const query = useReportQuery(['photos', filters, cursor], ({ signal }) =>
     fetchPhotoPage(session, queryFinishedTasks(session, filters), cursor, signal),
   );
-
-  function showNextPage(nextPage: string) {
-    setPreviousPages({ ...previousPages, [nextPage]: page });
-    setParameters({ page: nextPage });
-  }
 
   function toGridItem({ id, visit }: Photo): MediaGridItem {
     const details = `${visit.workerName} · ${formatDateTime(visit.startedAt)}`;
@@ -59,10 +49,8 @@ export function PhotosReport({ filters }: { filters: ScopeFilterValues }) {
     const paging = {
       offset: cursor?.offset ?? 0,
       rowCount: photos.length,
-      showPreviousPage: page
-        ? () => setParameters({ page: previousPages[page] ?? null })
-        : undefined,
-      showNextPage: nextCursor ? () => showNextPage(formatPageCursor(nextCursor)) : undefined,
+      showPreviousPage,
+      showNextPage: nextCursor ? () => showPage(nextCursor) : undefined,
     };
     return (
       <>
@@ -72,7 +60,7 @@ export function PhotosReport({ filters }: { filters: ScopeFilterValues }) {
             message={t(cursor || nextCursor ? 'photos.emptyPage' : 'photos.empty')}
           />
         ) : (
-          <Paper key={page} withBorder p="md" className={classes.scrollArea}>
+          <Paper key={cursor?.id} withBorder p="md" className={classes.scrollArea}>
             <MediaGrid items={photos.map(toGridItem)} minTileWidth={200} />
           </Paper>
         )}

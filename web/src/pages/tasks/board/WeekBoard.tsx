@@ -1,5 +1,6 @@
 import { Button, Group, Paper } from '@mantine/core';
 import { mdiAccountMultipleOutline } from '@mdi/js';
+import { isActiveWorker } from '@shelfroute/core/assignment';
 import { addDays, getWeekStart } from '@shelfroute/core/days';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -28,9 +29,7 @@ export function WeekBoard() {
 
   const usersQuery = useUsers();
   const workers = (usersQuery.data ?? []).filter((user) =>
-    workerId
-      ? user.id === workerId
-      : user.role === 'worker' && user.active && (!region || user.region === region),
+    workerId ? user.id === workerId : isActiveWorker(user) && (!region || user.region === region),
   );
   const pageIndex =
     Number(page) > 0 && Number(page) * WORKERS_PER_PAGE < workers.length ? Number(page) : 0;

@@ -1,8 +1,7 @@
 import { Group, Paper } from '@mantine/core';
-import { awaitResponse } from '@shelfroute/client/request';
+import { fetchCount } from '@shelfroute/client/fetchCount';
 import type { Task } from '@shelfroute/core/records/task';
 import { useQuery } from '@tanstack/react-query';
-import { getCountFromServer } from 'firebase/firestore';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,7 +30,7 @@ export function TaskList() {
   const pageQuery = usePagedQuery(matchingTasks, 'due_from', direction);
   const countQuery = useQuery({
     queryKey: ['taskCount', filters, pageQuery.data?.at(-1)?.id],
-    queryFn: async () => (await awaitResponse(getCountFromServer(matchingTasks))).data().count,
+    queryFn: () => fetchCount(matchingTasks),
     enabled: pageQuery.paging.showNextPage !== undefined,
     staleTime: 0,
   });
