@@ -3,7 +3,7 @@ import { mdiDotsHorizontal } from '@mdi/js';
 
 import { Icon } from './Icon';
 
-export interface RowAction {
+interface RowAction {
   label: string;
   /** A path from `@mdi/js`. */
   icon: string;
@@ -22,7 +22,14 @@ export function RowMenu({ label, actions }: RowMenuProps) {
   return (
     <Menu position="bottom-end" withInitialFocusPlaceholder={false}>
       <Menu.Target>
-        <ActionIcon variant="subtle" color="muted" size={32} aria-label={label} display="flex" ml="auto">
+        <ActionIcon
+          variant="subtle"
+          color="muted"
+          size={32}
+          aria-label={label}
+          display="flex"
+          ml="auto"
+        >
           <Icon path={mdiDotsHorizontal} />
         </ActionIcon>
       </Menu.Target>

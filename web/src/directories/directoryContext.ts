@@ -6,7 +6,7 @@ import type { QueryState } from '../hooks/useSubscription';
 import type { DirectoryStore } from './directoryStore';
 import type { NamedRecord } from './namedRecords';
 
-export interface DirectoryStores {
+interface DirectoryStores {
   outlets: DirectoryStore<Outlet>;
   products: DirectoryStore<Product>;
 }

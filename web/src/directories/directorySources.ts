@@ -12,7 +12,7 @@ import type { DirectorySource } from './directoryStore';
 /** From this many changed products on, the catalogue pages are the cheaper way to catch up. */
 const CATALOGUE_RELOAD_CHANGE_COUNT = 1000;
 
-export interface DirectoryContext extends ReadContext {
+interface DirectoryContext extends ReadContext {
   liteFirestore: LiteFirestore;
   userId: string;
 }
@@ -46,7 +46,7 @@ export function createProductSource(context: DirectoryContext): DirectorySource<
   };
 }
 
-/** A change cursor cannot see an outlet leave the user's region, so `regionVersion` voids the cache. */
+/** A change cursor cannot see an outlet leave the user's region, so `regionVersion` invalidates the cache. */
 export function createOutletSource(
   context: DirectoryContext,
   regionVersion: number,

@@ -5,7 +5,7 @@ import { useLiveQuery } from './useLiveQuery';
 import { usePageParameter } from './usePageParameter';
 import type { QueryState } from './useSubscription';
 
-export const PAGE_SIZE = 100;
+const PAGE_SIZE = 100;
 
 export interface Paging {
   /** The number of rows on earlier pages. */

@@ -10,7 +10,7 @@ export interface QueryState<Data> {
   refetch: () => unknown;
 }
 
-export interface Subscriber<Source, Data> {
+interface Subscriber<Source, Data> {
   isEqual: (first: Source, second: Source) => boolean;
   subscribe: (
     source: Source,
@@ -46,14 +46,14 @@ export function useSubscription<Source, Data>(
       const error = new AppError('timeout', `no snapshot within ${REQUEST_TIMEOUT_MS} ms`);
       setResult({ source, error });
     }, REQUEST_TIMEOUT_MS);
-    const settle = (outcome: Omit<Result<Source, Data>, 'source'>) => {
+    const storeOutcome = (outcome: Omit<Result<Source, Data>, 'source'>) => {
       clearTimeout(timer);
       setResult({ source, ...outcome });
     };
     const unsubscribe = subscribe(
       source,
-      (data) => settle({ data }),
-      (error) => settle({ error: toAppError(error) }),
+      (data) => storeOutcome({ data }),
+      (error) => storeOutcome({ error: toAppError(error) }),
     );
     return () => {
       clearTimeout(timer);

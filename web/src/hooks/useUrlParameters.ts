@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { useLocation, useNavigate } from 'react-router';
 
-export type UrlParameters = Record<string, string | undefined>;
+type UrlParameters = Record<string, string | undefined>;
 /** A null or empty value removes its parameter. Parameters that are not named keep their values. */
 export type SetUrlParameters = (changes: Record<string, string | null>) => void;
 

@@ -6,7 +6,7 @@ import { chunk, orderBy } from 'es-toolkit';
 export const IMPORT_TIMEOUT_MS = 120_000;
 
 /** One idempotent request. The `index` of an error in its report refers to `rowNumbers`. */
-export interface ImportBatch {
+interface ImportBatch {
   rowNumbers: number[];
   send: () => Promise<ImportReport>;
 }

@@ -10,7 +10,7 @@ import type { ReadResult } from '@shelfroute/importers/readRecords';
 
 import { isActiveOutlet } from '../directories/useOutlets';
 
-export interface TaskDirectories {
+interface TaskDirectories {
   workers: readonly User[];
   outlets: readonly Outlet[];
   templates: readonly Template[];

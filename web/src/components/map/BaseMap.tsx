@@ -8,7 +8,7 @@ import { MapUnavailable } from './MapUnavailable';
 
 const MapCanvas = lazy(async () => ({ default: (await import('./MapCanvas')).MapCanvas }));
 
-/** A framed map that fills its parent. A browser without WebGL gets a message in its place. */
+/** A framed map that fills its parent. A browser without WebGL gets a message instead. */
 export function BaseMap({ label, points, children, ...paperProps }: MapCanvasProps & PaperProps) {
   return (
     <Paper withBorder className={classes.frame} {...paperProps}>

@@ -8,7 +8,7 @@ import { Icon } from '../Icon';
 import classes from './Media.module.css';
 import { MediaPlayer } from './MediaPlayer';
 
-export interface LightboxItem {
+interface LightboxItem {
   id: string;
   kind: MediaKind;
   url: string | undefined;

@@ -29,7 +29,7 @@ function useHasRecords<Record>(recordQuery: Query<Record>): boolean {
   return Boolean(useLiveQuery(query(recordQuery, limit(1))).data?.length);
 }
 
-/** Takes the place of the statistics until the first task exists. */
+/** Replaces the statistics until the first task exists. */
 export function SetupChecklist() {
   const { t } = useTranslation('dashboard');
   const session = useSession();
@@ -65,7 +65,9 @@ export function SetupChecklist() {
           icon={isDone[name] ? mdiCheck : icon}
           tone={isDone[name] ? 'success' : 'primary'}
           title={t(`setup.${name}.title`)}
-          detail={t(name === 'users' && !canInvite ? 'setup.users.askAdmin' : `setup.${name}.detail`)}
+          detail={t(
+            name === 'users' && !canInvite ? 'setup.users.askAdmin' : `setup.${name}.detail`,
+          )}
           aside={isDone[name] && <ToneLabel tone="success">{t('setup.done')}</ToneLabel>}
         />
       ))}

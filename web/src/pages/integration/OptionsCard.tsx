@@ -57,7 +57,7 @@ export function OptionsCard({
   });
   useEffect(() => showSettings(settings), [settings]);
 
-  const submit = form.onSubmit((values) => {
+  const saveOptions = form.onSubmit((values) => {
     // Unchanged fields are left out, because the stored order number may have advanced.
     const changedValues = pickBy(values, (_, field) => form.isDirty(field));
     const request = mapValues(changedValues, (value) =>
@@ -71,7 +71,7 @@ export function OptionsCard({
   return (
     <SectionCard title={t('options.title')} h="100%">
       {form.isDirty() && <UnsavedChangesGuard />}
-      <form onSubmit={submit} noValidate>
+      <form onSubmit={saveOptions} noValidate>
         <Stack>
           {(transport !== 'json_api' || settings.price_types.length > 0) && (
             <Select

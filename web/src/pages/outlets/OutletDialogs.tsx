@@ -17,16 +17,17 @@ export function OutletDialogs({ outlets, duplicatesById }: OutletDialogsProps) {
   const [{ create, outlet: outletId, action, other: otherId }, setParameters] = useUrlParameters();
   const outlet = outlets.find(({ id }) => id === outletId);
   const returnToDetails = () => setParameters({ action: null, other: null });
-  const close = () => setParameters({ create: null, outlet: null, action: null, other: null });
+  const closeDialogs = () =>
+    setParameters({ create: null, outlet: null, action: null, other: null });
 
-  if (create) return <OutletForm outlet={undefined} outlets={outlets} onClose={close} />;
+  if (create) return <OutletForm outlet={undefined} outlets={outlets} onClose={closeDialogs} />;
   if (!outlet) return null;
 
   switch (action) {
     case 'edit':
       return <OutletForm outlet={outlet} outlets={outlets} onClose={returnToDetails} />;
     case 'reject':
-      return <RejectDialog outlet={outlet} onClose={returnToDetails} onRejected={close} />;
+      return <RejectDialog outlet={outlet} onClose={returnToDetails} onRejected={closeDialogs} />;
     case 'merge':
       return (
         <MergeDialog
@@ -34,7 +35,7 @@ export function OutletDialogs({ outlets, duplicatesById }: OutletDialogsProps) {
           other={outlets.find(({ id }) => id === otherId)}
           onOtherChange={(id) => setParameters({ other: id })}
           onClose={returnToDetails}
-          onMerged={close}
+          onMerged={closeDialogs}
         />
       );
     default:
@@ -43,7 +44,7 @@ export function OutletDialogs({ outlets, duplicatesById }: OutletDialogsProps) {
           outlet={outlet}
           survivor={outlets.find(({ id }) => id === outlet.merged_into)}
           duplicates={duplicatesById.get(outlet.id) ?? []}
-          onClose={close}
+          onClose={closeDialogs}
         />
       );
   }

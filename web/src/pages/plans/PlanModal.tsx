@@ -59,7 +59,7 @@ export function PlanModal({ plan, onClose }: { plan: Plan | null; onClose: () =>
     successMessage: t('saved'),
     onSuccess: onClose,
   });
-  const submit = form.onSubmit((values) =>
+  const submitPlan = form.onSubmit((values) =>
     savePlan.mutate(savePlanContract.request.parse({ ...values, ...toWorkDetails(values), id })),
   );
 
@@ -70,7 +70,7 @@ export function PlanModal({ plan, onClose }: { plan: Plan | null; onClose: () =>
       submitLabel={t('common:action.save')}
       isDirty={form.isDirty()}
       isPending={savePlan.isPending}
-      onSubmit={submit}
+      onSubmit={submitPlan}
       onClose={onClose}
     >
       <WorkerSelect {...form.getInputProps('assignee_id')} />

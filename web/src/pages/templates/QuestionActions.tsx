@@ -13,15 +13,17 @@ export function QuestionActions({ question, index, questions, onChange }: Questi
   const confirm = useConfirm();
 
   function requestRemoval() {
-    const remove = () => onChange(removeQuestion(questions, question.id));
-    if (question.label.trim() === '') return remove();
+    const applyRemoval = () => onChange(removeQuestion(questions, question.id));
+    if (question.label.trim() === '') return applyRemoval();
     const hasDependents = questions.some(({ condition }) => condition?.question_id === question.id);
     confirm({
       title: t('remove.title'),
-      message: t(hasDependents ? 'remove.messageWithDependents' : 'remove.message', { label: question.label }),
+      message: t(hasDependents ? 'remove.messageWithDependents' : 'remove.message', {
+        label: question.label,
+      }),
       confirmLabel: t('remove.confirm'),
       isDestructive: true,
-      onConfirm: remove,
+      onConfirm: applyRemoval,
     });
   }
 

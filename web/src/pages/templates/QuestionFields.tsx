@@ -24,7 +24,7 @@ export function QuestionFields({
 }: QuestionEditProps) {
   const { t } = useTranslation('templates');
   const getError = (field: keyof Question) => errors[`questions.${index}.${field}`];
-  const update = (changes: Partial<Question>) =>
+  const updateQuestion = (changes: Partial<Question>) =>
     onChange(questions.with(index, { ...question, ...changes }));
 
   return (
@@ -37,7 +37,7 @@ export function QuestionFields({
           value={question.label}
           error={getError('label')}
           autoFocus={question.label === ''}
-          onChange={(event) => update({ label: event.currentTarget.value })}
+          onChange={(event) => updateQuestion({ label: event.currentTarget.value })}
         />
         <Select
           flex={1}
@@ -58,7 +58,7 @@ export function QuestionFields({
           onRename={(optionIndex, text) =>
             onChange(renameOption(questions, question, optionIndex, text))
           }
-          onChange={(options) => update({ options })}
+          onChange={(options) => updateQuestion({ options })}
         />
       )}
       {question.type === 'number' && (
@@ -71,7 +71,7 @@ export function QuestionFields({
               defaultValue={question[bound]}
               error={getError(bound)}
               hideControls
-              onValueChange={({ floatValue }) => update({ [bound]: floatValue })}
+              onValueChange={({ floatValue }) => updateQuestion({ [bound]: floatValue })}
             />
           ))}
         </Group>
@@ -80,12 +80,12 @@ export function QuestionFields({
         condition={question.condition}
         earlierQuestions={questions.slice(0, index)}
         error={getError('condition')}
-        onChange={(condition) => update({ condition })}
+        onChange={(condition) => updateQuestion({ condition })}
       />
       <Switch
         label={t('question.required')}
         checked={question.required}
-        onChange={(event) => update({ required: event.currentTarget.checked })}
+        onChange={(event) => updateQuestion({ required: event.currentTarget.checked })}
       />
     </Stack>
   );

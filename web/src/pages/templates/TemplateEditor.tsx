@@ -47,7 +47,7 @@ export function TemplateEditor({ latest, initialContent }: TemplateEditorProps) 
     setExpandedId(question.id);
   }
 
-  function publish() {
+  function publishDraft() {
     // The first invalid field can take focus only once its question is rendered.
     flushSync(() => {
       const [, questionIndex] = draft.publish()?.split('.') ?? [];
@@ -57,15 +57,15 @@ export function TemplateEditor({ latest, initialContent }: TemplateEditorProps) 
   }
 
   function loadVersion(version: Template) {
-    const load = () => draft.update({ title: version.title, questions: version.questions });
+    const replaceDraft = () => draft.update({ title: version.title, questions: version.questions });
     history.close();
-    if (!draft.isDirty) return load();
+    if (!draft.isDirty) return replaceDraft();
     confirm({
       title: t('common:discard.title'),
       message: t('common:discard.message'),
       confirmLabel: t('common:discard.confirm'),
       isDestructive: true,
-      onConfirm: load,
+      onConfirm: replaceDraft,
     });
   }
 
@@ -86,7 +86,7 @@ export function TemplateEditor({ latest, initialContent }: TemplateEditorProps) 
       <Button
         loading={draft.isPublishing}
         disabled={draft.isOutdated || (latest && !draft.isDirty)}
-        onClick={publish}
+        onClick={publishDraft}
       >
         {latest ? t('publishVersion', { version: draft.nextVersion }) : t('publish')}
       </Button>

@@ -69,7 +69,7 @@ export function CreateTasksModal({ workerId, outletId, day, onClose }: CreateTas
     error !== null && ['timeout', 'unreachable', 'unexpected'].includes(getErrorCode(error));
   if (!isLocked && (completedCount > 0 || isOutcomeUnknown)) setIsLocked(true);
 
-  function submit(values: TaskValues) {
+  function submitTasks(values: TaskValues) {
     const requests = chunk(toTaskDetails(values, time_zone), MAX_TASKS_PER_REQUEST).map(
       (tasks) => ({
         request_id: requestId,
@@ -96,7 +96,7 @@ export function CreateTasksModal({ workerId, outletId, day, onClose }: CreateTas
       }
       isDirty={form.isDirty()}
       isPending={isPending}
-      onSubmit={form.onSubmit(submit)}
+      onSubmit={form.onSubmit(submitTasks)}
       onClose={onClose}
     >
       <WorkerSelect disabled={isLocked || isPending} {...form.getInputProps('assignee_id')} />

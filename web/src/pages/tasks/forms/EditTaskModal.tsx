@@ -27,7 +27,7 @@ export function EditTaskModal({ task, onClose }: { task: Task; onClose: () => vo
     onSuccess: onClose,
   });
 
-  function submit(values: TaskValues) {
+  function submitTask(values: TaskValues) {
     const [details] = toTaskDetails(values, time_zone);
     if (details) updateTask.mutate({ ...details, id: task.id });
   }
@@ -39,7 +39,7 @@ export function EditTaskModal({ task, onClose }: { task: Task; onClose: () => vo
       submitLabel={t('common:action.save')}
       isDirty={form.isDirty()}
       isPending={updateTask.isPending}
-      onSubmit={form.onSubmit(submit)}
+      onSubmit={form.onSubmit(submitTask)}
       onClose={onClose}
     >
       <WorkerSelect {...form.getInputProps('assignee_id')} />

@@ -25,7 +25,7 @@ export function ReassignModal({ tasks, onDone, onClose }: ReassignModalProps) {
     }),
   );
 
-  const submit = form.onSubmit(({ assignee_id }) => {
+  const reassignTasks = form.onSubmit(({ assignee_id }) => {
     const requests = tasks.map((task) => ({
       ...taskDetailsSchema.parse({ ...task, assignee_id }),
       id: task.id,
@@ -45,7 +45,7 @@ export function ReassignModal({ tasks, onDone, onClose }: ReassignModalProps) {
       submitLabel={t('reassign.submit')}
       isDirty={false}
       isPending={updateTasks.isPending}
-      onSubmit={submit}
+      onSubmit={reassignTasks}
       onClose={onClose}
     >
       <WorkerSelect {...form.getInputProps('assignee_id')} />

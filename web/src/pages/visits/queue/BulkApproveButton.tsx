@@ -20,7 +20,7 @@ export function BulkApproveButton({ visits }: { visits: readonly Visit[] }) {
     .map(({ id }) => id);
   if (visitIds.length < 2 && !approveVisits.isPending) return null;
 
-  function approve() {
+  function approveListedVisits() {
     const requests = chunk(visitIds, MAX_VISITS_PER_APPROVAL).map((visit_ids) => ({ visit_ids }));
     approveVisits.mutateAsync(requests).then((responses) => {
       const message = t('bulk.success', {
@@ -43,7 +43,7 @@ export function BulkApproveButton({ visits }: { visits: readonly Visit[] }) {
           title: t('bulk.title', { count: visitIds.length }),
           message: t('bulk.message'),
           confirmLabel: t('review.approve'),
-          onConfirm: approve,
+          onConfirm: approveListedVisits,
         })
       }
     >
