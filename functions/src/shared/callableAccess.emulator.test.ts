@@ -22,13 +22,13 @@ const TASK_CALLABLES = ['createTasks', 'updateTask', 'cancelTasks', 'handOverTas
 const REGIONAL_CALLABLES = [...TASK_CALLABLES, 'savePlan', 'deletePlan', 'reviewVisit'];
 const USER_RECORD_CALLABLES = ['updateUser', 'resendInvitation'];
 const ADMIN_CALLABLES = [...USER_RECORD_CALLABLES, 'inviteUser', 'updateOrganisation'];
-const FILE_CALLABLES = ['createMediaUploadUrl', 'deleteMediaFile'];
+const OWNER_CALLABLES = ['createMediaUploadUrl', 'deleteMediaFile', 'discardVisit'];
 const MANAGER_CALLABLES = [...REGIONAL_CALLABLES, 'approveVisits'];
 const MEMBER_CALLABLES = ['reportDeviceStatus', 'createMediaDownloadUrls'];
 const ALL_CALLABLES = [
   ...MANAGER_CALLABLES,
   ...ADMIN_CALLABLES,
-  ...FILE_CALLABLES,
+  ...OWNER_CALLABLES,
   ...MEMBER_CALLABLES,
 ];
 
@@ -74,6 +74,7 @@ beforeAll(async () => {
     updateOrganisation: scenario.organisation,
     createMediaUploadUrl: { storage_path, content_type: 'image/jpeg', size_bytes: 1 },
     deleteMediaFile: { storage_path },
+    discardVisit: { visit_id: visit.id },
   };
 });
 
@@ -88,7 +89,7 @@ test.each([...MANAGER_CALLABLES, ...ADMIN_CALLABLES])('%s refuses a worker', asy
   await expect(callByName(scenario.worker, name)).rejects.toMatchObject(FORBIDDEN);
 });
 
-test.each([...ADMIN_CALLABLES, ...FILE_CALLABLES])('%s refuses a manager', async (name) => {
+test.each([...ADMIN_CALLABLES, ...OWNER_CALLABLES])('%s refuses a manager', async (name) => {
   await expect(callByName(scenario.manager, name)).rejects.toMatchObject(FORBIDDEN);
 });
 
@@ -103,7 +104,7 @@ test.each([...REGIONAL_CALLABLES, ...USER_RECORD_CALLABLES])(
   },
 );
 
-test.each(FILE_CALLABLES)("%s refuses another worker's path", async (name) => {
+test.each(OWNER_CALLABLES)('%s refuses another worker', async (name) => {
   await expect(callByName(scenario.colleague, name)).rejects.toMatchObject(FORBIDDEN);
 });
 
