@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 
 import { App } from '@shelfroute/mobile/App';
+import { i18n } from '@shelfroute/mobile/locales/i18n';
 import { registerRootComponent } from 'expo';
 
 import { DevMenu } from './preview/DevMenu';
@@ -9,6 +10,9 @@ import { emitBarcode, updatePreviewState } from './preview/previewState';
 
 const dependencies = createPreviewDependencies();
 
+i18n.on('languageChanged', (language) => {
+  document.documentElement.lang = language;
+});
 window.previewControls = { updatePreviewState, emitBarcode };
 registerRootComponent(() => (
   <>

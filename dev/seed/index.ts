@@ -14,6 +14,7 @@ import { ADMIN_LOGIN, DEMO_ORG_ID } from '../testLogins';
 import { buildDemoData } from './demoData';
 
 const portOffset = getPortOffset();
+const dataDirectory = process.argv[2] ?? getDataDirectory(portOffset);
 
 async function setTriggersEnabled(isEnabled: boolean): Promise<void> {
   const action = isEnabled ? 'enableBackgroundTriggers' : 'disableBackgroundTriggers';
@@ -39,7 +40,7 @@ async function writeDemoData(): Promise<void> {
   const { recordsByCollection, mediaFiles } = buildDemoData(Date.now(), timeZone);
   const { users, ...otherCollections } = recordsByCollection;
 
-  const objects = openObjectDirectory(getDataDirectory(portOffset));
+  const objects = openObjectDirectory(dataDirectory);
   for (const { item, sourcePath } of mediaFiles) {
     await objects.linkObject(item.storage_path, item.content_type, sourcePath);
   }

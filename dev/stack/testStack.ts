@@ -15,10 +15,14 @@ export function getTestPortOffset(): number {
   return getPortOffset() + TEST_PORT_OFFSET;
 }
 
+export function getTestDataDirectory(portOffset: number): string {
+  return join(getWorkDirectory(portOffset), 'data');
+}
+
 /** Starts a backend with empty data, and built copies of the panel and the phone preview. */
 export async function startTestStack(portOffset: number): Promise<void> {
   await checkPortsAreFree(getPorts(portOffset));
-  const dataDirectory = join(getWorkDirectory(portOffset), 'data');
+  const dataDirectory = getTestDataDirectory(portOffset);
   await rm(dataDirectory, { recursive: true, force: true });
   await Promise.all([
     startBackend({ portOffset, dataDirectory, isPersistent: false }),

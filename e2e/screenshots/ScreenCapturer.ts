@@ -1,0 +1,85 @@
+import { expect, type Page, type ViewportSize } from '@playwright/test';
+import type { Locale } from '@shelfroute/core/records/fields';
+import { getProjectPath } from '@shelfroute/dev/stack/paths';
+
+import { firestore } from '../support/backend';
+import { signIn } from '../support/signIn';
+
+/** Time for transitions, charts and maps to be drawn after a change of size or language. */
+const RENDER_DELAY_MS = 400;
+const SKELETON_SELECTOR = '[role="progressbar"][aria-label="Loading"], .mantine-Skeleton-root';
+
+export interface AppProfile {
+  directoryName: string;
+  wideViewport: ViewportSize;
+  narrowViewport: ViewportSize;
+  listAccessibilityFaults(page: Page): Promise<string[]>;
+  setOffline(page: Page, isOffline: boolean): Promise<void>;
+}
+
+/** Saves what a page shows at both sizes and in both languages, and leaves the page in English. */
+export class ScreenCapturer {
+  private userId: string | null = null;
+
+  constructor(
+    private readonly page: Page,
+    private readonly app: AppProfile,
+  ) {}
+
+  async signIn(user: { id: string; email: string }): Promise<void> {
+    this.userId = user.id;
+    await this.saveLocale('en');
+    await signIn(this.page, user);
+  }
+
+  async capture(name: string): Promise<void> {
+    await expect(this.page.locator(SKELETON_SELECTOR).filter({ visible: true })).toHaveCount(0);
+    await this.captureLoading(name);
+  }
+
+  /** Does not wait for skeletons to disappear. */
+  async captureLoading(name: string): Promise<void> {
+    await this.captureInBothLocales((locale) => this.captureLocale(name, locale));
+  }
+
+  /** Reconnects between the languages, because the language arrives from the server. */
+  async captureOffline(name: string): Promise<void> {
+    await this.captureInBothLocales(async (locale) => {
+      await this.app.setOffline(this.page, true);
+      await this.captureLocale(name, locale);
+      await this.app.setOffline(this.page, false);
+    });
+  }
+
+  /** Captures the page in the language that it already has, which is `locale`. */
+  async captureLocale(name: string, locale: Locale): Promise<void> {
+    const { directoryName, wideViewport, narrowViewport } = this.app;
+    for (const viewport of [narrowViewport, wideViewport]) {
+      await this.page.setViewportSize(viewport);
+      await this.page.waitForTimeout(RENDER_DELAY_MS);
+      const path = `screenshots/${directoryName}/${name}.${locale}.${viewport.width}.png`;
+      await this.page.screenshot({ path: getProjectPath(path) });
+    }
+    if (locale === 'en') {
+      const faults = await this.app.listAccessibilityFaults(this.page);
+      expect.soft(faults, `accessibility faults of ${name}`).toEqual([]);
+    }
+  }
+
+  private async captureInBothLocales(capture: (locale: Locale) => Promise<void>): Promise<void> {
+    await capture('en');
+    await this.switchLocale('ru');
+    await capture('ru');
+    await this.switchLocale('en');
+  }
+
+  private async switchLocale(locale: Locale): Promise<void> {
+    await this.saveLocale(locale);
+    await this.page.locator(`html[lang="${locale}"]`).waitFor({ state: 'attached' });
+  }
+
+  private async saveLocale(locale: Locale): Promise<void> {
+    if (!this.userId) throw new Error(`signIn must be called before switching to locale ${locale}`);
+    await firestore.collection('users').doc(this.userId).update({ locale });
+  }
+}

@@ -1,0 +1,55 @@
+import { ADMIN_LOGIN } from '@shelfroute/dev/testLogins';
+
+import { IntegrationPage } from '../pages/panel/IntegrationPage';
+import { PanelShell } from '../pages/panel/PanelShell';
+import { ReportsPage } from '../pages/panel/ReportsPage';
+import { clickControl, test } from './fixtures';
+
+test('panel integration, reports, users and settings', async ({ panel, panelScreens: screens }) => {
+  const shell = new PanelShell(panel);
+  await screens.signIn(ADMIN_LOGIN);
+
+  await test.step('integration', async () => {
+    const integration = new IntegrationPage(panel);
+    await integration.open();
+    await screens.capture('integration');
+    await clickControl(panel, 'Upload files');
+    await screens.capture('integration-upload');
+    await clickControl(panel, 'Close');
+    await clickControl(panel, /^1C/, 'radio');
+    await screens.capture('integration-1c');
+    await clickControl(panel, /^CRM/, 'radio');
+    await screens.capture('integration-crm');
+    await integration.getRuns('products.xlsx').scrollIntoViewIfNeeded();
+    await screens.capture('integration-runs');
+  });
+
+  await test.step('reports', async () => {
+    const reports = new ReportsPage(panel);
+    const totals = panel.getByLabel('Report totals');
+    await reports.open();
+    await totals.waitFor();
+    await screens.capture('report-answers');
+    await clickControl(panel, 'By visit');
+    await screens.capture('report-answers-by-visit');
+    await reports.showReport('Out of stock');
+    await totals.waitFor();
+    await screens.capture('report-stock');
+    await reports.showReport('Orders');
+    await totals.waitFor();
+    await screens.capture('report-orders');
+    await reports.showReport('Photos');
+    await reports.getPhotos().first().waitFor();
+    await screens.capture('report-photos');
+  });
+
+  await test.step('users and settings', async () => {
+    await shell.openSection('Users');
+    await screens.capture('users');
+    await clickControl(panel, 'Invite user');
+    await screens.capture('user-invitation');
+    await clickControl(panel, 'Close');
+    await shell.openSection('Settings');
+    await screens.capture('settings');
+  });
+});
