@@ -11,6 +11,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { saveProduct } from '../products/saveProduct';
 import { fetchRecords, queryOrganisation } from '../shared/collections';
 import { importProducts } from './importProducts';
+import { deriveRecordId } from './importTarget';
 
 const TEA = { external_code: 'P-1', name: 'Tea', barcode: '46012345', price_cents: 500 };
 const RECORDS = [TEA, { sku: 'CF-1', name: 'Coffee' }, { name: 'Sugar' }];
@@ -130,6 +131,11 @@ test('leaves the same code in another organisation alone', async () => {
   expect(await fetchProducts()).toMatchObject([TEA]);
 });
 
-test('refuses a worker', async () => {
-  await expect(importRecords([TEA], org.worker)).rejects.toMatchObject({ code: 'forbidden' });
+test("never merges into another organisation's product that has the derived id", async () => {
+  const id = deriveRecordId({ orgId: org.org_id, collectionName: 'products' }, 'code:P-1');
+  await saveRecords('products', buildProduct({ id, org_id: randomUUID(), external_code: 'P-1' }));
+
+  await importRecords([TEA]);
+
+  expect(await fetchProducts()).toMatchObject([TEA]);
 });

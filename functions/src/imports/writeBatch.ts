@@ -14,19 +14,20 @@ export interface PendingWrite<Input> {
   id: string;
 }
 
-/** An id derived from a code can belong to a record whose code was edited since. Skips such ids. */
+/**
+ * Skips a derived id that belongs to another record: one whose code was edited since, or one that
+ * another organisation saved under an id of its choice.
+ */
 async function resolveId<Name extends ImportCollection>(
   transaction: Transaction,
-  collectionName: Name,
+  { orgId, collectionName }: { orgId: string; collectionName: Name },
   { input, id }: PendingWrite<ImportInput>,
   stored: Records[Name] | undefined,
 ): Promise<{ id: string; before: Records[Name] | undefined }> {
+  const isMatch = ({ org_id, external_code }: Records[Name]) =>
+    org_id === orgId && (!input.external_code || external_code === input.external_code);
   let result = { id, before: stored };
-  while (
-    result.before &&
-    input.external_code &&
-    result.before.external_code !== input.external_code
-  ) {
+  while (result.before && !isMatch(result.before)) {
     const nextId = deriveId(result.id, input.external_code);
     result = { id: nextId, before: await fetchRecord(collectionName, nextId, transaction) };
   }
@@ -39,15 +40,14 @@ export function writeBatch<Name extends ImportCollection, Input extends ImportIn
   writes: PendingWrite<Input>[],
 ): Promise<ImportReport> {
   return runTransaction(async (transaction) => {
-    const { collectionName } = target;
     const ids = writes.map(({ id }) => id);
-    const storedById = await fetchRecordsById(collectionName, ids, transaction);
+    const storedById = await fetchRecordsById(target.collectionName, ids, transaction);
     const report = createEmptyReport();
     const changes: Parameters<typeof target.write>[1] = [];
 
     for (const write of writes) {
       const stored = storedById.get(write.id);
-      const { id, before } = await resolveId(transaction, collectionName, write, stored);
+      const { id, before } = await resolveId(transaction, target, write, stored);
       reportFailure(report, write.index, () => {
         const after = target.merge(write.input, before, id);
         if (isEqual(before, after)) report.unchanged_count += 1;

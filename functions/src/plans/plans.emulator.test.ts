@@ -117,3 +117,13 @@ test('deleting a plan deletes its future tasks', async () => {
 
   expect(await fetchPlannedTasks()).toEqual([]);
 });
+
+test('ignores a listed outlet id that another organisation uses later', async () => {
+  const outletId = randomUUID();
+  await changePlan({ outlet_ids: [scenario.outlet.id, outletId] });
+  const { org_id } = await scenario.addOutlet({ id: outletId, org_id: randomUUID() });
+
+  await runOrganisationJob(scenario.org_id);
+
+  expect(await fetchRecords(queryOrganisation('tasks', org_id))).toEqual([]);
+});

@@ -21,7 +21,7 @@ import { writeTasks } from '../tasks/writeTasks';
 
 const CONCURRENT_PLAN_COUNT = 4;
 
-export interface PlanOutlet {
+interface PlanOutlet {
   /** The id in the plan. Task ids derive from it, so a merge does not duplicate tasks. */
   listedId: string;
   outlet: Outlet;
@@ -42,7 +42,10 @@ export async function fetchPlanOutlets(outletIds: readonly string[]): Promise<Pl
 async function loadAssignmentsByTaskId(plan: Plan, assignee: User, timeZone: string, now: number) {
   const template = await fetchLatestTemplate(plan.org_id, getTemplateId(plan));
   const planOutlets = (await fetchPlanOutlets(plan.outlet_ids)).filter(
-    ({ outlet }) => outlet.region === plan.region && canVisitOutlet(outlet, assignee.id),
+    ({ outlet }) =>
+      outlet.org_id === plan.org_id &&
+      outlet.region === plan.region &&
+      canVisitOutlet(outlet, assignee.id),
   );
   const assignmentsByTaskId = new Map<string, Assignment>();
   for (const { day, due_from, due_to } of listPlanOccurrences(plan, now, timeZone)) {
