@@ -10,7 +10,7 @@ import { isPortFree } from '../stack/preflight';
 async function runNightlyJob(): Promise<void> {
   await import('@shelfroute/functions/initialise');
   const nightly = await import('@shelfroute/functions/nightly/runNightlyJob');
-  await nightly.runNightlyJob();
+  await nightly.forEachOrganisation(({ id }) => nightly.runOrganisationJob(id));
 }
 
 /** Runs every function named `on…Schedule`. All of them fire hourly in production. */

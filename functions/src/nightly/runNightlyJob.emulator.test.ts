@@ -1,4 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { DAY_MS, toInstant } from '@shelfroute/core/days';
+import { buildDeviceVisit } from '@shelfroute/dev/testing/builders';
+import { saveRecords } from '@shelfroute/dev/testing/functionHarness';
 import { createVisitScenario } from '@shelfroute/dev/testing/visitScenario';
 import { expect, test } from 'vitest';
 
@@ -42,3 +46,14 @@ test.each([
     expect((await scenario.fetchTask()).status).toBe(expectedStatus);
   },
 );
+
+test('submits a finished visit whose trigger event was lost', async () => {
+  const { organisation, org_id, worker, outlet, task, fetchTask } = await createVisitScenario();
+  await runOrganisationJobIfDue(organisation);
+  const fields = { org_id, owner_id: worker.id, task_id: task.id, outlet_id: outlet.id };
+  await saveRecords('visits', buildDeviceVisit({ id: randomUUID(), ...fields }));
+
+  await runOrganisationJobIfDue(organisation, Date.now() + 3 * DAY_MS);
+
+  expect((await fetchTask()).status).toBe('submitted');
+});

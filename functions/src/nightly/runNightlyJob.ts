@@ -1,4 +1,4 @@
-import { getDay } from '@shelfroute/core/days';
+import { DAY_MS, getDay } from '@shelfroute/core/days';
 import type { Organisation } from '@shelfroute/core/records/organisation';
 import { markMissedIfOverdue } from '@shelfroute/core/taskEdits';
 
@@ -12,6 +12,7 @@ import {
 } from '../shared/collections';
 import { runAll } from '../shared/runAll';
 import { updateMatchingTasks } from '../tasks/writeTasks';
+import { receiveUnprocessedVisits } from '../visits/receiveUnprocessedVisits';
 
 const CONCURRENT_ORGANISATION_COUNT = 4;
 
@@ -24,21 +25,18 @@ export async function runOrganisationJob(orgId: string, now = Date.now()): Promi
   await synchroniseOrganisationPlans(orgId, now);
 }
 
-/** Runs the job unless it has already completed on the organisation's present local day. */
+/** Runs the job and recovers lost visit events, once per local day of the organisation. */
 export async function runOrganisationJobIfDue({ id, time_zone }: Organisation, now = Date.now()) {
   const day = getDay(now, time_zone);
   const lastRun = await fetchRecord('nightlyRuns', id);
   if (lastRun?.day === day) return;
   await runOrganisationJob(id, now);
+  // The extra day covers the offset of the time zone and of device clocks.
+  await receiveUnprocessedVisits(id, lastRun ? Date.parse(lastRun.day) - DAY_MS : 0);
   await getReference('nightlyRuns', id).set({ id, day });
 }
 
 export async function forEachOrganisation(action: (organisation: Organisation) => Promise<void>) {
   const organisations = await fetchRecords(getCollection('organisations'));
   await runAll(organisations, CONCURRENT_ORGANISATION_COUNT, action);
-}
-
-/** Runs the job for every organisation, whatever its local time. */
-export function runNightlyJob(now = Date.now()): Promise<void> {
-  return forEachOrganisation(({ id }) => runOrganisationJob(id, now));
 }

@@ -8,8 +8,8 @@ import { assertAccess, MANAGER_ROLES } from '../shared/access';
 import { fetchRecord, getReference, requireRecord, runTransaction } from '../shared/collections';
 import { defineCallable } from '../shared/defineCallable';
 
-/** Below Firestore's 1 MiB document limit. */
-const MAX_TEMPLATE_BYTES = 900_000;
+/** Keeps the event of `onTemplateCreated` below the 512 KB that Cloud Functions delivers. */
+const MAX_TEMPLATE_BYTES = 400_000;
 
 type TemplateContent = Pick<Template, 'title' | 'questions'>;
 

@@ -18,7 +18,7 @@ import { loadVisitContext, type VisitContext } from './loadVisitContext';
 type FinishedVisit = DeviceVisit & { finished_at: number };
 
 /** Whether the phone has finished the visit and the server has not processed it yet. */
-function isAwaitingReceipt(visit: DeviceVisit): visit is FinishedVisit {
+export function isAwaitingReceipt(visit: DeviceVisit): visit is FinishedVisit {
   return visit.finished_at !== null && !('received_at' in visit);
 }
 
