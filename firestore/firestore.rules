@@ -56,8 +56,14 @@ service cloud.firestore {
         && record.keys().toSet() == fieldNames.toSet();
     }
 
+    // Firestore reserves ids of the form __name__, so a trigger could not read such a document.
     function isId(value) {
-      return value is string && value.matches('[A-Za-z0-9_-]{1,128}');
+      return value is string && value.matches('[A-Za-z0-9_-]{1,128}') && !value.matches('__.*__');
+    }
+
+    // Any device clock passes, up to the year 5138. A larger value could not be exported as a date.
+    function isInstant(value) {
+      return value is int && math.abs(value) < 100000000000000;
     }
 
     function isText(value, maxLength) {
@@ -161,8 +167,8 @@ service cloud.firestore {
           && visit.steps is list && visit.steps.size() > 0
           && visit.steps.hasOnly(['questionnaire', 'media', 'stock', 'order'])
           && (visit.template_id == null || (isId(visit.template_id) && visit.template_version is int))
-          && visit.started_at is int && visit.sent_at is int
-          && (visit.finished_at == null || visit.finished_at is int)
+          && isInstant(visit.started_at) && isInstant(visit.sent_at)
+          && (visit.finished_at == null || isInstant(visit.finished_at))
           && isPosition(visit.start_lat, visit.start_lon) && isPosition(visit.end_lat, visit.end_lon)
           && (visit.start_accuracy_m == null || visit.start_accuracy_m is number)
           && visit.answers is map

@@ -120,7 +120,9 @@ describe('creating a visit', () => {
     { device_flags: ['far_from_outlet'] },
     { start_lat: 91 },
     { started_at: 'today' },
+    { finished_at: 9e15 },
     { outlet_id: 'a/b' },
+    { outlet_id: '__id__' },
   ])('is refused with %o', async (forgedFields) => {
     await assertFails(writeVisit({ ...buildDeviceVisit({ id }), ...forgedFields }));
   });

@@ -8,8 +8,8 @@ export const MAX_AMOUNT_CENTS = 999_999_999_999;
 export const MAX_NAME_LENGTH = 300;
 export const MAX_TEXT_LENGTH = 2000;
 
-/** A document id. It is also safe as a segment of a storage path. */
-export const idSchema = z.string().regex(/^[\w-]{1,128}$/);
+/** A document id, other than the `__name__` form that Firestore reserves. Safe in a storage path. */
+export const idSchema = z.string().regex(/^(?!__.*__$)[\w-]{1,128}$/);
 /** Milliseconds since the Unix epoch. Every stored instant has this form. */
 export const instantSchema = z.int();
 /** A calendar day, `yyyy-MM-dd`, in the organisation's time zone. */
