@@ -1,9 +1,10 @@
 import { encodeUtf8, encodeWindows1251 } from '@shelfroute/dev/testing/importFiles';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 
 import { formatReadError } from './errors';
-import { MAX_FILE_SIZE_BYTES } from './limits';
+import { MAX_FILE_SIZE_BYTES, MAX_UNZIPPED_SIZE_BYTES } from './limits';
 import { readImportFile } from './readImportFile';
 
 const MILK = { external_code: 'P-1', name: 'Молоко', price_cents: 4550 };
@@ -89,6 +90,30 @@ describe('XLSX', () => {
     const { values } = await readFile(bytes, { kind: 'tasks', timeZone: 'Europe/Moscow' });
 
     expect(values[0].due_from).toBe(Date.parse('2027-03-25T06:00Z'));
+  });
+
+  test('reports an error cell', async () => {
+    const path = 'xl/worksheets/sheet1.xml';
+    const entries = unzipSync(
+      await writeXlsxFile([
+        ['name', 'price'],
+        ['Tea', 5],
+      ]).toBuffer(),
+    );
+    const errorCell = '<c r="B2" t="e"><f>NA()</f><v>#N/A</v></c>';
+    const sheet = strFromU8(entries[path]).replace(/<c r="B2".*?<\/c>/, errorCell);
+
+    const { errors } = await readFile(zipSync({ ...entries, [path]: strToU8(sheet) }));
+
+    expect(errors).toMatchObject([{ rowNumber: 2, code: 'formula_error' }]);
+  });
+
+  test('refuses a small file that declares more than the unzipped size limit', async () => {
+    const bytes = Buffer.from(zipSync({ 'sheet.xml': strToU8('<worksheet/>') }, { level: 0 }));
+    const unzippedSizeOffset = bytes.indexOf('PK\x01\x02') + 24;
+    bytes.writeUInt32LE(MAX_UNZIPPED_SIZE_BYTES + 1, unzippedSizeOffset);
+
+    expect((await readFile(bytes)).errors).toMatchObject([{ code: 'workbook_too_large' }]);
   });
 
   test('numbers rows as the spreadsheet does', async () => {

@@ -2,6 +2,7 @@ import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
 
 import { InputError } from '../errors';
 import { SIGNIFICANT_DIGIT_COUNT } from '../limits';
+import { prepareWorkbook } from './prepareWorkbook';
 import { toTableRows } from './rows';
 import type { Cell, Sheet } from './types';
 
@@ -21,12 +22,12 @@ function toCell(value: CellValue | null): Cell {
 
 export async function readXlsx(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const sheets = await readXlsxFile(bytes);
+    const sheets = await readXlsxFile(prepareWorkbook(bytes));
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: toTableRows(data.map((row) => row.map(toCell))),
     }));
-  } catch {
-    throw new InputError('unsupported_format');
+  } catch (error) {
+    throw error instanceof InputError ? error : new InputError('unsupported_format');
   }
 }
