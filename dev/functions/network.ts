@@ -1,3 +1,4 @@
+import { FUNCTIONS_REGION } from '@shelfroute/core/callables/contract';
 import type { NetworkDependencies } from '@shelfroute/functions/integration/defineNetworkFunctions';
 import { isPublicHttpsAddress } from '@shelfroute/functions/integration/jsonApi/addressPolicy';
 import { getSettings } from '@shelfroute/functions/shared/settings';
@@ -10,6 +11,6 @@ export const localNetwork: NetworkDependencies = {
     ipAddress === LOOPBACK_HOST || isPublicHttpsAddress(protocol, ipAddress),
   getExchangeUrl: () => {
     const portOffset = Number(new URL(getSettings().PANEL_URL).port) - getPorts(0).panel;
-    return `${getLocalUrl(getPorts(portOffset).functions)}/${PROJECT_ID}/us-central1/exchangeWith1c`;
+    return `${getLocalUrl(getPorts(portOffset).functions)}/${PROJECT_ID}/${FUNCTIONS_REGION}/exchangeWith1c`;
   },
 };

@@ -1,3 +1,4 @@
+import { FUNCTIONS_REGION } from '@shelfroute/core/callables/contract';
 import { type FirebaseOptions, initializeApp } from 'firebase/app';
 import { initializeAuth, type Persistence } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
@@ -18,6 +19,6 @@ export function createFirebaseClients(
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
     liteFirestore: getLiteFirestore(app),
-    functions: getFunctions(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }

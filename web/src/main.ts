@@ -1,3 +1,4 @@
+import { FUNCTIONS_REGION } from '@shelfroute/core/callables/contract';
 import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
 import { getFunctions } from 'firebase/functions';
@@ -14,6 +15,6 @@ const firebaseApp = initializeApp({
 renderPanel({
   firebaseApp,
   auth: initializeAuth(firebaseApp, { persistence: browserLocalPersistence }),
-  functions: getFunctions(firebaseApp, settings.VITE_FUNCTIONS_REGION),
+  functions: getFunctions(firebaseApp, FUNCTIONS_REGION),
   mapStyle: settings.VITE_MAP_STYLE_URL,
 });

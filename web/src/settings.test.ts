@@ -5,7 +5,6 @@ import { parseSettings } from './settings';
 const environment = {
   VITE_FIREBASE_API_KEY: 'key',
   VITE_FIREBASE_PROJECT_ID: 'project',
-  VITE_FUNCTIONS_REGION: 'europe-west1',
 };
 
 test('names a missing setting', () => {

@@ -5,7 +5,6 @@ const requiredSchema = z.string('is required').trim().min(1, 'is required');
 const settingsSchema = z.object({
   VITE_FIREBASE_API_KEY: requiredSchema,
   VITE_FIREBASE_PROJECT_ID: requiredSchema,
-  VITE_FUNCTIONS_REGION: requiredSchema,
   VITE_MAP_STYLE_URL: z.preprocess(
     (value) => value || null,
     z.url({ protocol: /^https$/, error: 'must be an https:// URL' }).nullable(),

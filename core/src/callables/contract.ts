@@ -15,3 +15,6 @@ export type CallableInput<Contract extends CallableContract> = z.input<Contract[
 export type CallableOutput<Contract extends CallableContract> = z.output<Contract['response']>;
 
 export const emptySchema = z.object({});
+
+/** Where every function is deployed, and so where the phone, the panel and 1C call them. */
+export const FUNCTIONS_REGION = 'us-central1';

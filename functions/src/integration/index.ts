@@ -1,3 +1,4 @@
+import { FUNCTIONS_REGION } from '@shelfroute/core/callables/contract';
 import { projectID } from 'firebase-functions/params';
 
 import { defineNetworkFunctions } from './defineNetworkFunctions';
@@ -14,7 +15,6 @@ export { exchangeWith1c } from './oneC/exchangeWith1c';
 export const { getIntegration, updateIntegration, testIntegration, onIntegrationJobCreated } =
   defineNetworkFunctions({
     isAddressAllowed: isPublicHttpsAddress,
-    // HTTPS functions are deployed to the default region.
     getExchangeUrl: () =>
-      `https://us-central1-${projectID.value()}.cloudfunctions.net/exchangeWith1c`,
+      `https://${FUNCTIONS_REGION}-${projectID.value()}.cloudfunctions.net/exchangeWith1c`,
   });
