@@ -15,6 +15,8 @@ import { splitIntoPages } from './splitIntoPages';
 /** A new phone reads each unpublished product separately, so this bounds its extra reads. */
 export const REPUBLISH_CHANGE_COUNT = 25;
 
+/** For a function that may publish, which holds the whole catalogue in the instance's memory. */
+export const PUBLISHER_OPTIONS = { timeoutSeconds: 300, concurrency: 2 };
 const WRITE_OPTIONS = { concurrency: 8 };
 
 /** Generations are unique per organisation, and sort as text in the order in which they started. */

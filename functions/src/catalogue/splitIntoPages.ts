@@ -2,7 +2,7 @@ import { packProducts } from '@shelfroute/core/records/catalogue';
 import type { Product } from '@shelfroute/core/records/product';
 import { chunk } from 'es-toolkit';
 
-export const MAX_PAGE_PRODUCT_COUNT = 1000;
+const MAX_PAGE_PRODUCT_COUNT = 1000;
 /** Leaves room for the other fields below Firestore's 1 MiB document limit. */
 export const MAX_PAGE_BYTES = 900_000;
 

@@ -1,12 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import { getMediaStoragePath } from '@shelfroute/core/records/media';
-import { callAs, createTestOrganisation } from '@shelfroute/dev/testing/functionHarness';
+import {
+  callAs,
+  createTestOrganisation,
+  saveRecords,
+} from '@shelfroute/dev/testing/functionHarness';
 import { createVisitScenario } from '@shelfroute/dev/testing/visitScenario';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { requireRecord } from '../shared/collections';
+import { deriveId } from '../shared/deriveId';
 import { createMediaDownloadUrls, createMediaUploadUrl, deleteMediaFile } from '.';
+import { UPLOAD_LIMIT } from './createMediaUploadUrl';
 
 const FILE = { content_type: 'image/jpeg', size_bytes: 5 };
 
@@ -98,6 +104,16 @@ describe('signed URLs', () => {
     const response = await fetch((await fetchUrls(scenario.manager))[id]);
 
     expect(await response.text()).toBe('photo');
+  });
+
+  test('refuse a worker who has reached the hourly limit', async () => {
+    await saveRecords('rateLimits', {
+      id: deriveId(UPLOAD_LIMIT.name, scenario.worker.id),
+      request_count: UPLOAD_LIMIT.maxCount,
+      expires_at: Date.now() + UPLOAD_LIMIT.windowMs,
+    });
+
+    await expect(uploadFile('photo')).rejects.toMatchObject({ code: 'rate_limited' });
   });
 
   test('refuse an upload of another size', async () => {

@@ -1,7 +1,7 @@
 import { saveProductContract } from '@shelfroute/core/callables/products';
 import { isEqual } from 'es-toolkit';
 
-import { publishCatalogueIfStale } from '../catalogue/publishCatalogue';
+import { publishCatalogueIfStale, PUBLISHER_OPTIONS } from '../catalogue/publishCatalogue';
 import { assertAccess, MANAGER_ROLES } from '../shared/access';
 import { fetchRecord, runTransaction } from '../shared/collections';
 import { defineCallable } from '../shared/defineCallable';
@@ -10,7 +10,7 @@ import { writeProduct } from './writeProduct';
 
 export const saveProduct = defineCallable(
   saveProductContract,
-  { roles: MANAGER_ROLES },
+  { roles: MANAGER_ROLES, ...PUBLISHER_OPTIONS },
   async (request, caller) => {
     await runTransaction(async (transaction) => {
       const stored = await fetchRecord('products', request.id, transaction);

@@ -7,7 +7,8 @@ import { loadBatch } from '../export/loadBatch';
 
 export const downloadExportBatch = defineCallable(
   downloadExportBatchContract,
-  { roles: ADMIN_ROLES },
+  // A request holds the whole batch in the instance's memory.
+  { roles: ADMIN_ROLES, concurrency: 2 },
   async ({ batch_id, format }, caller) => {
     const batch = await requireRecord('exportBatches', batch_id);
     assertAccess(caller, batch);

@@ -6,7 +6,7 @@ import { defineCallable } from '../../shared/defineCallable';
 import { consumeRateLimit } from '../../shared/rateLimit';
 import { queueJob } from '../jobs/queueJob';
 
-const RUN_LIMIT = { name: 'runIntegration', maxCount: 30, windowMs: 10 * MINUTE_MS };
+const RUN_LIMIT = { name: 'integration_run', maxCount: 30, windowMs: 10 * MINUTE_MS };
 
 export const runIntegration = defineCallable(
   runIntegrationContract,

@@ -10,7 +10,7 @@ import type { AddressPolicy } from '../jsonApi/addressPolicy';
 import { createApiClient } from '../jsonApi/createApiClient';
 import { fetchIntegrationSettings } from '../settings';
 
-const TEST_LIMIT = { name: 'testIntegration', maxCount: 20, windowMs: MINUTE_MS };
+const TEST_LIMIT = { name: 'integration_test', maxCount: 20, windowMs: MINUTE_MS };
 
 export function defineTestIntegration(isAddressAllowed: AddressPolicy) {
   const options = { roles: ADMIN_ROLES, timeoutSeconds: 120 };
