@@ -37,6 +37,23 @@ const MEMBERS = [
   ...ALL_REGION_MANAGERS,
 ];
 
+const SERVER_COLLECTIONS = [
+  'signInCodes',
+  'rateLimits',
+  'cataloguePublications',
+  'nightlyRuns',
+  'statisticsMarkers',
+  'integrationSettings',
+  'integrationCredentials',
+  'integrationJobs',
+  'integrationLocks',
+  'exportBatches',
+  'exportFailures',
+  'importedFiles',
+  'exchangeSessions',
+  'exchangeFiles',
+];
+
 const regionalRecord = { id: 'record-1', org_id: 'org-1', region: 'North', owner_id: 'worker-1' };
 const pendingOutlet = buildOutlet({ id: 'outlet-2', status: 'pending', owner_id: 'worker-1' });
 
@@ -56,11 +73,7 @@ const DOCUMENTS = [
   { name: 'devices', record: regionalRecord, readers: MANAGERS },
   { name: 'workerStats', record: regionalRecord, readers: MANAGERS },
   { name: 'integrationRuns', record: regionalRecord, readers: ['admin'] },
-  { name: 'signInCodes', record: regionalRecord, readers: [] },
-  { name: 'integrationCredentials', record: regionalRecord, readers: [] },
-  { name: 'integrationSettings', record: regionalRecord, readers: [] },
-  { name: 'integrationJobs', record: regionalRecord, readers: [] },
-  { name: 'exchangeSessions', record: regionalRecord, readers: [] },
+  ...SERVER_COLLECTIONS.map((name) => ({ name, record: regionalRecord, readers: [] })),
 ];
 
 const REGIONAL_COLLECTIONS = [
@@ -103,8 +116,7 @@ const QUERIES = [
   { name: 'templates', filters: { org_id: 'org-1' }, readers: MEMBERS },
   { name: 'organisations', filters: {}, readers: [] },
   { name: 'integrationRuns', filters: { org_id: 'org-1' }, readers: ['admin'] },
-  { name: 'signInCodes', filters: { org_id: 'org-1' }, readers: [] },
-  { name: 'integrationCredentials', filters: { org_id: 'org-1' }, readers: [] },
+  ...SERVER_COLLECTIONS.map((name) => ({ name, filters: { org_id: 'org-1' }, readers: [] })),
 ];
 
 setUpRulesEnvironment();

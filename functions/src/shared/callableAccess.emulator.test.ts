@@ -1,159 +1,144 @@
-import { randomUUID } from 'node:crypto';
+import { createAccessScenario } from '@shelfroute/dev/testing/accessScenario';
+import { callAs } from '@shelfroute/dev/testing/functionHarness';
+import { pickBy } from 'es-toolkit';
+import { expect, test } from 'vitest';
 
-import { getDay } from '@shelfroute/core/days';
-import {
-  callAs,
-  createTestOrganisation,
-  saveRecords,
-} from '@shelfroute/dev/testing/functionHarness';
-import { createVisitScenario } from '@shelfroute/dev/testing/visitScenario';
-import { beforeAll, describe, expect, test } from 'vitest';
+const deployedFunctions = Object.assign(
+  {},
+  ...Object.values(import.meta.glob('../*/index.ts', { eager: true })),
+);
+const callables = pickBy(deployedFunctions, ({ __endpoint }) => 'callableTrigger' in __endpoint);
 
-import * as media from '../media';
-import * as organisation from '../organisation';
-import * as plans from '../plans';
-import * as tasks from '../tasks';
-import * as users from '../users';
-import * as visits from '../visits';
+const PUBLIC_CALLABLES = ['requestCode', 'verifyCode'];
+const REFUSAL_CODES = ['unauthenticated', 'forbidden', 'not_found'];
 
-const callables = { ...media, ...organisation, ...plans, ...tasks, ...users, ...visits };
+// Each request names records of the region North. A request that names no record is allowed for
+// other regions and organisations too, and acts on the caller's own.
+const OWNER = ['owner'];
+const ADMIN = ['admin'];
+const ANY_ADMIN = ['other organisation admin', ...ADMIN];
+const REGION_MANAGERS = ['manager', ...ADMIN];
+const MANAGERS = ['other region manager', ...REGION_MANAGERS];
+const ANY_MANAGER = ['other organisation admin', ...MANAGERS];
+const ANY_MEMBER = ['other worker', ...OWNER, ...ANY_MANAGER];
 
-const TASK_CALLABLES = ['createTasks', 'updateTask', 'cancelTasks', 'handOverTasks'];
-const REGIONAL_CALLABLES = [...TASK_CALLABLES, 'savePlan', 'deletePlan', 'reviewVisit'];
-const USER_RECORD_CALLABLES = ['updateUser', 'resendInvitation'];
-const ADMIN_CALLABLES = [...USER_RECORD_CALLABLES, 'inviteUser', 'updateOrganisation'];
-const OWNER_CALLABLES = ['createMediaUploadUrl', 'deleteMediaFile', 'discardVisit'];
-const MANAGER_CALLABLES = [...REGIONAL_CALLABLES, 'approveVisits'];
-const MEMBER_CALLABLES = ['reportDeviceStatus', 'createMediaDownloadUrls'];
-const ALL_CALLABLES = [
-  ...MANAGER_CALLABLES,
-  ...ADMIN_CALLABLES,
-  ...OWNER_CALLABLES,
-  ...MEMBER_CALLABLES,
-];
+const ALLOWED_ACTORS = {
+  createMediaUploadUrl: OWNER,
+  deleteMediaFile: OWNER,
+  // Omits the files that the caller may not see, which the media tests cover.
+  createMediaDownloadUrls: ANY_MEMBER,
+  reportDeviceStatus: ANY_MEMBER,
 
-let scenario;
-let outsiders;
-let requests;
+  createTasks: REGION_MANAGERS,
+  updateTask: REGION_MANAGERS,
+  cancelTasks: REGION_MANAGERS,
+  handOverTasks: REGION_MANAGERS,
+  savePlan: REGION_MANAGERS,
+  deletePlan: REGION_MANAGERS,
+  reviewVisit: REGION_MANAGERS,
+  // Skips the visits that the caller may not see, which a test below covers.
+  approveVisits: ANY_MANAGER,
 
-beforeAll(async () => {
-  [scenario, outsiders] = await Promise.all([createVisitScenario(), createTestOrganisation()]);
-  const { org_id, worker, colleague, outlet, task, taskDetails } = scenario;
-  const visit = await scenario.sendUnplannedVisit();
-  const today = getDay(Date.now(), scenario.organisation.time_zone);
-  const plan = {
-    ...taskDetails,
-    id: randomUUID(),
-    outlet_ids: [outlet.id],
-    weekdays: [1],
-    interval_weeks: 1,
-    start_day: today,
-    time_from: '09:00',
-    time_to: '12:00',
-    is_paused: false,
-  };
-  await callAs(scenario.manager, plans.savePlan, plan);
-  const storage_path = `media/${org_id}/${worker.id}/${randomUUID()}`;
-  requests = {
-    createTasks: { request_id: 'request-1', tasks: [taskDetails] },
-    updateTask: { id: task.id, ...taskDetails },
-    cancelTasks: { task_ids: [task.id], is_deleted: false },
-    handOverTasks: {
-      from_worker_id: worker.id,
-      to_worker_id: colleague.id,
-      from_day: today,
-      to_day: today,
-    },
-    savePlan: plan,
-    deletePlan: { plan_id: plan.id },
-    reviewVisit: { visit_id: visit.id, decision: 'approved' },
-    approveVisits: { visit_ids: [visit.id] },
-    updateUser: worker,
-    resendInvitation: { user_id: worker.id },
-    inviteUser: worker,
-    updateOrganisation: scenario.organisation,
-    createMediaUploadUrl: { storage_path, content_type: 'image/jpeg', size_bytes: 1 },
-    deleteMediaFile: { storage_path },
-    discardVisit: { visit_id: visit.id },
-  };
+  saveOutlet: REGION_MANAGERS,
+  reviewOutlet: REGION_MANAGERS,
+  archiveOutlet: REGION_MANAGERS,
+  mergeOutlets: REGION_MANAGERS,
+  importOutlets: ['other organisation admin', ...REGION_MANAGERS],
+  saveProduct: MANAGERS,
+  importProducts: ANY_MANAGER,
+  refreshCatalogue: ANY_MANAGER,
+  publishTemplate: MANAGERS,
+  archiveTemplate: MANAGERS,
+
+  inviteUser: ANY_ADMIN,
+  resendInvitation: ADMIN,
+  updateUser: ADMIN,
+  updateOrganisation: ANY_ADMIN,
+
+  getIntegration: ANY_ADMIN,
+  updateIntegration: ANY_ADMIN,
+  testIntegration: ANY_ADMIN,
+  runIntegration: ANY_ADMIN,
+  retryExports: ANY_ADMIN,
+  createExchangePassword: ANY_ADMIN,
+  createImportUploadUrl: ANY_ADMIN,
+  downloadExportBatch: ADMIN,
+};
+
+const { scenario, actors, createRequests } = await createAccessScenario();
+
+/** Calls one actor at a time, the least privileged first. Throws any error but a refusal. */
+async function listAllowedActors(name) {
+  const allowedActors = [];
+  for (const [actorName, user] of Object.entries(actors)) {
+    try {
+      await callAs(user, callables[name], createRequests()[name]);
+      allowedActors.push(actorName);
+    } catch (error) {
+      if (!REFUSAL_CODES.includes(error.code)) throw error;
+    }
+  }
+  return allowedActors;
+}
+
+test('the matrix lists every callable', () => {
+  const listedNames = [...PUBLIC_CALLABLES, ...Object.keys(ALLOWED_ACTORS)];
+
+  expect(listedNames.sort()).toEqual(Object.keys(callables).sort());
 });
 
-const callByName = (user, name) => callAs(user, callables[name], requests[name]);
-const FORBIDDEN = { code: 'forbidden' };
-
-test.each(ALL_CALLABLES)('%s refuses a signed-out caller', async (name) => {
-  await expect(callByName(null, name)).rejects.toMatchObject({ code: 'unauthenticated' });
+test.each(Object.entries(ALLOWED_ACTORS))('%s allows only %j', async (name, expectedActors) => {
+  expect(await listAllowedActors(name)).toEqual(expectedActors);
 });
 
-test.each([...MANAGER_CALLABLES, ...ADMIN_CALLABLES])('%s refuses a worker', async (name) => {
-  await expect(callByName(scenario.worker, name)).rejects.toMatchObject(FORBIDDEN);
-});
+test.each(['deactivated admin', 'demoted admin'])(
+  'field case 24: a %s is refused while their token is still valid',
+  async (actorName) => {
+    const request = callAs(actors[actorName], callables.refreshCatalogue, {});
 
-test.each([...ADMIN_CALLABLES, ...OWNER_CALLABLES])('%s refuses a manager', async (name) => {
-  await expect(callByName(scenario.manager, name)).rejects.toMatchObject(FORBIDDEN);
-});
-
-test.each(REGIONAL_CALLABLES)('%s refuses a manager of another region', async (name) => {
-  await expect(callByName(scenario.southManager, name)).rejects.toMatchObject(FORBIDDEN);
-});
-
-test.each([...REGIONAL_CALLABLES, ...USER_RECORD_CALLABLES])(
-  '%s refuses an admin of another organisation',
-  async (name) => {
-    await expect(callByName(outsiders.admin, name)).rejects.toMatchObject(FORBIDDEN);
+    await expect(request).rejects.toMatchObject({ code: 'forbidden' });
   },
 );
 
-test.each(OWNER_CALLABLES)('%s refuses another worker', async (name) => {
-  await expect(callByName(scenario.colleague, name)).rejects.toMatchObject(FORBIDDEN);
-});
+test.each(['other region manager', 'other organisation admin'])(
+  'approveVisits skips a visit for the %s',
+  async (actorName) => {
+    const visit = await scenario.sendUnplannedVisit();
 
-test('approveVisits skips a visit of another region', async () => {
-  const response = await callByName(scenario.southManager, 'approveVisits');
+    const response = await callAs(actors[actorName], callables.approveVisits, {
+      visit_ids: [visit.id],
+    });
 
-  expect(response).toEqual({ approved_count: 0, skipped_count: 1 });
-});
+    expect(response).toEqual({ approved_count: 0, skipped_count: 1 });
+  },
+);
 
-test('approveVisits skips a visit of another organisation', async () => {
-  const response = await callByName(outsiders.admin, 'approveVisits');
-
-  expect(response).toEqual({ approved_count: 0, skipped_count: 1 });
-});
-
-test("updateTask refuses to pull another region's task into the caller's region", async () => {
+test("updateTask refuses to move another region's task into the caller's region", async () => {
   const outlet = await scenario.addOutlet({ region: 'South' });
-  const request = {
-    ...requests.updateTask,
+
+  const request = callAs(scenario.southManager, callables.updateTask, {
+    ...scenario.taskDetails,
+    id: scenario.task.id,
     outlet_id: outlet.id,
     assignee_id: scenario.southWorker.id,
-  };
+  });
 
-  await expect(callAs(scenario.southManager, tasks.updateTask, request)).rejects.toMatchObject(
-    FORBIDDEN,
-  );
+  await expect(request).rejects.toMatchObject({ code: 'forbidden' });
+});
+
+test("saveOutlet refuses to move another region's outlet into the caller's region", async () => {
+  const outlet = { ...scenario.outlet, region: 'South' };
+
+  const request = callAs(scenario.southManager, callables.saveOutlet, outlet);
+
+  await expect(request).rejects.toMatchObject({ code: 'forbidden' });
 });
 
 test('names the field of an invalid request', async () => {
-  const request = callAs(scenario.manager, tasks.updateTask, { ...requests.updateTask, steps: [] });
+  const request = callAs(scenario.manager, callables.cancelTasks, { task_ids: [] });
 
   await expect(request).rejects.toMatchObject({
     code: 'invalid_request',
-    parameters: { field: 'steps' },
-  });
-});
-
-describe.each([
-  ['deactivated', { active: false }],
-  ['demoted', { role: 'manager' }],
-])('field case 24: an admin who was %s while holding a valid token', (_state, change) => {
-  let admin;
-
-  beforeAll(async () => {
-    admin = { ...scenario.admin, id: randomUUID() };
-    await saveRecords('users', { ...admin, ...change });
-  });
-
-  test.each(ALL_CALLABLES)('is refused by %s', async (name) => {
-    await expect(callByName(admin, name)).rejects.toMatchObject(FORBIDDEN);
+    parameters: { field: 'task_ids' },
   });
 });
