@@ -30,7 +30,7 @@ export function assertActiveWorker(user: User): void {
   }
 }
 
-export function assertCanVisitOutlet(outlet: Outlet, workerId: string): void {
+function assertCanVisitOutlet(outlet: Outlet, workerId: string): void {
   if (canVisitOutlet(outlet, workerId)) return;
   throw new AppError(
     outlet.status === 'pending' && !outlet.is_archived ? 'outlet_pending' : 'outlet_unavailable',

@@ -1,11 +1,11 @@
 import { DAY_MS, MINUTE_MS } from './days';
 import type { DeviceVisit } from './records/visit';
 
-export const MAX_CLOCK_OFFSET_MS = 10 * MINUTE_MS;
+const MAX_CLOCK_OFFSET_MS = 10 * MINUTE_MS;
 /** No phone stays offline this long, so an older start was stamped by a clock that had been reset. */
 const MAX_VISIT_AGE_MS = 365 * DAY_MS;
 
-export type VisitTimes = Pick<DeviceVisit, 'started_at' | 'finished_at' | 'sent_at'>;
+type VisitTimes = Pick<DeviceVisit, 'started_at' | 'finished_at' | 'sent_at'>;
 
 /** `receivedAt` is the server time of the write. A visit that is only sent late has a right clock. */
 export function isDeviceClockWrong(visit: VisitTimes, receivedAt: number): boolean {

@@ -10,7 +10,7 @@ export const FIGURE_NAMES = [
   'out_of_stock',
 ] as const;
 export type FigureName = (typeof FIGURE_NAMES)[number];
-export type ChangeUnit = 'percent' | 'points' | 'minutes' | 'count';
+type ChangeUnit = 'percent' | 'points' | 'minutes' | 'count';
 
 export interface FigureChange {
   /** Signed. A percentage has one decimal place; other units are whole. */

@@ -19,7 +19,7 @@ const DATE_STYLES = {
   /** `Fri` */
   weekday: { weekday: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 export type Formatters = ReturnType<typeof createFormatters>;
 

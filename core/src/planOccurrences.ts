@@ -9,12 +9,12 @@ import {
 } from './days';
 import { PLAN_HORIZON_DAY_COUNT, type PlanDetails } from './records/plan';
 
-export type PlanSchedule = Pick<
+type PlanSchedule = Pick<
   PlanDetails,
   'weekdays' | 'interval_weeks' | 'start_day' | 'time_from' | 'time_to' | 'is_paused'
 >;
 
-export interface PlanOccurrence {
+interface PlanOccurrence {
   day: string;
   due_from: number;
   due_to: number;

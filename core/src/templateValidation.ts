@@ -6,7 +6,7 @@ import {
   type Template,
 } from './records/template';
 
-export type TemplateErrorCode =
+type TemplateErrorCode =
   | 'required'
   | 'too_long'
   | 'no_questions'
@@ -21,7 +21,7 @@ export type TemplateErrorCode =
   | 'invalid_condition_question'
   | 'invalid_condition_value';
 
-export interface TemplateError {
+interface TemplateError {
   /** The form path of the field, such as `title` or `questions.2.options`. */
   path: string;
   code: TemplateErrorCode;

@@ -20,7 +20,7 @@ export interface VisitDraft {
   media: Pick<DeviceMediaItem, 'kind' | 'question_id' | 'visit_id'>[];
 }
 
-export interface VisitProgress {
+interface VisitProgress {
   /** The required steps, in display order. */
   steps: { step: TaskStep; isDone: boolean }[];
   doneCount: number;
@@ -34,7 +34,7 @@ export interface NotPossibleReport {
   comment: string;
 }
 
-export type NotPossibleError = 'photo_required' | 'comment_required';
+type NotPossibleError = 'photo_required' | 'comment_required';
 
 function isStepPhoto(item: VisitDraft['media'][number]): boolean {
   return item.kind === 'photo' && item.question_id === null;

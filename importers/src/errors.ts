@@ -25,7 +25,7 @@ export class InputError extends Error {
   }
 }
 
-export const importResources: Record<Locale, typeof en> = { en, ru };
+const importResources: Record<Locale, typeof en> = { en, ru };
 
 /** Converts an InputError to a ReadError. Rethrows any other error. */
 export function toReadError(error: unknown, rowNumber: number | null): ReadError {

@@ -68,7 +68,7 @@ export const createImportUploadUrlContract = {
   response: z.object({ upload_id: idSchema, url: z.string() }),
 } satisfies CallableContract;
 
-export const uploadSchema = z.object({
+const uploadSchema = z.object({
   id: idSchema,
   file_name: nameSchema,
   subject: z.enum(IMPORT_SUBJECTS),

@@ -33,3 +33,6 @@ export interface CollectionRecords {
 }
 
 export type CollectionName = keyof CollectionRecords;
+
+/** Firestore's limit on the values of an `in` filter. */
+export const MAX_IN_FILTER_SIZE = 30;

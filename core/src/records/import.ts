@@ -29,7 +29,7 @@ export const outletImportRecordSchema = outletSchema
   .partial();
 export type OutletImportRecord = z.infer<typeof outletImportRecordSchema>;
 
-export const importRecordErrorSchema = z.object({
+const importRecordErrorSchema = z.object({
   /** The position of the record in the input. */
   index: z.int(),
   code: z.custom<ErrorCode>(),
@@ -37,7 +37,6 @@ export const importRecordErrorSchema = z.object({
   /** Technical English, for logs and operators. */
   message: z.string(),
 });
-export type ImportRecordError = z.infer<typeof importRecordErrorSchema>;
 
 export const importReportSchema = z.object({
   created_count: z.int(),

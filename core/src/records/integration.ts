@@ -21,7 +21,7 @@ export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 export const MAX_XML_SIZE_MB = 500;
 export const MAX_XML_SIZE_BYTES = MAX_XML_SIZE_MB * 1024 * 1024;
 /** Leaves room to count on within the 11 characters of 1C's number column. */
-export const MAX_FIRST_ORDER_NUMBER = 90_000_000_000;
+const MAX_FIRST_ORDER_NUMBER = 90_000_000_000;
 
 export interface PriceType {
   id: string;

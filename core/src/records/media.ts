@@ -7,12 +7,7 @@ export type MediaKind = (typeof MEDIA_KINDS)[number];
 export const MAX_MEDIA_SIZE_BYTES = 50 * 1024 * 1024;
 export const MAX_VIDEO_DURATION_S = 60;
 export const MAX_AUDIO_DURATION_S = 300;
-export const MEDIA_CONTENT_TYPES = [
-  'image/jpeg',
-  'video/mp4',
-  'video/quicktime',
-  'audio/mp4',
-] as const;
+const MEDIA_CONTENT_TYPES = ['image/jpeg', 'video/mp4', 'video/quicktime', 'audio/mp4'] as const;
 export type MediaContentType = (typeof MEDIA_CONTENT_TYPES)[number];
 
 /** The document that the owner's phone writes. */

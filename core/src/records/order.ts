@@ -26,11 +26,10 @@ export const orderLineSchema = productReferenceSchema.extend({
 });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
-export const ORDER_STATUSES = ['draft', 'sent', 'exported', 'export_failed'] as const;
-export type OrderStatus = (typeof ORDER_STATUSES)[number];
+const ORDER_STATUSES = ['draft', 'sent', 'exported', 'export_failed'] as const;
 
 /** The document that the owner's phone writes, with status `sent`. */
-export const deviceOrderSchema = visitAttachmentSchema.extend({
+const deviceOrderSchema = visitAttachmentSchema.extend({
   lines: z.array(orderLineSchema).min(1).max(MAX_LINE_COUNT),
   total_cents: centsSchema,
   status: z.enum(ORDER_STATUSES),

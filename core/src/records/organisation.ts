@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, instantSchema, nameSchema, regionSchema } from './fields';
 
-export const INTEGRATION_MODES = ['none', 'file', 'api'] as const;
+const INTEGRATION_MODES = ['none', 'file', 'api'] as const;
 
 function isTimeZone(timeZone: string): boolean {
   try {

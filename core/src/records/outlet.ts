@@ -13,8 +13,7 @@ import {
 
 export const OUTLET_TYPES = ['shop', 'kiosk', 'supermarket', 'pharmacy', 'other'] as const;
 export type OutletType = (typeof OUTLET_TYPES)[number];
-export const OUTLET_STATUSES = ['pending', 'approved', 'rejected', 'merged'] as const;
-export type OutletStatus = (typeof OUTLET_STATUSES)[number];
+const OUTLET_STATUSES = ['pending', 'approved', 'rejected', 'merged'] as const;
 
 /** The fields that a worker enters on the New outlet form. */
 export const outletDetailsSchema = z.object({

@@ -7,7 +7,7 @@ export const stockLineSchema = productReferenceSchema.extend({ quantity: quantit
 export type StockLine = z.infer<typeof stockLineSchema>;
 
 /** The document that the owner's phone writes. */
-export const deviceStockCountSchema = visitAttachmentSchema.extend({
+const deviceStockCountSchema = visitAttachmentSchema.extend({
   lines: z.array(stockLineSchema).min(1).max(MAX_LINE_COUNT),
 });
 export type DeviceStockCount = z.infer<typeof deviceStockCountSchema>;

@@ -22,12 +22,11 @@ export const TASK_STATUSES = [
 ] as const;
 export type TaskStatus = (typeof TASK_STATUSES)[number];
 export const VISIT_OUTCOMES = ['completed', 'not_possible'] as const;
-export type VisitOutcome = (typeof VISIT_OUTCOMES)[number];
 
 export const stepsSchema = z.array(z.enum(TASK_STEPS)).min(1).max(TASK_STEPS.length);
 
 /** The figures of a task's current finished visit, so that statistics read tasks only. */
-export const taskResultSchema = z.object({
+const taskResultSchema = z.object({
   outcome: z.enum(VISIT_OUTCOMES),
   /** Null when the device clock was wrong. */
   duration_s: z.int().min(0).nullable(),

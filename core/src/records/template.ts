@@ -14,7 +14,7 @@ export type QuestionType = (typeof QUESTION_TYPES)[number];
 export const MAX_QUESTION_COUNT = 100;
 export const MAX_OPTION_COUNT = 50;
 
-export const questionSchema = z.object({
+const questionSchema = z.object({
   id: idSchema,
   type: z.enum(QUESTION_TYPES),
   label: nameSchema,

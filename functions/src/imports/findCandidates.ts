@@ -1,3 +1,4 @@
+import { MAX_IN_FILTER_SIZE } from '@shelfroute/core/records/collections';
 import { chunk, groupBy, mapAsync, uniq, uniqBy } from 'es-toolkit';
 
 import {
@@ -14,8 +15,6 @@ import {
   type ImportTarget,
 } from './importTarget';
 
-/** Firestore's limit for an `in` filter. */
-const MAX_IN_VALUE_COUNT = 30;
 const QUERY_CONCURRENCY = 16;
 /** Bounds the snapshots held at once. */
 const LOOKUP_GROUP_SIZE = 10_000;
@@ -42,13 +41,14 @@ async function fetchIndividually<Name extends ImportCollection, Input extends Im
   lookups: Lookup[],
 ): Promise<Records[Name][]> {
   const ids = lookups.map(({ key }) => deriveRecordId(target, key));
-  const imported = [...(await fetchRecordsById(target.collectionName, ids)).values()];
+  const recordsById = await fetchRecordsById(target.collectionName, ids);
+  const imported = [...recordsById.values()].filter(({ org_id }) => org_id === target.orgId);
   const foundKeys = new Set(imported.flatMap(target.listStoredKeys));
   const values = uniq(lookups.filter(({ key }) => !foundKeys.has(key)).map(({ value }) => value));
 
   const collection = queryOrganisation(target.collectionName, target.orgId);
   const results = await mapAsync(
-    chunk(values, MAX_IN_VALUE_COUNT),
+    chunk(values, MAX_IN_FILTER_SIZE),
     (valueChunk) => fetchRecords(collection.where(field, 'in', valueChunk)),
     { concurrency: QUERY_CONCURRENCY },
   );

@@ -16,7 +16,7 @@ import { writeOutletChanges } from '../outlets/writeOutlets';
 import { assertKnownRegion, hasAccess } from '../shared/access';
 import { runImport } from './runImport';
 
-export interface OutletImportScope {
+interface OutletImportScope {
   organisation: Organisation;
   /** The region of a new outlet whose record names none. */
   defaultRegion: string;

@@ -3,6 +3,7 @@ import { combineImportReports, type ImportReport } from '@shelfroute/core/record
 import { chunk, isEqual, isUndefined, mapAsync, omitBy, sortBy } from 'es-toolkit';
 import type { z } from 'zod';
 
+import { parseInput } from '../shared/parseInput';
 import { findCandidates } from './findCandidates';
 import { createEmptyReport, reportFailure } from './importReport';
 import {
@@ -17,13 +18,8 @@ import { type PendingWrite, writeBatch } from './writeBatch';
 const BATCH_SIZE = 250;
 const BATCH_CONCURRENCY = 4;
 
-function parseInput<Input extends ImportInput>(schema: z.ZodType<Input>, record: unknown): Input {
-  const { data, error } = schema.safeParse(record);
-  if (error) {
-    const [issue] = error.issues;
-    const field = issue?.path.join('.') || 'record';
-    throw new AppError('invalid_request', `${field}: ${issue?.message}`, { field });
-  }
+function parseRecord<Input extends ImportInput>(schema: z.ZodType<Input>, record: unknown): Input {
+  const data = parseInput(schema, record, 'record');
   // An empty code is no code, and must not clear the code of a record matched by another key.
   const fields = { ...data, external_code: data.external_code || undefined };
   return omitBy(fields, isUndefined) as Input;
@@ -51,7 +47,9 @@ export async function runImport<Name extends ImportCollection, Input extends Imp
   const report = createEmptyReport();
   const inputsByIndex = new Map<number, Input>();
   records.forEach((record, index) =>
-    reportFailure(report, index, () => inputsByIndex.set(index, parseInput(target.schema, record))),
+    reportFailure(report, index, () =>
+      inputsByIndex.set(index, parseRecord(target.schema, record)),
+    ),
   );
   const candidatesByKey = await findCandidates(target, [...inputsByIndex.values()]);
 

@@ -12,7 +12,7 @@ interface OrganisationRecord {
 }
 
 /** Has the organisation's id. */
-export interface IntegrationCredentials extends OrganisationRecord {
+interface IntegrationCredentials extends OrganisationRecord {
   exchange_password_hash?: string;
   api_token?: string;
 }
@@ -25,7 +25,7 @@ export interface IntegrationJob extends OrganisationRecord {
 }
 
 /** Has the organisation's id, and exists while one of its jobs runs. */
-export interface IntegrationLock {
+interface IntegrationLock {
   id: string;
   expires_at: number;
 }
@@ -43,7 +43,7 @@ export interface ExportBatch extends OrganisationRecord {
 }
 
 /** The version of a file in the import prefix that was last imported. */
-export interface ImportedFile extends OrganisationRecord {
+interface ImportedFile extends OrganisationRecord {
   etag: string;
 }
 
@@ -58,7 +58,7 @@ export interface ExchangeSession extends OrganisationRecord {
 }
 
 /** A file that 1C sends in parts. Its id derives from the session and the file name. */
-export interface ExchangeFile extends OrganisationRecord {
+interface ExchangeFile extends OrganisationRecord {
   upload_id: string;
   part_count: number;
   size_bytes: number;

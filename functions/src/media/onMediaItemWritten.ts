@@ -1,3 +1,4 @@
+import { MAX_IN_FILTER_SIZE } from '@shelfroute/core/records/collections';
 import type { DeviceMediaItem } from '@shelfroute/core/records/media';
 import type { Visit } from '@shelfroute/core/records/visit';
 import { getFlagFields, listMediaIds } from '@shelfroute/core/reviewFlags';
@@ -12,9 +13,6 @@ import {
   runTransaction,
 } from '../shared/collections';
 import { prepareOutlet } from '../visits/loadVisitContext';
-
-/** Firestore's limit for the values of an `in` filter. */
-const MAX_IN_FILTER_SIZE = 30;
 
 async function countUploadedMedia({ org_id, owner_id, media_ids }: Visit): Promise<number> {
   const uploaded = queryOrganisation('mediaItems', org_id)

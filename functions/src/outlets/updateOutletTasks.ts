@@ -5,6 +5,7 @@ import { isEqual } from 'es-toolkit';
 import { onDocumentUpdated } from 'firebase-functions/v2/firestore';
 
 import { queryOrganisation, requireRecord } from '../shared/collections';
+import { followMerges } from '../shared/followMerges';
 import { updateMatchingTasks } from '../tasks/writeTasks';
 import { isIncomplete } from './outletAccess';
 
@@ -19,7 +20,7 @@ function getTaskState(outlet: Outlet) {
 
 async function fetchTaskState(outletId: string) {
   const outlet = await requireRecord('outlets', outletId);
-  const survivor = outlet.merged_into ? await requireRecord('outlets', outlet.merged_into) : outlet;
+  const survivor = await followMerges(outlet);
   return { orgId: outlet.org_id, ...getTaskState(survivor) };
 }
 

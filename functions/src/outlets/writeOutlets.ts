@@ -4,7 +4,7 @@ import { FieldPath, FieldValue, type Transaction } from 'firebase-admin/firestor
 
 import { getReference } from '../shared/collections';
 
-export interface OutletChange {
+interface OutletChange {
   /** The outlet as this transaction read it; undefined for a new outlet. */
   before: Outlet | undefined;
   after: Outlet;

@@ -12,6 +12,7 @@ import {
 import type { z } from 'zod';
 
 import { fetchRecord } from './collections';
+import { parseInput } from './parseInput';
 
 type ParsedRequest<Contract extends CallableContract> = z.output<Contract['request']>;
 
@@ -32,14 +33,6 @@ function toHttpsError(error: unknown, functionName: string): HttpsError {
   const { code, message, parameters } = error;
   const status = STATUSES_BY_ERROR_CODE[code] ?? 'failed-precondition';
   return new HttpsError(status, message, { code, parameters });
-}
-
-function parseRequest<Contract extends CallableContract>(contract: Contract, data: unknown) {
-  const result = contract.request.safeParse(data);
-  if (result.success) return result.data as ParsedRequest<Contract>;
-  const [issue] = result.error.issues;
-  const field = issue?.path.join('.') || 'request';
-  throw new AppError('invalid_request', `${field}: ${issue?.message}`, { field });
 }
 
 /** Checks the user document as well as the token, which outlives a change by up to an hour. */
@@ -77,7 +70,7 @@ export function defineCallable<Contract extends CallableContract>(
 ) {
   return onCallWithAppErrors(contract.name, options, async ({ auth, data }) => {
     const caller = await authoriseCaller(auth, roles);
-    return handler(parseRequest(contract, data), caller);
+    return handler(parseInput<Contract['request']>(contract.request, data, 'request'), caller);
   });
 }
 
@@ -87,6 +80,6 @@ export function definePublicCallable<Contract extends CallableContract>(
   handler: (request: ParsedRequest<Contract>) => Promise<CallableOutput<Contract>>,
 ) {
   return onCallWithAppErrors(contract.name, {}, ({ data }) =>
-    handler(parseRequest(contract, data)),
+    handler(parseInput<Contract['request']>(contract.request, data, 'request')),
   );
 }

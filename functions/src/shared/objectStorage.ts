@@ -6,7 +6,7 @@ import { getSettings, type Settings } from './settings';
 const REQUEST_TIMEOUT_MS = 120_000;
 const RETRY_COUNT = 3;
 
-export type StorageSettings = Pick<Settings, Extract<keyof Settings, `STORAGE_${string}`>>;
+type StorageSettings = Pick<Settings, Extract<keyof Settings, `STORAGE_${string}`>>;
 
 export interface StoredObject {
   path: string;

@@ -1,7 +1,7 @@
 import type { IntegrationRecords } from '../integration/records';
 
 /** The outstanding sign-in code of the user with this id. */
-export interface SignInCode {
+interface SignInCode {
   id: string;
   salt: string;
   code_hash: string;
@@ -10,7 +10,7 @@ export interface SignInCode {
 }
 
 /** Written when an organisation's catalogue publication starts, to obtain the server's time. */
-export interface CataloguePublication {
+interface CataloguePublication {
   id: string;
   /** Random for each write, so that each has its own update time. */
   nonce: string;
@@ -36,7 +36,7 @@ export interface StatisticsMarker {
 }
 
 /** The last local day on which the nightly job completed for the organisation with this id. */
-export interface NightlyRun {
+interface NightlyRun {
   id: string;
   day: string;
 }

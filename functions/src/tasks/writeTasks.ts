@@ -7,9 +7,9 @@ import { fetchRecordsById, getReference, runTransaction } from '../shared/collec
 import { markStaleDays, type StaleDays } from '../statistics/markers';
 
 /** A change is at most three writes (a task and two markers), so this is below MAX_BATCH_SIZE. */
-export const MAX_TASK_CHANGE_COUNT = 150;
+const MAX_TASK_CHANGE_COUNT = 150;
 
-export interface TaskChange {
+interface TaskChange {
   /** The task as this transaction read it; undefined for a new task. */
   before: Task | undefined;
   after: Task;

@@ -3,7 +3,7 @@ import { parseCents } from '@shelfroute/core/money';
 import { InputError } from '../errors';
 import type { Cell } from '../table/types';
 
-export type DecimalSeparator = '.' | ',';
+type DecimalSeparator = '.' | ',';
 
 const CURRENCY = /^(?:[$€£₽₸]|usd|eur|gbp|rub)\s*|\s*(?:[$€£₽₸]|usd|eur|gbp|rub|руб\.?|р\.?)$/gi;
 const AMOUNT_PATTERNS: Record<DecimalSeparator, RegExp> = {

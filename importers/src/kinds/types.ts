@@ -2,7 +2,7 @@ import type { DateOptions } from '../cells/dates';
 import type { Cell, HeadersByField } from '../table/types';
 import type { RowReader } from './rowReader';
 
-export interface RowContext<Field extends string> extends DateOptions {
+interface RowContext<Field extends string> extends DateOptions {
   getColumnCells: (field: Field) => Cell[];
 }
 

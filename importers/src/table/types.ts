@@ -14,7 +14,7 @@ export interface Sheet {
 }
 
 /** The headers by which a field is recognised. Case, spaces and punctuation are ignored. */
-export interface FieldHeaders {
+interface FieldHeaders {
   headers: string[];
   /** Used only when no column has one of `headers`. */
   fallbackHeaders?: string[];

@@ -1,6 +1,6 @@
 import { toAppError } from '@shelfroute/client/errors';
 import { fetchRecords, queryOrganisation } from '@shelfroute/client/queries';
-import type { CollectionName } from '@shelfroute/core/records/collections';
+import { type CollectionName, MAX_IN_FILTER_SIZE } from '@shelfroute/core/records/collections';
 import {
   type DocumentReference,
   onSnapshot,
@@ -12,7 +12,6 @@ import {
 import type { Unsubscribe } from '../../types/dataDependencies';
 import type { UserContext } from '../userContext';
 
-const MAX_IN_FILTER_SIZE = 30;
 const WITH_METADATA = { includeMetadataChanges: true };
 
 type Subscribe = (

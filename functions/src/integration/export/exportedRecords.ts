@@ -20,7 +20,7 @@ export interface References {
   users: Map<string, User>;
 }
 
-export interface VisitReferences extends References {
+interface VisitReferences extends References {
   tasks: Map<string, Task>;
   templates: Map<string, Template>;
   stockCounts: Map<string, StockCount>;

@@ -10,7 +10,7 @@ import { fetchOrganisation } from '../../shared/collections';
 import type { RunResult } from '../recordRun';
 import { fetchIntegrationSettings } from '../settings';
 
-export interface SourceRecord {
+interface SourceRecord {
   rowNumber: number | null;
   record: unknown;
 }

@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import { type AddressPolicy, parseApiUrl } from './addressPolicy';
 import { type ApiRequest, type ApiResponse, sendRequest } from './sendRequest';
 
-export interface ApiOptions {
+interface ApiOptions {
   baseUrl: string;
   token: string | undefined;
   isAddressAllowed: AddressPolicy;

@@ -1,10 +1,11 @@
 import { buffer } from 'node:stream/consumers';
 
 import { AppError } from '@shelfroute/core/errors';
-import type { Request } from 'firebase-functions/v2/https';
 import * as logger from 'firebase-functions/logger';
+import type { Request } from 'firebase-functions/v2/https';
 import { z } from 'zod';
 
+import { parseInput } from '../../shared/parseInput';
 import { appendPart, MAX_PART_BYTES, pollImport } from './catalogueExchange';
 import { confirmOrders, queryOrders } from './orderExchange';
 import { COOKIE_NAME, requireSession, startSession } from './sessions';
@@ -25,12 +26,7 @@ const querySchema = z.object({
 });
 
 async function getReply(request: Request): Promise<string> {
-  const { data: query, error } = querySchema.safeParse(request.query);
-  if (error) {
-    const [issue] = error.issues;
-    throw new AppError('invalid_request', `${issue?.path.join('.')}: ${issue?.message}`);
-  }
-  const { type, mode, filename } = query;
+  const { type, mode, filename } = parseInput(querySchema, request.query, 'query');
   if (mode === 'checkauth') {
     const cookieValue = await startSession(request.get('authorization') ?? '', request.ip ?? '');
     return `success\n${COOKIE_NAME}\n${cookieValue}`;

@@ -1,5 +1,6 @@
 import { fetchRecords, queryManaged, type ReadContext } from '@shelfroute/client/queries';
 import { MINUTE_MS } from '@shelfroute/core/days';
+import { MAX_IN_FILTER_SIZE } from '@shelfroute/core/records/collections';
 import type { CollectionName, CollectionRecords } from '@shelfroute/core/records/collections';
 import type { Task } from '@shelfroute/core/records/task';
 import { chunk } from 'es-toolkit';
@@ -19,8 +20,6 @@ import type { Session } from '../../hooks/useSession';
 import { queryTasks } from '../tasks/taskQuery';
 import { toReportVisits, type VisitRecord } from './reportVisit';
 
-/** Firestore's limit on the values of an `in` filter. */
-const MAX_IN_VALUE_COUNT = 30;
 const PAGE_TIMEOUT_MS = MINUTE_MS;
 
 /** Selects the tasks whose current visit the dashboard counts. */
@@ -66,7 +65,7 @@ export async function fetchRecordsById<Name extends CollectionName>(
   ids: readonly string[],
 ): Promise<Map<string, CollectionRecords[Name]>> {
   const batches = await Promise.all(
-    chunk(ids, MAX_IN_VALUE_COUNT).map((batchIds) =>
+    chunk(ids, MAX_IN_FILTER_SIZE).map((batchIds) =>
       fetchRecords(queryManaged(context, name, where('id', 'in', batchIds)), PAGE_TIMEOUT_MS),
     ),
   );
