@@ -58,8 +58,9 @@ async function createRecords(scenario: VisitScenario, outsider: User) {
     ...createDefaultSettings(orgId),
     transport: 'files',
   }));
-  const [visit, cancelledTask, pendingOutlet, duplicateOutlet] = await Promise.all([
+  const [visit, openVisit, cancelledTask, pendingOutlet, duplicateOutlet] = await Promise.all([
     scenario.sendUnplannedVisit(),
+    scenario.sendUnplannedVisit({ finished_at: null }),
     scenario.addTask(),
     scenario.addOutlet({ status: 'pending' }),
     scenario.addOutlet(),
@@ -69,7 +70,17 @@ async function createRecords(scenario: VisitScenario, outsider: User) {
     saveRecords('exportBatches', batch),
     saveRecords('integrationSettings', ...integrationSettings),
   ]);
-  return { template, product, plan, batch, visit, cancelledTask, pendingOutlet, duplicateOutlet };
+  return {
+    template,
+    product,
+    plan,
+    batch,
+    visit,
+    openVisit,
+    cancelledTask,
+    pendingOutlet,
+    duplicateOutlet,
+  };
 }
 
 /** Stores a caller of each kind, and the records for one repeatable request to each callable. */
@@ -89,6 +100,7 @@ export async function createAccessScenario() {
   const createRequests = () => ({
     createMediaUploadUrl: { storage_path, content_type: 'image/jpeg', size_bytes: 1 },
     deleteMediaFile: { storage_path },
+    discardVisit: { visit_id: records.openVisit.id },
     createMediaDownloadUrls: { media_ids: [randomUUID()] },
     reportDeviceStatus: { device_id: 'device-1', unsent_count: 0 },
     createTasks: { request_id: 'request-1', tasks: [taskDetails] },

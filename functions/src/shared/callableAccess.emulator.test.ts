@@ -25,6 +25,7 @@ const ANY_MEMBER = ['other worker', ...OWNER, ...ANY_MANAGER];
 const ALLOWED_ACTORS = {
   createMediaUploadUrl: OWNER,
   deleteMediaFile: OWNER,
+  discardVisit: OWNER,
   // Omits the files that the caller may not see, which the media tests cover.
   createMediaDownloadUrls: ANY_MEMBER,
   reportDeviceStatus: ANY_MEMBER,
