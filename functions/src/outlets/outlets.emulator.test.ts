@@ -5,6 +5,7 @@ import { getTaskOutletFields } from '@shelfroute/core/taskFields';
 import {
   buildCensusOutlet,
   buildDeviceVisit,
+  buildMediaItem,
   buildOutlet,
   buildTask,
 } from '@shelfroute/dev/testing/builders';
@@ -22,6 +23,7 @@ import { completeCensusOutlet } from './completeCensusOutlet';
 import { mergeOutlets } from './mergeOutlets';
 import { reviewOutlet } from './reviewOutlet';
 import { saveOutlet } from './saveOutlet';
+import { updateFacadePhoto } from './updateFacadePhoto';
 import { updateOutletTasks } from './updateOutletTasks';
 
 let org;
@@ -40,12 +42,12 @@ const addTask = (outlet, status) =>
   addRecord('tasks', buildTask, { ...getTaskOutletFields(outlet), status });
 const fetchOutlet = ({ id }) => fetchRecord('outlets', id);
 const fetchVersions = async () => (await fetchOrganisation(org.org_id)).outlets_version;
-const mergeInto = (duplicate, survivor, user = org.manager) =>
-  callAs(user, mergeOutlets, { duplicate_id: duplicate.id, survivor_id: survivor.id });
-const submitReview = ({ id }, decision, user = org.manager) =>
-  callAs(user, reviewOutlet, { outlet_id: id, decision, comment: 'Closed down' });
-const archive = ({ id }, user = org.manager) =>
-  callAs(user, archiveOutlet, { outlet_id: id, is_archived: true });
+const mergeInto = (duplicate, survivor) =>
+  callAs(org.manager, mergeOutlets, { duplicate_id: duplicate.id, survivor_id: survivor.id });
+const submitReview = ({ id }, decision) =>
+  callAs(org.manager, reviewOutlet, { outlet_id: id, decision, comment: 'Closed down' });
+const archive = ({ id }) =>
+  callAs(org.manager, archiveOutlet, { outlet_id: id, is_archived: true });
 
 async function fetchTaskAfterTrigger(task) {
   await updateOutletTasks(task.outlet_id);
@@ -231,4 +233,15 @@ describe('merging', () => {
       code: 'invalid_merge_target',
     });
   });
+});
+
+test('a facade photo follows its outlet to another region', async () => {
+  const outlet = await addOutlet({ facade_media_id: randomUUID() });
+  const photoFields = { id: outlet.facade_media_id, outlet_id: outlet.id, visit_id: null };
+  const photo = await addRecord('mediaItems', buildMediaItem, photoFields);
+  await callAs(org.admin, saveOutlet, { ...outlet, region: 'South' });
+
+  await updateFacadePhoto(outlet.id);
+
+  expect((await fetchRecord('mediaItems', photo.id)).region).toBe('South');
 });

@@ -8,6 +8,7 @@ import { queryOrganisation, requireRecord } from '../shared/collections';
 import { followMerges } from '../shared/followMerges';
 import { updateMatchingTasks } from '../tasks/writeTasks';
 import { isIncomplete } from './outletAccess';
+import { updateFacadePhoto } from './updateFacadePhoto';
 
 /** Everything about an outlet that its open tasks depend on. */
 function getTaskState(outlet: Outlet) {
@@ -51,5 +52,6 @@ export const onOutletUpdated = onDocumentUpdated(
     const after = data.after.data() as Outlet;
     if (isIncomplete(before) || isEqual(getTaskState(before), getTaskState(after))) return;
     await updateOutletTasks(after.id);
+    if (before.region !== after.region) await updateFacadePhoto(after.id);
   },
 );
