@@ -63,7 +63,10 @@ test('a worker is told to use the phone app', async ({ organisation, panel }) =>
 test('field case 24: a manager who is deactivated loses the open panel', async ({
   organisation,
   panel,
+  expectedErrors,
 }) => {
+  // The rules refuse any read that is still in flight.
+  expectedErrors.push(/status of 403/);
   await signIn(panel, organisation.manager);
   await new PanelShell(panel).openSection('Tasks');
   const deactivatedManager = { ...organisation.manager, active: false };

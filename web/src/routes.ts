@@ -22,13 +22,21 @@ const managerRoutes = [
   createLazyRoute('outlets', 'OutletsPage', () => import('./pages/outlets/OutletsPage')),
   createLazyRoute('catalogue', 'CataloguePage', () => import('./pages/catalogue/CataloguePage')),
   createLazyRoute('templates', 'TemplatesPage', () => import('./pages/templates/TemplatesPage')),
-  createLazyRoute('templates/:templateId', 'TemplateEditorPage', () => import('./pages/templates/TemplateEditorPage')),
+  createLazyRoute(
+    'templates/:templateId',
+    'TemplateEditorPage',
+    () => import('./pages/templates/TemplateEditorPage'),
+  ),
   createLazyRoute('reports', 'ReportsPage', () => import('./pages/reports/ReportsPage')),
   createLazyRoute('users', 'UsersPage', () => import('./pages/users/UsersPage')),
 ];
 
 const adminRoutes = [
-  createLazyRoute('integration', 'IntegrationPage', () => import('./pages/integration/IntegrationPage')),
+  createLazyRoute(
+    'integration',
+    'IntegrationPage',
+    () => import('./pages/integration/IntegrationPage'),
+  ),
   createLazyRoute('settings', 'SettingsPage', () => import('./pages/settings/SettingsPage')),
 ];
 

@@ -9,7 +9,8 @@ const MAX_LIVE_COUNT = 99;
 
 /** Returns the live size of `recordQuery` as text such as `14` or `99+`, or undefined for none. */
 export function useLiveCount<Record>(recordQuery: Query<Record> | null): string | undefined {
-  const count = useLiveQuery(recordQuery && query(recordQuery, limit(MAX_LIVE_COUNT + 1))).data?.length;
+  const count = useLiveQuery(recordQuery && query(recordQuery, limit(MAX_LIVE_COUNT + 1))).data
+    ?.length;
   if (!count) return undefined;
   return count > MAX_LIVE_COUNT ? `${MAX_LIVE_COUNT}+` : String(count);
 }

@@ -13,7 +13,9 @@ export function useSchemaValidator(schema: z.ZodType) {
       return t(issue.origin === 'array' ? 'tooMany' : 'tooBig', { max: issue.maximum });
     }
     if (issue.code === 'invalid_format' && issue.format === 'email') return t('email');
-    return issue.code === 'invalid_type' && issue.expected === 'number' ? t('number') : t('invalid');
+    return issue.code === 'invalid_type' && issue.expected === 'number'
+      ? t('number')
+      : t('invalid');
   }
 
   return (request: unknown): Record<string, string> => {

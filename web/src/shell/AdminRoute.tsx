@@ -9,6 +9,10 @@ export function AdminRoute() {
   const { t } = useTranslation();
   if (useSession().user.role === 'admin') return <Outlet />;
   return (
-    <UnavailablePage title={t('access.adminTitle')} icon={mdiLockOutline} message={t('access.adminOnly')} />
+    <UnavailablePage
+      title={t('access.adminTitle')}
+      icon={mdiLockOutline}
+      message={t('access.adminOnly')}
+    />
   );
 }

@@ -6,6 +6,10 @@ import { UnavailablePage } from './UnavailablePage';
 export function NotFoundPage() {
   const { t } = useTranslation();
   return (
-    <UnavailablePage title={t('notFound.title')} icon={mdiSignDirection} message={t('notFound.message')} />
+    <UnavailablePage
+      title={t('notFound.title')}
+      icon={mdiSignDirection}
+      message={t('notFound.message')}
+    />
   );
 }

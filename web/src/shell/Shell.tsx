@@ -36,7 +36,12 @@ export function Shell() {
         </Drawer.Root>
         <div className={classes.content}>
           <header className={classes.topBar}>
-            <Burger size="sm" color="white" aria-label={t('navigation.toggle')} onClick={menu.open} />
+            <Burger
+              size="sm"
+              color="white"
+              aria-label={t('navigation.toggle')}
+              onClick={menu.open}
+            />
             <Logo />
           </header>
           <OfflineStrip />

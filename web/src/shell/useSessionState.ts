@@ -41,12 +41,17 @@ export function useSessionState(authUser: AuthUser) {
   });
 
   const organisationQuery = useLiveRecord(
-    panelUser && claimQuery.data ? getReference(firestore, 'organisations', panelUser.org_id) : null,
+    panelUser && claimQuery.data
+      ? getReference(firestore, 'organisations', panelUser.org_id)
+      : null,
   );
   const organisation = organisationQuery.data;
 
   const session = useMemo<Session | null>(
-    () => (panelUser && organisation ? { user: panelUser, organisation, firestore, liteFirestore } : null),
+    () =>
+      panelUser && organisation
+        ? { user: panelUser, organisation, firestore, liteFirestore }
+        : null,
     [panelUser, organisation, firestore, liteFirestore],
   );
 

@@ -19,7 +19,9 @@ export function MediaPlayer({ kind, url, label }: MediaPlayerProps) {
   const src = loadedUrl ?? url;
 
   if (!src || src === failedUrl)
-    return <EmptyState icon={mdiImageBrokenVariant} tone="muted" message={t('media.unavailable')} />;
+    return (
+      <EmptyState icon={mdiImageBrokenVariant} tone="muted" message={t('media.unavailable')} />
+    );
   const onError = () => setFailedUrl(src);
   if (kind === 'photo') return <img src={src} alt={label} onError={onError} />;
 

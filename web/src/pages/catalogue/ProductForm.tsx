@@ -51,10 +51,14 @@ export function ProductForm({ product, barcodeIndex, onClose }: ProductFormProps
     initialValues: toFormValues(product),
     validate: (values) => ({
       ...validateRequest(toRequest(values)),
-      price: values.price.trim() !== '' && parseCents(values.price) === null ? t('invalidPrice') : null,
+      price:
+        values.price.trim() !== '' && parseCents(values.price) === null ? t('invalidPrice') : null,
     }),
   });
-  const [sharingProduct] = findOtherProductsWithBarcode(barcodeIndex, { id, barcode: form.values.barcode });
+  const [sharingProduct] = findOtherProductsWithBarcode(barcodeIndex, {
+    id,
+    barcode: form.values.barcode,
+  });
 
   return (
     <FormModal
@@ -84,9 +88,17 @@ export function ProductForm({ product, barcodeIndex, onClose }: ProductFormProps
           inputMode="decimal"
           {...form.getInputProps('price')}
         />
-        <TextInput label={t('field.unit')} placeholder={t('unitPlaceholder')} {...form.getInputProps('unit')} />
+        <TextInput
+          label={t('field.unit')}
+          placeholder={t('unitPlaceholder')}
+          {...form.getInputProps('unit')}
+        />
       </Group>
-      <TextInput label={t('field.external_code')} description={t('codeHint')} {...form.getInputProps('external_code')} />
+      <TextInput
+        label={t('field.external_code')}
+        description={t('codeHint')}
+        {...form.getInputProps('external_code')}
+      />
     </FormModal>
   );
 }

@@ -31,10 +31,23 @@ export function ProductMenu({ product }: { product: Product }) {
     <RowMenu
       label={t('actionsFor', { name })}
       actions={[
-        { label: t('common:action.edit'), icon: mdiPencilOutline, onClick: () => setParameters({ product: product.id }) },
+        {
+          label: t('common:action.edit'),
+          icon: mdiPencilOutline,
+          onClick: () => setParameters({ product: product.id }),
+        },
         product.active
-          ? { label: t('deactivate.action'), icon: mdiCancel, isDestructive: true, onClick: requestDeactivation }
-          : { label: t('activate.action'), icon: mdiRestore, onClick: () => save.mutate({ ...product, active: true }) },
+          ? {
+              label: t('deactivate.action'),
+              icon: mdiCancel,
+              isDestructive: true,
+              onClick: requestDeactivation,
+            }
+          : {
+              label: t('activate.action'),
+              icon: mdiRestore,
+              onClick: () => save.mutate({ ...product, active: true }),
+            },
       ]}
     />
   );

@@ -13,7 +13,10 @@ export function useCatalogue(search: string) {
   const productsQuery = useProducts();
   const products = productsQuery.data;
   const barcodeIndex = useMemo(() => indexBarcodes(products ?? []), [products]);
-  const sharingProducts = useMemo(() => listProductsWithSharedBarcode(barcodeIndex), [barcodeIndex]);
+  const sharingProducts = useMemo(
+    () => listProductsWithSharedBarcode(barcodeIndex),
+    [barcodeIndex],
+  );
 
   const matchesByCategory = useMemo((): Record<ProductCategory, Product[]> => {
     const matches = searchProducts(products ?? [], search);

@@ -23,15 +23,24 @@ function DuplicateSummary({ region }: { region: string | null }) {
   const outlets = useOutlets().data;
   const count = useMemo(() => {
     const duplicatesById = indexPossibleDuplicates(outlets ?? []);
-    return outlets?.filter((outlet) => duplicatesById.has(outlet.id) && (!region || outlet.region === region)).length;
+    return outlets?.filter(
+      (outlet) => duplicatesById.has(outlet.id) && (!region || outlet.region === region),
+    ).length;
   }, [outlets, region]);
   return count ? t('attention.duplicates', { count }) : t('attention.fromCensus');
 }
 
-export function AttentionRows({ counts, region }: { counts: AttentionCounts; region: string | null }) {
+export function AttentionRows({
+  counts,
+  region,
+}: {
+  counts: AttentionCounts;
+  region: string | null;
+}) {
   const { t } = useTranslation('dashboard');
   const { formatDate, formatDistance } = useFormatters();
-  const { reviewCount, oldestReceivedAt, farCount, pendingOutletCount, unassignedOutletCount } = counts;
+  const { reviewCount, oldestReceivedAt, farCount, pendingOutletCount, unassignedOutletCount } =
+    counts;
   const { failedOrderCount, failedVisitCount } = counts;
 
   return (
@@ -42,7 +51,10 @@ export function AttentionRows({ counts, region }: { counts: AttentionCounts; reg
           icon={mdiClipboardCheckOutline}
           tone="primary"
           title={t('attention.review', { count: reviewCount })}
-          detail={oldestReceivedAt && t('attention.oldest', { date: formatDate(oldestReceivedAt, 'withWeekday') })}
+          detail={
+            oldestReceivedAt &&
+            t('attention.oldest', { date: formatDate(oldestReceivedAt, 'withWeekday') })
+          }
         />
       )}
       {farCount > 0 && (

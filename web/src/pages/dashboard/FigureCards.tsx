@@ -44,7 +44,10 @@ export function FigureCards({ current, previous, filters }: FigureCardsProps) {
     if (value === null) return ['–'];
     switch (name) {
       case 'visits_done':
-        return [formatNumber(value), t('ofPlanned', { planned: formatNumber(current.planned_count) })];
+        return [
+          formatNumber(value),
+          t('ofPlanned', { planned: formatNumber(current.planned_count) }),
+        ];
       case 'on_time_rate':
         return [`${value}%`];
       case 'average_visit':

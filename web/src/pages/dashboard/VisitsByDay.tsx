@@ -1,7 +1,13 @@
 import { BarChart, ChartTooltip } from '@mantine/charts';
 import { Anchor, Box, Group, Text } from '@mantine/core';
 import { mdiChartBar } from '@mdi/js';
-import { type DayCounts, getDayCounts, SERIES_COLORS, SERIES_NAMES, type SeriesName } from '@shelfroute/core/daySeries';
+import {
+  type DayCounts,
+  getDayCounts,
+  SERIES_COLORS,
+  SERIES_NAMES,
+  type SeriesName,
+} from '@shelfroute/core/daySeries';
 import { hasActivity } from '@shelfroute/core/figures';
 import type { StatisticsSummary } from '@shelfroute/core/statistics';
 import { colors } from '@shelfroute/core/theme';
@@ -32,12 +38,7 @@ function LegendItem({ name, dayCounts, filters }: LegendItemProps) {
 
   if (name === 'to_do' && total === 0) return null;
   return (
-    <Anchor
-      component={Link}
-      to={getSeriesLink(name, dayCounts, filters)}
-      size="xs"
-      c="dimmed"
-    >
+    <Anchor component={Link} to={getSeriesLink(name, dayCounts, filters)} size="xs" c="dimmed">
       <Group gap={4} h={24} wrap="nowrap">
         <Box w={10} h={10} bdrs={5} bg={SERIES_COLORS[name]} />
         {t(`series.${name}`)}{' '}

@@ -7,7 +7,9 @@ const NO_COUNTS = { done: 0, not_possible: 0, not_done: 0, to_do: 0, unplanned: 
 const TODAY_COUNTS = { ...NO_COUNTS, day: '2027-01-10', to_do: 3 };
 
 test('omits the filters that are not set', () => {
-  expect(getFigureLink('visits_done', FILTERS)).toBe('/tasks?from=2027-01-01&to=2027-01-10&result=done');
+  expect(getFigureLink('visits_done', FILTERS)).toBe(
+    '/tasks?from=2027-01-01&to=2027-01-10&result=done',
+  );
 });
 
 test('encodes the region and the worker', () => {
@@ -18,9 +20,13 @@ test('encodes the region and the worker', () => {
 
 test('the "not done" link leaves out the days whose tasks are still to do', () => {
   const dayCounts = [{ ...NO_COUNTS, day: '2027-01-08', not_done: 1 }, TODAY_COUNTS];
-  expect(getSeriesLink('not_done', dayCounts, FILTERS)).toBe('/tasks?from=2027-01-08&to=2027-01-08&result=not_done');
+  expect(getSeriesLink('not_done', dayCounts, FILTERS)).toBe(
+    '/tasks?from=2027-01-08&to=2027-01-08&result=not_done',
+  );
 });
 
 test('"not done 0" does not link to the tasks that are still to do', () => {
-  expect(getSeriesLink('not_done', [TODAY_COUNTS], FILTERS)).toBe('/tasks?from=2027-01-01&to=2027-01-10&status=missed');
+  expect(getSeriesLink('not_done', [TODAY_COUNTS], FILTERS)).toBe(
+    '/tasks?from=2027-01-01&to=2027-01-10&status=missed',
+  );
 });

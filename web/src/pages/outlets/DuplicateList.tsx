@@ -12,15 +12,29 @@ export function DuplicateList({ duplicates }: { duplicates: PossibleDuplicate[] 
   const [, setParameters] = useUrlParameters();
 
   return (
-    <Alert color="warning" role="note" title={t('possibleDuplicate')} styles={{ body: { minWidth: 0 } }}>
+    <Alert
+      color="warning"
+      role="note"
+      title={t('possibleDuplicate')}
+      styles={{ body: { minWidth: 0 } }}
+    >
       <Stack gap="xs">
         {duplicates.map(({ outlet, distanceM }) => (
           <Group key={outlet.id} justify="space-between" wrap="nowrap">
             <TwoLineText
               primary={outlet.name}
-              secondary={[t('distanceAway', { distance: formatDistance(distanceM) }), outlet.address].filter(Boolean).join(' · ')}
+              secondary={[
+                t('distanceAway', { distance: formatDistance(distanceM) }),
+                outlet.address,
+              ]
+                .filter(Boolean)
+                .join(' · ')}
             />
-            <Button variant="default" flex="none" onClick={() => setParameters({ action: 'merge', other: outlet.id })}>
+            <Button
+              variant="default"
+              flex="none"
+              onClick={() => setParameters({ action: 'merge', other: outlet.id })}
+            >
               {t('merge.compare')}
             </Button>
           </Group>

@@ -24,7 +24,10 @@ export function MergeDialog({ outlet, other, onOtherChange, onClose, onMerged }:
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [survivor, duplicate] = isKeepingOutlet ? [outlet, other] : [other, outlet];
   const names = { survivor: survivor?.name, duplicate: duplicate?.name };
-  const merge = useCallable(mergeOutletsContract, { successMessage: t('merge.done', names), onSuccess: onMerged });
+  const merge = useCallable(mergeOutletsContract, {
+    successMessage: t('merge.done', names),
+    onSuccess: onMerged,
+  });
 
   return (
     <FormModal
@@ -36,7 +39,8 @@ export function MergeDialog({ outlet, other, onOtherChange, onClose, onMerged }:
       onSubmit={(event) => {
         event.preventDefault();
         setIsSubmitted(true);
-        if (survivor && duplicate) merge.mutate({ survivor_id: survivor.id, duplicate_id: duplicate.id });
+        if (survivor && duplicate)
+          merge.mutate({ survivor_id: survivor.id, duplicate_id: duplicate.id });
       }}
       onClose={onClose}
     >

@@ -15,9 +15,13 @@ export function OutletActions({ outlet, onApproved }: { outlet: Outlet; onApprov
   const { t } = useTranslation(['outlets', 'common']);
   const [, setParameters] = useUrlParameters();
   const confirm = useConfirm();
-  const review = useCallable(reviewOutletContract, { successMessage: t('approve.done', { name }), onSuccess: onApproved });
+  const review = useCallable(reviewOutletContract, {
+    successMessage: t('approve.done', { name }),
+    onSuccess: onApproved,
+  });
   const archive = useCallable(archiveOutletContract, {
-    successMessage: (_, { is_archived }) => t(is_archived ? 'archive.done' : 'restore.done', { name }),
+    successMessage: (_, { is_archived }) =>
+      t(is_archived ? 'archive.done' : 'restore.done', { name }),
   });
   const category = getOutletCategory(outlet);
 
@@ -60,7 +64,11 @@ export function OutletActions({ outlet, onApproved }: { outlet: Outlet; onApprov
         </Button>
       )}
       {category === 'archived' && (
-        <Button variant="default" loading={archive.isPending} onClick={() => archive.mutate({ outlet_id, is_archived: false })}>
+        <Button
+          variant="default"
+          loading={archive.isPending}
+          onClick={() => archive.mutate({ outlet_id, is_archived: false })}
+        >
           {t('restore.action')}
         </Button>
       )}

@@ -33,7 +33,12 @@ export function OutletFilters({ category, counts }: OutletFiltersProps) {
         onChange={(status) => setParameters({ status })}
       />
       <Group gap="sm">
-        <SearchInput label={t('search')} width={236} value={search} onChange={(text) => setParameters({ search: text })} />
+        <SearchInput
+          label={t('search')}
+          width={236}
+          value={search}
+          onChange={(text) => setParameters({ search: text })}
+        />
         <RegionFilter value={region} onChange={(value) => setParameters({ region: value })} />
         <FilterSelect
           label={t('field.type')}

@@ -24,9 +24,14 @@ interface OutletFormProps {
 export function OutletForm({ outlet, outlets, onClose }: OutletFormProps) {
   const { t } = useTranslation(['outlets', 'domain', 'common']);
   const { user, organisation } = useSession();
-  const [initialValues] = useState(() => toOutletFormValues(outlet, user.region ?? UNASSIGNED_REGION));
+  const [initialValues] = useState(() =>
+    toOutletFormValues(outlet, user.region ?? UNASSIGNED_REGION),
+  );
   const validateRequest = useSchemaValidator(saveOutletContract.request);
-  const form = useForm({ initialValues, validate: (values) => validateRequest(toSaveOutletRequest(values)) });
+  const form = useForm({
+    initialValues,
+    validate: (values) => validateRequest(toSaveOutletRequest(values)),
+  });
   const save = useCallable(saveOutletContract, {
     successMessage: (_, { name }) => t('saved', { name }),
     onSuccess: onClose,
@@ -52,7 +57,10 @@ export function OutletForm({ outlet, outlets, onClose }: OutletFormProps) {
           <TextInput {...getFieldProps('address')} />
           <Group align="flex-start" grow>
             <Select
-              data={OUTLET_TYPES.map((value) => ({ value, label: t(`domain:outletType.${value}`) }))}
+              data={OUTLET_TYPES.map((value) => ({
+                value,
+                label: t(`domain:outletType.${value}`),
+              }))}
               allowDeselect={false}
               {...getFieldProps('type')}
             />

@@ -28,7 +28,11 @@ function toFeatureCollection(outlets: Outlet[]): FeatureCollection {
     features: outlets.flatMap(({ id, name, status, lat, lon }) =>
       lat === null || lon === null
         ? []
-        : { type: 'Feature', properties: { id, name, status }, geometry: { type: 'Point', coordinates: [lon, lat] } },
+        : {
+            type: 'Feature',
+            properties: { id, name, status },
+            geometry: { type: 'Point', coordinates: [lon, lat] },
+          },
     ),
   };
 }
@@ -48,10 +52,15 @@ export function OutletPoints({ outlets, onSelect }: OutletPointsProps) {
   useEffect(() => {
     const popup = new Popup({ closeButton: false, offset: 12 });
     const subscriptions = [
-      map.on('click', LAYER_ID, (event) => selectOutlet(String(event.features?.[0]?.properties.id))),
+      map.on('click', LAYER_ID, (event) =>
+        selectOutlet(String(event.features?.[0]?.properties.id)),
+      ),
       map.on('mousemove', LAYER_ID, (event) => {
         map.getCanvas().style.cursor = 'pointer';
-        popup.setLngLat(event.lngLat).setText(String(event.features?.[0]?.properties.name)).addTo(map);
+        popup
+          .setLngLat(event.lngLat)
+          .setText(String(event.features?.[0]?.properties.name))
+          .addTo(map);
       }),
       map.on('mouseleave', LAYER_ID, () => {
         map.getCanvas().style.cursor = '';

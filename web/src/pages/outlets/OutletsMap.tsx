@@ -14,7 +14,10 @@ interface OutletsMapProps {
 
 export function OutletsMap({ outlets, onSelect }: OutletsMapProps) {
   const { t } = useTranslation('outlets');
-  const points = useMemo(() => outlets.flatMap(({ lat, lon }) => toCoordinates(lat, lon) ?? []), [outlets]);
+  const points = useMemo(
+    () => outlets.flatMap(({ lat, lon }) => toCoordinates(lat, lon) ?? []),
+    [outlets],
+  );
   const unlocatedCount = outlets.length - points.length;
 
   return (

@@ -22,7 +22,9 @@ function MapClickListener({ onClick }: { onClick: (position: Coordinates) => voi
   const map = useMap();
   const reportClick = useEffectEvent(onClick);
   useEffect(() => {
-    const subscription = map.on('click', ({ lngLat }) => reportClick({ lat: lngLat.lat, lon: lngLat.wrap().lng }));
+    const subscription = map.on('click', ({ lngLat }) =>
+      reportClick({ lat: lngLat.lat, lon: lngLat.wrap().lng }),
+    );
     return () => subscription.unsubscribe();
   }, [map]);
   return null;
@@ -38,14 +40,20 @@ export function PositionFields({ form, outlets }: PositionFieldsProps) {
   const { t } = useTranslation('outlets');
   const { id } = form.values;
   const position = positionSchema.safeParse(toSaveOutletRequest(form.values)).data;
-  const others = useMemo(() => outlets.filter((outlet) => isActiveOutlet(outlet) && outlet.id !== id), [outlets, id]);
+  const others = useMemo(
+    () => outlets.filter((outlet) => isActiveOutlet(outlet) && outlet.id !== id),
+    [outlets, id],
+  );
   // The view follows typed coordinates, but stays still while the pin is moved by hand.
   const [viewPoints, setViewPoints] = useState(() =>
     position ? [position] : others.flatMap(({ lat, lon }) => toCoordinates(lat, lon) ?? []),
   );
 
   function movePin({ lat, lon }: Coordinates) {
-    form.setValues({ lat: lat.toFixed(COORDINATE_DIGIT_COUNT), lon: lon.toFixed(COORDINATE_DIGIT_COUNT) });
+    form.setValues({
+      lat: lat.toFixed(COORDINATE_DIGIT_COUNT),
+      lon: lon.toFixed(COORDINATE_DIGIT_COUNT),
+    });
   }
 
   return (
@@ -57,7 +65,9 @@ export function PositionFields({ form, outlets }: PositionFieldsProps) {
       <BaseMap label={t('mapLabel')} points={viewPoints} flex={1} h="auto">
         <OutletPoints outlets={others} />
         <MapClickListener onClick={movePin} />
-        {position && <MapMarker position={position} label={t('field.position')} onDragEnd={movePin} />}
+        {position && (
+          <MapMarker position={position} label={t('field.position')} onDragEnd={movePin} />
+        )}
       </BaseMap>
       <Text size="xs" c="dimmed">
         {t('positionHint')}

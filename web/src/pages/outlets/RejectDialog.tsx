@@ -17,7 +17,10 @@ interface RejectDialogProps {
 export function RejectDialog({ outlet: { id, name }, onClose, onRejected }: RejectDialogProps) {
   const { t } = useTranslation('outlets');
   const [comment, setComment] = useState('');
-  const review = useCallable(reviewOutletContract, { successMessage: t('reject.done', { name }), onSuccess: onRejected });
+  const review = useCallable(reviewOutletContract, {
+    successMessage: t('reject.done', { name }),
+    onSuccess: onRejected,
+  });
 
   return (
     <FormModal

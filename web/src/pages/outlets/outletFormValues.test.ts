@@ -16,7 +16,10 @@ test('reads a coordinate with a decimal comma', () => {
 });
 
 test('sends no position when both coordinates are empty', () => {
-  expect(toSaveOutletRequest({ ...VALUES, lat: '', lon: ' ' })).toMatchObject({ lat: null, lon: null });
+  expect(toSaveOutletRequest({ ...VALUES, lat: '', lon: ' ' })).toMatchObject({
+    lat: null,
+    lon: null,
+  });
 });
 
 test('refuses a latitude without a longitude', () => {

@@ -24,7 +24,9 @@ export function toOutletFormValues(outlet: Outlet | undefined, defaultRegion: st
 }
 
 /** A position is both coordinates or neither. A missing or unreadable one becomes NaN, which fails validation. */
-export function toSaveOutletRequest(values: OutletFormValues): CallableInput<typeof saveOutletContract> {
+export function toSaveOutletRequest(
+  values: OutletFormValues,
+): CallableInput<typeof saveOutletContract> {
   const hasPosition = values.lat.trim() !== '' || values.lon.trim() !== '';
   const parseCoordinate = (text: string) => (hasPosition ? (parseNumberAnswer(text) ?? NaN) : null);
   return {

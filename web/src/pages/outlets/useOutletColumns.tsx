@@ -26,7 +26,9 @@ export function useOutletColumns(
         render: (outlet) => (
           <Group gap="sm" wrap="nowrap">
             <TwoLineText primary={outlet.name} secondary={outlet.address} />
-            {duplicatesById.has(outlet.id) && <ToneLabel tone="warning">{t('possibleDuplicate')}</ToneLabel>}
+            {duplicatesById.has(outlet.id) && (
+              <ToneLabel tone="warning">{t('possibleDuplicate')}</ToneLabel>
+            )}
             {outlet.lat === null && <ToneLabel tone="muted">{t('noPosition')}</ToneLabel>}
           </Group>
         ),

@@ -32,17 +32,24 @@ export function useOutletFacts(): OutletFact[] {
     { label: t('common:filter.region'), getText: (outlet) => formatRegion(outlet.region) },
     {
       label: t('field.position'),
-      getText: ({ lat, lon }) => (lat === null || lon === null ? t('noPosition') : `${lat.toFixed(5)}, ${lon.toFixed(5)}`),
+      getText: ({ lat, lon }) =>
+        lat === null || lon === null ? t('noPosition') : `${lat.toFixed(5)}, ${lon.toFixed(5)}`,
     },
-    ...TEXT_FIELDS.map((field) => ({ label: t(`field.${field}`), getText: (outlet: Outlet) => outlet[field] })),
+    ...TEXT_FIELDS.map((field) => ({
+      label: t(`field.${field}`),
+      getText: (outlet: Outlet) => outlet[field],
+    })),
     {
       label: t('field.last_visit_at'),
-      getText: ({ last_visit_at }) => (last_visit_at === null ? t('neverVisited') : formatDate(last_visit_at, 'withYear')),
+      getText: ({ last_visit_at }) =>
+        last_visit_at === null ? t('neverVisited') : formatDate(last_visit_at, 'withYear'),
     },
     {
       label: t('field.created_at'),
       getText: ({ created_at, created_by }) =>
-        [formatDate(created_at, 'withYear'), users?.find(({ id }) => id === created_by)?.full_name].filter(Boolean).join(' · '),
+        [formatDate(created_at, 'withYear'), users?.find(({ id }) => id === created_by)?.full_name]
+          .filter(Boolean)
+          .join(' · '),
     },
   ];
 }

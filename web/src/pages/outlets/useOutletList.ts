@@ -17,7 +17,7 @@ export function useOutletList() {
   const outletsQuery = useOutlets();
   const outlets = outletsQuery.data ?? NO_OUTLETS;
   const [{ status, search = '', region: regionParameter, type }] = useUrlParameters();
-const region = getRegionFilter(useSession().user, regionParameter);
+  const region = getRegionFilter(useSession().user, regionParameter);
   const category = OUTLET_CATEGORIES.find((name) => name === status) ?? 'approved';
 
   const duplicatesById = useMemo(() => indexPossibleDuplicates(outlets), [outlets]);

@@ -17,7 +17,11 @@ interface CodeFormProps {
   onChangeEmail: () => void;
 }
 
-export function CodeForm({ sentCode: { email, resendAt }, onResent, onChangeEmail }: CodeFormProps) {
+export function CodeForm({
+  sentCode: { email, resendAt },
+  onResent,
+  onChangeEmail,
+}: CodeFormProps) {
   const { t } = useTranslation(['signIn', 'common']);
   const dependencies = useDependencies();
   const [code, setCode] = useState('');

@@ -17,14 +17,19 @@ export function EmailForm({ initialEmail, onSent }: EmailFormProps) {
   const requestCode = useRequestCode(onSent);
   const form = useForm({
     initialValues: { email: initialEmail },
-    validate: { email: (email) => (emailSchema.safeParse(email).success ? null : t('invalidEmail')) },
+    validate: {
+      email: (email) => (emailSchema.safeParse(email).success ? null : t('invalidEmail')),
+    },
   });
   const { error, variables: requestedEmail } = requestCode;
   // After these errors an earlier request may have delivered a code that is still valid.
   const mayHaveCode = ['rate_limited', 'timeout'].includes(getErrorCode(error));
 
   return (
-    <form noValidate onSubmit={form.onSubmit(({ email }) => requestCode.mutate(emailSchema.parse(email)))}>
+    <form
+      noValidate
+      onSubmit={form.onSubmit(({ email }) => requestCode.mutate(emailSchema.parse(email)))}
+    >
       <Stack>
         <div>
           <Title order={1}>{t('title')}</Title>

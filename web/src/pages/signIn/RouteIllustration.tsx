@@ -16,7 +16,9 @@ export function RouteIllustration() {
     <svg viewBox="0 0 448 276" aria-hidden>
       <g fill={colors.surface} opacity={0.07}>
         {BLOCK_ROWS.flatMap((y) =>
-          BLOCK_COLUMNS.map((x) => <rect key={`${x} ${y}`} x={x} y={y} width={80} height={60} rx={12} />),
+          BLOCK_COLUMNS.map((x) => (
+            <rect key={`${x} ${y}`} x={x} y={y} width={80} height={60} rx={12} />
+          )),
         )}
       </g>
       <g fill="none" stroke={colors.surface} strokeWidth={4} strokeLinecap="round">

@@ -20,7 +20,10 @@ export function SignInAlert({ error }: { error: Error | null }) {
 
   const tone = isOnline ? 'error' : 'warning';
   return (
-    <Alert color={tone} icon={<Icon path={isOnline ? mdiAlertCircleOutline : mdiCloudOffOutline} />}>
+    <Alert
+      color={tone}
+      icon={<Icon path={isOnline ? mdiAlertCircleOutline : mdiCloudOffOutline} />}
+    >
       {isOnline ? getErrorMessage(error) : t('offline')}
     </Alert>
   );

@@ -19,12 +19,20 @@ function listValues(question: Question | undefined): (boolean | string)[] {
   return question ? uniq(getConditionValues(question)).filter((value) => value !== '') : [];
 }
 
-export function ConditionFields({ condition, earlierQuestions, error, onChange }: ConditionFieldsProps) {
+export function ConditionFields({
+  condition,
+  earlierQuestions,
+  error,
+  onChange,
+}: ConditionFieldsProps) {
   const { t } = useTranslation('templates');
   const getAnswerLabel = useAnswerLabel();
-  const findQuestion = (id?: string | null) => earlierQuestions.find((question) => question.id === id);
+  const findQuestion = (id?: string | null) =>
+    earlierQuestions.find((question) => question.id === id);
   const sourceOptions = earlierQuestions.flatMap((question, index) =>
-    listValues(question).length > 0 ? [{ value: question.id, label: `${index + 1}. ${question.label}` }] : [],
+    listValues(question).length > 0
+      ? [{ value: question.id, label: `${index + 1}. ${question.label}` }]
+      : [],
   );
   const values = listValues(findQuestion(condition?.question_id));
   const hasValidSource = values.length > 0;

@@ -15,15 +15,27 @@ interface PreviewQuestionProps {
   onAnswer: (questionId: string, answer: Answer) => void;
 }
 
-const PreviewQuestion = memo(function PreviewQuestion({ question, answer, onAnswer }: PreviewQuestionProps) {
+const PreviewQuestion = memo(function PreviewQuestion({
+  question,
+  answer,
+  onAnswer,
+}: PreviewQuestionProps) {
   const { t } = useTranslation('templates');
   return (
     <Paper withBorder p="md">
       <Text size="sm" fw={600} mb="sm">
         {question.label || t('question.untitled')}
-        {question.required && <Text span inherit c="error">{' *'}</Text>}
+        {question.required && (
+          <Text span inherit c="error">
+            {' *'}
+          </Text>
+        )}
       </Text>
-      <PreviewAnswerInput question={question} answer={answer} onChange={(value) => onAnswer(question.id, value)} />
+      <PreviewAnswerInput
+        question={question}
+        answer={answer}
+        onChange={(value) => onAnswer(question.id, value)}
+      />
     </Paper>
   );
 });
@@ -33,7 +45,8 @@ export function PhonePreview({ title, questions }: Pick<Template, 'title' | 'que
   const { t } = useTranslation('templates');
   const [answers, setAnswers] = useState<Answers>({});
   const setAnswer = useCallback(
-    (questionId: string, answer: Answer) => setAnswers((previous) => ({ ...previous, [questionId]: answer })),
+    (questionId: string, answer: Answer) =>
+      setAnswers((previous) => ({ ...previous, [questionId]: answer })),
     [],
   );
 
@@ -50,7 +63,12 @@ export function PhonePreview({ title, questions }: Pick<Template, 'title' | 'que
       </Text>
       <Stack gap="sm" p="md" className={classes.content} tabIndex={0}>
         {getVisibleQuestions(questions, answers).map((question) => (
-          <PreviewQuestion key={question.id} question={question} answer={answers[question.id]} onAnswer={setAnswer} />
+          <PreviewQuestion
+            key={question.id}
+            question={question}
+            answer={answers[question.id]}
+            onAnswer={setAnswer}
+          />
         ))}
         <Text size="xs" c="dimmed" ta="center" p="sm">
           {t(questions.length === 0 ? 'preview.empty' : 'preview.hint')}

@@ -30,7 +30,11 @@ export function PreviewAnswerInput({ question, answer, onChange }: PreviewAnswer
           aria-label={question.label || t('question.untitled')}
           placeholder={t(`type.${question.type}`)}
           value={text}
-          error={error && error !== 'required' && t(`preview.${error}`, { min: question.min, max: question.max })}
+          error={
+            error &&
+            error !== 'required' &&
+            t(`preview.${error}`, { min: question.min, max: question.max })
+          }
           onChange={(event) => onChange(event.currentTarget.value)}
         />
       );

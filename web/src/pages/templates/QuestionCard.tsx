@@ -23,7 +23,9 @@ export function QuestionCard({ isExpanded, onToggle, ...editProps }: QuestionCar
   const { question, index, questions, errors, onChange } = editProps;
   const { t } = useTranslation('templates');
   const getAnswerLabel = useAnswerLabel();
-  const error = Object.entries(errors).find(([path]) => path.startsWith(`questions.${index}.`))?.[1];
+  const error = Object.entries(errors).find(([path]) =>
+    path.startsWith(`questions.${index}.`),
+  )?.[1];
   const { condition } = question;
   const summary = [
     t(`type.${question.type}`),

@@ -14,7 +14,8 @@ export function TemplateEditorPage() {
   const { templateId } = useParams();
   const [{ copy: copiedId }] = useUrlParameters();
   const templatesQuery = useTemplates();
-  const findTemplate = (id?: string) => templatesQuery.data?.find((template) => template.template_id === id);
+  const findTemplate = (id?: string) =>
+    templatesQuery.data?.find((template) => template.template_id === id);
 
   if (!templatesQuery.data)
     return (

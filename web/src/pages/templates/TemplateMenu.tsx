@@ -1,4 +1,9 @@
-import { mdiArchiveArrowUpOutline, mdiArchiveOutline, mdiContentCopy, mdiPencilOutline } from '@mdi/js';
+import {
+  mdiArchiveArrowUpOutline,
+  mdiArchiveOutline,
+  mdiContentCopy,
+  mdiPencilOutline,
+} from '@mdi/js';
 import { archiveTemplateContract } from '@shelfroute/core/callables/templates';
 import type { Template } from '@shelfroute/core/records/template';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +19,8 @@ export function TemplateMenu({ template }: { template: Template }) {
   const navigate = useNavigate();
   const confirm = useConfirm();
   const archive = useCallable(archiveTemplateContract, {
-    successMessage: (_, request) => t(request.is_archived ? 'archive.done' : 'restore.done', { title }),
+    successMessage: (_, request) =>
+      t(request.is_archived ? 'archive.done' : 'restore.done', { title }),
   });
 
   function requestArchival() {
@@ -31,15 +37,28 @@ export function TemplateMenu({ template }: { template: Template }) {
     <RowMenu
       label={t('actionsFor', { title })}
       actions={[
-        { label: t('common:action.edit'), icon: mdiPencilOutline, onClick: () => void navigate(`/templates/${template_id}`) },
-        { label: t('duplicate'), icon: mdiContentCopy, onClick: () => void navigate(`/templates/new?copy=${template_id}`) },
+        {
+          label: t('common:action.edit'),
+          icon: mdiPencilOutline,
+          onClick: () => void navigate(`/templates/${template_id}`),
+        },
+        {
+          label: t('duplicate'),
+          icon: mdiContentCopy,
+          onClick: () => void navigate(`/templates/new?copy=${template_id}`),
+        },
         is_archived
           ? {
               label: t('restore.action'),
               icon: mdiArchiveArrowUpOutline,
               onClick: () => archive.mutate({ template_id, is_archived: false }),
             }
-          : { label: t('archive.action'), icon: mdiArchiveOutline, isDestructive: true, onClick: requestArchival },
+          : {
+              label: t('archive.action'),
+              icon: mdiArchiveOutline,
+              isDestructive: true,
+              onClick: requestArchival,
+            },
       ]}
     />
   );

@@ -27,7 +27,8 @@ export function TemplatesPage() {
   const terms = getSearchTerms(search);
   const listTemplates = (archived: boolean) =>
     templatesQuery.data?.filter(
-      ({ title, is_archived }) => is_archived === archived && matchesSearchTerms(toSearchText(title), terms),
+      ({ title, is_archived }) =>
+        is_archived === archived && matchesSearchTerms(toSearchText(title), terms),
     ) ?? [];
 
   const createButton = (
@@ -48,7 +49,11 @@ export function TemplatesPage() {
           ]}
           onChange={(value) => setParameters({ status: value })}
         />
-        <SearchInput label={t('search')} value={search} onChange={(text) => setParameters({ search: text })} />
+        <SearchInput
+          label={t('search')}
+          value={search}
+          onChange={(text) => setParameters({ search: text })}
+        />
       </Group>
       <QueryBoundary query={templatesQuery}>
         {(templates) => (

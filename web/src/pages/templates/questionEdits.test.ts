@@ -43,7 +43,9 @@ test('moves a question to the given index', () => {
 });
 
 test('clears conditions on a removed question', () => {
-  expect(removeQuestion([CHOICE, DEPENDENT], 'choice')).toEqual([buildQuestion({ id: 'dependent' })]);
+  expect(removeQuestion([CHOICE, DEPENDENT], 'choice')).toEqual([
+    buildQuestion({ id: 'dependent' }),
+  ]);
 });
 
 test('updates a condition when its option is renamed', () => {

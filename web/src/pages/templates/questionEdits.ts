@@ -18,7 +18,11 @@ export function duplicateQuestion(questions: Question[], index: number): Questio
   );
 }
 
-export function moveQuestion(questions: Question[], fromIndex: number, toIndex: number): Question[] {
+export function moveQuestion(
+  questions: Question[],
+  fromIndex: number,
+  toIndex: number,
+): Question[] {
   const moved = questions.slice(fromIndex, fromIndex + 1);
   return questions.toSpliced(fromIndex, 1).toSpliced(toIndex, 0, ...moved);
 }
@@ -28,7 +32,9 @@ export function removeQuestion(questions: Question[], questionId: string): Quest
   return questions
     .filter(({ id }) => id !== questionId)
     .map((question) =>
-      question.condition?.question_id === questionId ? { ...question, condition: undefined } : question,
+      question.condition?.question_id === questionId
+        ? { ...question, condition: undefined }
+        : question,
     );
 }
 
@@ -57,6 +63,8 @@ export function trimQuestions(questions: Question[]): Question[] {
     ...question,
     options: options?.map((option) => option.trim()),
     condition:
-      typeof condition?.value === 'string' ? { ...condition, value: condition.value.trim() } : condition,
+      typeof condition?.value === 'string'
+        ? { ...condition, value: condition.value.trim() }
+        : condition,
   }));
 }

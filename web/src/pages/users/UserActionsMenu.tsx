@@ -1,4 +1,9 @@
-import { mdiAccountCheckOutline, mdiAccountOffOutline, mdiEmailFastOutline, mdiPencilOutline } from '@mdi/js';
+import {
+  mdiAccountCheckOutline,
+  mdiAccountOffOutline,
+  mdiEmailFastOutline,
+  mdiPencilOutline,
+} from '@mdi/js';
 import { resendInvitationContract, updateUserContract } from '@shelfroute/core/callables/users';
 import type { User } from '@shelfroute/core/records/user';
 import { useTranslation } from 'react-i18next';
@@ -34,11 +39,28 @@ export function UserActionsMenu({ user }: { user: User }) {
     <RowMenu
       label={t('actionsFor', { name })}
       actions={[
-        { label: t('common:action.edit'), icon: mdiPencilOutline, onClick: () => setParameters({ user: user.id }) },
-        user.active && { label: t('invite.resend'), icon: mdiEmailFastOutline, onClick: () => resend.mutate({ user_id: user.id }) },
+        {
+          label: t('common:action.edit'),
+          icon: mdiPencilOutline,
+          onClick: () => setParameters({ user: user.id }),
+        },
+        user.active && {
+          label: t('invite.resend'),
+          icon: mdiEmailFastOutline,
+          onClick: () => resend.mutate({ user_id: user.id }),
+        },
         user.active
-          ? { label: t('deactivate.action'), icon: mdiAccountOffOutline, isDestructive: true, onClick: requestDeactivation }
-          : { label: t('activate.action'), icon: mdiAccountCheckOutline, onClick: () => update.mutate({ ...user, active: true }) },
+          ? {
+              label: t('deactivate.action'),
+              icon: mdiAccountOffOutline,
+              isDestructive: true,
+              onClick: requestDeactivation,
+            }
+          : {
+              label: t('activate.action'),
+              icon: mdiAccountCheckOutline,
+              onClick: () => update.mutate({ ...user, active: true }),
+            },
       ]}
     />
   );

@@ -35,7 +35,10 @@ export function UserForm({ user, onClose }: UserFormProps) {
   });
   const { role, region } = form.values;
 
-  const update = useCallable(updateUserContract, { successMessage: t('saved'), onSuccess: onClose });
+  const update = useCallable(updateUserContract, {
+    successMessage: t('saved'),
+    onSuccess: onClose,
+  });
   const invite = useCallable(inviteUserContract, {
     onSuccess: ({ is_email_sent }, { email }) => {
       notifySuccess(t(is_email_sent ? 'invite.sent' : 'invite.added', { email }));
@@ -56,11 +59,18 @@ export function UserForm({ user, onClose }: UserFormProps) {
       isDirty={form.isDirty()}
       isPending={update.isPending || invite.isPending}
       onSubmit={form.onSubmit((values) =>
-        user ? update.mutate({ ...values, id: user.id, active: user.active }) : invite.mutate(values),
+        user
+          ? update.mutate({ ...values, id: user.id, active: user.active })
+          : invite.mutate(values),
       )}
       onClose={onClose}
     >
-      <TextInput label={t('field.full_name')} required data-autofocus {...form.getInputProps('full_name')} />
+      <TextInput
+        label={t('field.full_name')}
+        required
+        data-autofocus
+        {...form.getInputProps('full_name')}
+      />
       <TextInput
         label={t('field.email')}
         type="email"
@@ -72,7 +82,12 @@ export function UserForm({ user, onClose }: UserFormProps) {
       <Radio.Group label={t('field.role')} value={role} onChange={changeRole}>
         <Stack gap="sm" mt={4}>
           {ROLES.map((value) => (
-            <Radio key={value} value={value} label={t(`domain:role.${value}`)} description={t(`roleHint.${value}`)} />
+            <Radio
+              key={value}
+              value={value}
+              label={t(`domain:role.${value}`)}
+              description={t(`roleHint.${value}`)}
+            />
           ))}
         </Stack>
       </Radio.Group>
