@@ -4,6 +4,7 @@ import { getProjectPath } from '@shelfroute/dev/stack/paths';
 
 import { firestore } from '../support/backend';
 import { signIn } from '../support/signIn';
+import type { NetworkState } from './networkStates';
 
 /** Time for transitions, charts and maps to be drawn after a change of size or language. */
 const RENDER_DELAY_MS = 400;
@@ -11,13 +12,12 @@ const SKELETON_SELECTOR = '[role="progressbar"][aria-label="Loading"], .mantine-
 
 export interface AppProfile {
   directoryName: string;
-  wideViewport: ViewportSize;
-  narrowViewport: ViewportSize;
+  /** The page keeps the last size after a capture. */
+  viewports: ViewportSize[];
   listAccessibilityFaults(page: Page): Promise<string[]>;
-  setOffline(page: Page, isOffline: boolean): Promise<void>;
 }
 
-/** Saves what a page shows at both sizes and in both languages, and leaves the page in English. */
+/** Saves what a page shows at each size and in both languages, and leaves the page in English. */
 export class ScreenCapturer {
   private userId: string | null = null;
 
@@ -32,33 +32,30 @@ export class ScreenCapturer {
     await signIn(this.page, user);
   }
 
+  /** Captures the page once its skeletons have disappeared. */
   async capture(name: string): Promise<void> {
+    await this.page.waitForTimeout(RENDER_DELAY_MS);
     await expect(this.page.locator(SKELETON_SELECTOR).filter({ visible: true })).toHaveCount(0);
-    await this.captureLoading(name);
-  }
-
-  /** Does not wait for skeletons to disappear. */
-  async captureLoading(name: string): Promise<void> {
     await this.captureInBothLocales((locale) => this.captureLocale(name, locale));
   }
 
-  /** Reconnects between the languages, because the language arrives from the server. */
-  async captureOffline(name: string): Promise<void> {
+  /** Leaves `state` between the languages, because the language arrives from the server. */
+  async captureState(name: string, state: NetworkState): Promise<void> {
     await this.captureInBothLocales(async (locale) => {
-      await this.app.setOffline(this.page, true);
+      await state.enter(this.page);
       await this.captureLocale(name, locale);
-      await this.app.setOffline(this.page, false);
+      await state.leave(this.page);
     });
   }
 
   /** Captures the page in the language that it already has, which is `locale`. */
   async captureLocale(name: string, locale: Locale): Promise<void> {
-    const { directoryName, wideViewport, narrowViewport } = this.app;
-    for (const viewport of [narrowViewport, wideViewport]) {
+    for (const viewport of this.app.viewports) {
       await this.page.setViewportSize(viewport);
       await this.page.waitForTimeout(RENDER_DELAY_MS);
-      const path = `screenshots/${directoryName}/${name}.${locale}.${viewport.width}.png`;
-      await this.page.screenshot({ path: getProjectPath(path) });
+      const fileName = `${name}.${locale}.${viewport.width}x${viewport.height}.png`;
+      const path = getProjectPath(`screenshots/${this.app.directoryName}/${fileName}`);
+      await this.page.screenshot({ path, fullPage: true });
     }
     if (locale === 'en') {
       const faults = await this.app.listAccessibilityFaults(this.page);

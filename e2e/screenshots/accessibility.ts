@@ -2,6 +2,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 const NATIVE_CONTROLS = 'button, input, textarea, a[href]';
+/** A screen reader does not reach the descendants of these elements. */
+const DECORATIONS = '[aria-hidden="true"], [role="img"]';
 
 /** Returns one line for each element with a serious or critical axe violation. */
 export async function listAxeViolations(page: Page): Promise<string[]> {
@@ -19,14 +21,15 @@ export function listUnlabelledControls(page: Page): Promise<string[]> {
   // React Native for Web gives every enabled pressable a tabindex of 0.
   const controls = page.locator(`[tabindex="0"], ${NATIVE_CONTROLS}`).filter({ visible: true });
   return controls.evaluateAll(
-    (elements, nativeControls) =>
+    (elements, { nativeControls, decorations }) =>
       elements
+        .filter((element) => !element.parentElement?.closest(decorations))
         .filter((element) => {
           const hasRole = element.matches(`[role], ${nativeControls}`);
           const hasName = Boolean(element.ariaLabel ?? element.textContent);
           return !hasRole || !hasName;
         })
         .map((element) => element.outerHTML),
-    NATIVE_CONTROLS,
+    { nativeControls: NATIVE_CONTROLS, decorations: DECORATIONS },
   );
 }

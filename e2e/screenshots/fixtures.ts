@@ -1,24 +1,27 @@
 import type { Page } from '@playwright/test';
 
-import { PreviewDevice } from '../pages/phone/PreviewDevice';
 import { test as base } from '../support/fixtures';
 import { listAxeViolations, listUnlabelledControls } from './accessibility';
 import { type AppProfile, ScreenCapturer } from './ScreenCapturer';
 
 const PHONE: AppProfile = {
   directoryName: 'phone',
-  wideViewport: { width: 390, height: 844 },
-  narrowViewport: { width: 320, height: 640 },
+  viewports: [
+    { width: 320, height: 640 },
+    // Shows the content that a phone reaches by scrolling.
+    { width: 320, height: 1400 },
+    { width: 390, height: 844 },
+  ],
   listAccessibilityFaults: listUnlabelledControls,
-  setOffline: (page, isOffline) => new PreviewDevice(page).setOffline(isOffline),
 };
 
 const PANEL: AppProfile = {
   directoryName: 'panel',
-  wideViewport: { width: 1440, height: 900 },
-  narrowViewport: { width: 1024, height: 768 },
+  viewports: [
+    { width: 1024, height: 768 },
+    { width: 1440, height: 900 },
+  ],
   listAccessibilityFaults: listAxeViolations,
-  setOffline: (page, isOffline) => page.context().setOffline(isOffline),
 };
 
 export const test = base.extend<{ phoneScreens: ScreenCapturer; panelScreens: ScreenCapturer }>({

@@ -10,8 +10,7 @@ test('panel integration, reports, users and settings', async ({ panel, panelScre
   await screens.signIn(ADMIN_LOGIN);
 
   await test.step('integration', async () => {
-    const integration = new IntegrationPage(panel);
-    await integration.open();
+    await new IntegrationPage(panel).open();
     await screens.capture('integration');
     await clickControl(panel, 'Upload files');
     await screens.capture('integration-upload');
@@ -20,8 +19,9 @@ test('panel integration, reports, users and settings', async ({ panel, panelScre
     await screens.capture('integration-1c');
     await clickControl(panel, /^CRM/, 'radio');
     await screens.capture('integration-crm');
-    await integration.getRuns('products.xlsx').scrollIntoViewIfNeeded();
-    await screens.capture('integration-runs');
+    await clickControl(panel, '2 errors');
+    await screens.capture('integration-run-errors');
+    await clickControl(panel, 'Close');
   });
 
   await test.step('reports', async () => {

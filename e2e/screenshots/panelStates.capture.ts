@@ -3,7 +3,13 @@ import { REGIONAL_MANAGER_LOGIN } from '@shelfroute/dev/testLogins';
 import { PanelShell } from '../pages/panel/PanelShell';
 import { test } from './fixtures';
 import { addLongContent } from './longContent';
-import { FAILED_QUERY_ERROR, failQueries, stallQueries } from './queryFaults';
+import {
+  FAILED_REQUEST_ERROR,
+  LISTENERS_STALLED,
+  PANEL_OFFLINE,
+  QUERIES_FAILING,
+  QUERIES_STALLED,
+} from './networkStates';
 
 const LIST_SECTIONS = ['Tasks', 'Visits', 'Catalogue', 'Templates', 'Reports', 'Integration'];
 
@@ -14,18 +20,16 @@ test('panel of a regional manager', async ({ panel, panelScreens: screens, expec
   await screens.capture('regional-dashboard');
   await shell.openSection('Users');
   await screens.capture('regional-users');
-  await screens.captureOffline('regional-users-offline');
+  await screens.captureState('regional-users-offline', PANEL_OFFLINE);
   await panel.goto('/settings');
   await panel.getByText('Only administrators').waitFor();
   await screens.capture('no-access');
 
-  expectedErrors.push(FAILED_QUERY_ERROR);
-  await failQueries(panel);
+  expectedErrors.push(FAILED_REQUEST_ERROR);
   await shell.openSection('Reports');
-  await screens.capture('reports-error');
-  await stallQueries(panel);
-  await shell.openSection('Dashboard');
-  await screens.captureLoading('dashboard-loading');
+  await screens.captureState('reports-loading', QUERIES_STALLED);
+  await screens.captureState('reports-error', QUERIES_FAILING);
+  await screens.captureState('shell-loading', LISTENERS_STALLED);
 });
 
 test('panel empty states and long content', async ({

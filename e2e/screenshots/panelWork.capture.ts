@@ -18,7 +18,7 @@ test('panel dashboard, tasks and visits', async ({ panel, panelScreens: screens 
     const tasks = new TasksPage(panel);
     await tasks.open();
     await screens.capture('tasks');
-    await tasks.getRows('Corner Market').first().click();
+    await tasks.getRows('Anna Weber').first().click();
     await screens.capture('task');
     await clickControl(panel, 'Close');
     await clickControl(panel, 'New task');

@@ -8,7 +8,12 @@ import { VisitPage } from '../pages/phone/VisitPage';
 import { saveRecords } from '../support/backend';
 import { clickControl, test } from './fixtures';
 import { addLongContent, LONG_NAME } from './longContent';
-import { FAILED_QUERY_ERROR, failQueries, stallQueries } from './queryFaults';
+import {
+  FAILED_REQUEST_ERROR,
+  LISTENERS_FAILING,
+  LISTENERS_STALLED,
+  PHONE_OFFLINE,
+} from './networkStates';
 
 test('phone review mode', async ({ phone, phoneScreens: screens, expectedErrors }) => {
   const review = new ReviewPage(phone);
@@ -20,15 +25,11 @@ test('phone review mode', async ({ phone, phoneScreens: screens, expectedErrors 
   await clickControl(phone, 'Back');
   await review.openStatistics();
   await screens.capture('statistics');
-  await screens.captureOffline('statistics-offline');
+  await screens.captureState('statistics-offline', PHONE_OFFLINE);
 
-  expectedErrors.push(FAILED_QUERY_ERROR);
-  await failQueries(phone);
-  await clickControl(phone, '30 days', 'radio');
-  await screens.capture('statistics-error');
-  await stallQueries(phone);
-  await clickControl(phone, 'Today', 'radio');
-  await screens.captureLoading('statistics-loading');
+  expectedErrors.push(FAILED_REQUEST_ERROR);
+  await screens.captureState('review-visits-loading', LISTENERS_STALLED);
+  await screens.captureState('review-visits-error', LISTENERS_FAILING);
 });
 
 test('phone empty states and long content', async ({

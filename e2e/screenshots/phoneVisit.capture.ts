@@ -7,6 +7,7 @@ import { QuestionnairePage } from '../pages/phone/QuestionnairePage';
 import { TodayPage } from '../pages/phone/TodayPage';
 import { VisitPage } from '../pages/phone/VisitPage';
 import { clickControl, test } from './fixtures';
+import { PHONE_OFFLINE } from './networkStates';
 
 const APPLE_JUICE_BARCODE = '4601234567890';
 const UNKNOWN_BARCODE = '4006381333931';
@@ -80,7 +81,7 @@ test('phone visit', async ({ phone, phoneScreens: screens }) => {
     await screens.capture('scanner-no-match');
     await clickControl(phone, 'Close');
     await visit.closeStep();
-    await screens.captureOffline('visit-offline');
+    await screens.captureState('visit-offline', PHONE_OFFLINE);
   });
 
   await test.step('order', async () => {
@@ -102,6 +103,6 @@ test('phone visit', async ({ phone, phoneScreens: screens }) => {
     await visit.finish();
     await clickControl(phone, /^Sync/, 'tab');
     await screens.capture('sync-error');
-    await screens.captureOffline('sync-offline');
+    await screens.captureState('sync-offline', PHONE_OFFLINE);
   });
 });

@@ -1,0 +1,66 @@
+import type { Page, Route } from '@playwright/test';
+
+import { PreviewDevice } from '../pages/phone/PreviewDevice';
+
+export interface NetworkState {
+  enter(page: Page): Promise<void>;
+  leave(page: Page): Promise<void>;
+}
+
+const QUERY_URL = /documents:run(Aggregation)?Query/;
+const LISTENER_URL = /Firestore\/Listen\/channel/;
+const SKELETON_NAME = /^(Loading|Загрузка)/;
+const RETRY_BUTTON_NAME = /^(Retry|Повторить)$/;
+
+/** What Chromium logs for each request that a failing state aborts. */
+export const FAILED_REQUEST_ERROR = /ERR_FAILED .*(documents:run|Listen\/channel)/;
+
+/** Restarts the app with the requests to `url` intercepted, and again without. */
+function defineInterceptedState(
+  url: RegExp,
+  handleRoute: (route: Route) => unknown,
+  waitForState: (page: Page) => Promise<void>,
+): NetworkState {
+  return {
+    async enter(page) {
+      await page.route(url, handleRoute);
+      await page.reload();
+      await waitForState(page);
+    },
+    async leave(page) {
+      await page.unroute(url);
+      await page.reload();
+    },
+  };
+}
+
+function defineStalledState(url: RegExp): NetworkState {
+  return defineInterceptedState(
+    url,
+    () => {},
+    (page) => page.getByRole('progressbar', { name: SKELETON_NAME }).first().waitFor(),
+  );
+}
+
+function defineFailingState(url: RegExp): NetworkState {
+  return defineInterceptedState(
+    url,
+    (route) => route.abort(),
+    (page) => page.getByRole('button', { name: RETRY_BUTTON_NAME }).first().waitFor(),
+  );
+}
+
+export const QUERIES_STALLED = defineStalledState(QUERY_URL);
+export const QUERIES_FAILING = defineFailingState(QUERY_URL);
+export const LISTENERS_STALLED = defineStalledState(LISTENER_URL);
+export const LISTENERS_FAILING = defineFailingState(LISTENER_URL);
+
+export const PHONE_OFFLINE: NetworkState = {
+  enter: (page) => new PreviewDevice(page).setOffline(true),
+  leave: (page) => new PreviewDevice(page).setOffline(false),
+};
+
+export const PANEL_OFFLINE: NetworkState = {
+  enter: (page) => page.context().setOffline(true),
+  leave: (page) => page.context().setOffline(false),
+};
