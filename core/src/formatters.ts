@@ -38,7 +38,9 @@ export function createFormatters(locale: Locale, timeZone: string) {
       dateFormats.get(key) ??
       new Intl.DateTimeFormat(languageTag, { ...DATE_STYLES[style], timeZone: zone });
     dateFormats.set(key, format);
-    return format.format(instant);
+    const text = format.format(instant);
+    // The long style is used as a heading, and Russian weekdays are in lower case.
+    return style === 'long' ? text.charAt(0).toUpperCase() + text.slice(1) : text;
   }
 
   const formatDate = (instant: number, style: DateStyle = 'short') =>

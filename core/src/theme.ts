@@ -17,6 +17,8 @@ export const colors = {
   background: '#F4F6F9',
   surface: '#FFFFFF',
   border: '#E1E6ED',
+  /** The outline of an unselected radio button, checkbox or empty tile. */
+  outline: '#8894A3',
   /** The "not done" series in charts. */
   chartNotDone: '#E8A7A7',
 } as const;

@@ -91,7 +91,7 @@ test('panel outlets, catalogue and templates', async ({ panel, panelScreens: scr
     await template.waitFor();
     await screens.capture('templates');
     await template.click();
-    await panel.getByText('Phone preview').waitFor();
+    await panel.getByLabel('Phone preview').waitFor();
     await screens.capture('template-editor');
   });
 });

@@ -10,8 +10,6 @@ export const colors = {
   /** Text and icons on primary, navy and camera backgrounds. */
   inverse: '#FFFFFF',
   inverseMuted: '#C9D6E5',
-  /** The outline of an unselected radio button, checkbox or empty tile. */
-  outline: '#8894A3',
   backdrop: 'rgba(22, 32, 44, 0.5)',
   camera: '#000000',
   cameraOverlay: 'rgba(0, 0, 0, 0.55)',

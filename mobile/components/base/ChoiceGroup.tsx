@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -21,7 +21,7 @@ export function toggleValue<Value>(values: readonly Value[], value: Value): Valu
 interface Props<Value> {
   /** The accessibility label of the group. */
   label: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; icon?: IconName }[];
   selectedValues: readonly Value[];
   isMultiple?: boolean;
   onPress: (value: Value) => void;
@@ -67,6 +67,11 @@ export function ChoiceGroup<Value extends string | boolean>({
             <Text variant="bodyStrong" color={isSelected ? 'primary' : 'text'} style={styles.label}>
               {option.label}
             </Text>
+            {option.icon && (
+              <View style={styles.icon}>
+                <Icon name={option.icon} color={isSelected ? 'primary' : 'muted'} />
+              </View>
+            )}
           </Touchable>
         );
       })}
@@ -92,4 +97,5 @@ const styles = StyleSheet.create({
   inlineOption: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xs },
   selected: { backgroundColor: colors.primaryTint, borderColor: colors.primary },
   label: { flexShrink: 1 },
+  icon: { marginLeft: 'auto' },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../components/base/Card';
 import { DetailRow } from '../../components/base/DetailRow';
+import { Text } from '../../components/base/Text';
 import { MediaThumbnails } from '../../components/media/MediaThumbnails';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useFacadePhoto } from '../../hooks/useOutlets';
@@ -22,7 +23,11 @@ export function OutletFacts({ outlet }: { outlet: Outlet }) {
       />
       {contact_name ? <DetailRow label={t('facts.contact')} value={contact_name} /> : null}
       {external_code ? <DetailRow label={t('facts.code')} value={external_code} /> : null}
-      {notes ? <DetailRow label={t('facts.notes')} value={notes} /> : null}
+      {notes ? (
+        <DetailRow label={t('facts.notes')}>
+          <Text>{notes}</Text>
+        </DetailRow>
+      ) : null}
       {facadePhoto && (
         <DetailRow label={t('media:facade.title')}>
           <MediaThumbnails items={[facadePhoto]} />

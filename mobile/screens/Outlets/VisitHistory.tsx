@@ -28,7 +28,7 @@ function HistoryRow({ visit }: { visit: LocalVisit }) {
   return (
     <ListRow
       title={formatDateTime(visit.started_at)}
-      subtitle={visit.outcome === 'completed' ? steps.join(' · ') : t('review:report.notPossible')}
+      subtitle={visit.outcome === 'completed' ? steps.join(', ') : t('review:report.notPossible')}
       trailing={<StatusLabel status={visit.review?.status ?? 'submitted'} />}
       onPress={() => navigation.navigate('PastVisit', { visitId: visit.id })}
     />

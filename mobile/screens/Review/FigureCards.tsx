@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    gap: spacing.xs,
     marginBottom: spacing.xs,
   },
   valueColumn: { alignItems: 'flex-start', gap: spacing.xs },

@@ -10,6 +10,7 @@ import { Header } from '../../components/base/Header';
 import { RecordScreen } from '../../components/base/RecordScreen';
 import { Screen } from '../../components/base/Screen';
 import { Text } from '../../components/base/Text';
+import { STEP_ICONS } from '../../constants/stepIcons';
 import { useOutlet } from '../../hooks/useOutlets';
 import { useTemplates } from '../../hooks/useTasks';
 import type { ScreenProps } from '../../navigation/routes';
@@ -68,6 +69,7 @@ export function StartUnplannedVisitScreen({
               options={offeredSteps.map((step) => ({
                 value: step,
                 label: t(`domain:step.${step}`),
+                icon: STEP_ICONS[step],
               }))}
               selectedValues={steps}
               onPress={(step) => setSelectedSteps(toggleValue(steps, step))}

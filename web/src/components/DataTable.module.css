@@ -19,6 +19,11 @@
     }
   }
 
+  /* Keeps a number apart from the text in the next column. */
+  [data-align='right'] + [data-align='left'] {
+    padding-left: var(--mantine-spacing-lg);
+  }
+
   th {
     height: 44px;
     color: var(--mantine-color-dimmed);

@@ -103,7 +103,12 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
           </Table.Td>
         )}
         {columns.map(({ key, align, render }) => (
-          <Table.Td key={key} ta={align} className={align === 'right' ? 'tabular' : undefined}>
+          <Table.Td
+            key={key}
+            ta={align}
+            data-align={align}
+            className={align === 'right' ? 'tabular' : undefined}
+          >
             {render(row)}
           </Table.Td>
         ))}

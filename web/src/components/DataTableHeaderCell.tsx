@@ -21,7 +21,7 @@ export function DataTableHeaderCell<Row>({
 }: DataTableHeaderCellProps<Row>) {
   const direction = sort?.key === key ? sort.direction : undefined;
   return (
-    <Table.Th w={width} ta={align} aria-sort={direction && ARIA_SORT[direction]}>
+    <Table.Th w={width} ta={align} data-align={align} aria-sort={direction && ARIA_SORT[direction]}>
       {getSortValue && onSortChange ? (
         <UnstyledButton
           className={classes.sortButton}

@@ -1,6 +1,8 @@
 import { Button, Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 
+import classes from './FormActions.module.css';
+
 interface FormActionsProps {
   submitLabel: string;
   isPending: boolean;
@@ -10,7 +12,7 @@ interface FormActionsProps {
 export function FormActions({ submitLabel, isPending, onCancel }: FormActionsProps) {
   const { t } = useTranslation();
   return (
-    <Group justify="flex-end" gap="sm" mt="xs">
+    <Group justify="flex-end" gap="sm" className={classes.root}>
       <Button variant="default" onClick={onCancel} disabled={isPending}>
         {t('action.cancel')}
       </Button>

@@ -7,3 +7,10 @@ body {
 .tabular {
   font-variant-numeric: tabular-nums;
 }
+
+.mantine-Checkbox-input,
+.mantine-Radio-radio {
+  &:enabled:not(:checked, [data-indeterminate], [data-error]) {
+    border-color: var(--color-outline);
+  }
+}

@@ -112,6 +112,7 @@ export const resolveCssVariables: CSSVariablesResolver = () => ({
     '--color-background': colors.background,
     '--color-surface': colors.surface,
     '--color-border': colors.border,
+    '--color-outline': colors.outline,
   },
   light: {},
   dark: {},

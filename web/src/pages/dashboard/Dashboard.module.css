@@ -4,6 +4,11 @@
   color: inherit;
   text-decoration: none;
 
+  /* Three cards and two, instead of four and one. */
+  @media (max-width: 1279px) {
+    flex-basis: 30%;
+  }
+
   &:hover {
     border-color: var(--mantine-color-primary-filled);
   }

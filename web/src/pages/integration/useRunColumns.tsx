@@ -62,7 +62,7 @@ export function useRunColumns(
     {
       key: 'records',
       header: t('runs.records'),
-      width: '19%',
+      width: '17%',
       render: (run) => (
         <TwoLineText primary={formatNumber(run.records)} secondary={describeChanges(run)} />
       ),
@@ -79,7 +79,7 @@ export function useRunColumns(
     {
       key: 'details',
       header: t('runs.details'),
-      width: 140,
+      width: 128,
       align: 'right',
       render: (run) => (
         <Group justify="flex-end" wrap="nowrap" gap="xs">

@@ -53,14 +53,14 @@ export function MergeDialog({ outlet, other, onOtherChange, onClose, onMerged }:
       />
       {other && (
         <>
+          <Alert color="warning" role="status">
+            {t('merge.consequence', names)}
+          </Alert>
           <OutletComparison
             outlets={[outlet, other]}
             survivorId={survivor?.id}
             onSurvivorChange={(id) => setIsKeepingOutlet(id === outlet.id)}
           />
-          <Alert color="warning" role="status">
-            {t('merge.consequence', names)}
-          </Alert>
         </>
       )}
     </FormModal>

@@ -23,15 +23,27 @@ export function OutletFilters({ category, counts }: OutletFiltersProps) {
 
   return (
     <>
-      <FilterChips
-        label={t('field.status')}
-        value={category}
-        options={OUTLET_CATEGORIES.map((value) => {
-          const count = counts[value];
-          return { value, label: t(`category.${value}`), count: count && formatNumber(count) };
-        })}
-        onChange={(status) => setParameters({ status })}
-      />
+      <Group gap="sm">
+        <FilterChips
+          label={t('field.status')}
+          value={category}
+          options={OUTLET_CATEGORIES.map((value) => {
+            const count = counts[value];
+            return { value, label: t(`category.${value}`), count: count && formatNumber(count) };
+          })}
+          onChange={(status) => setParameters({ status })}
+        />
+        <SegmentedControl
+          ml="auto"
+          aria-label={t('view.label')}
+          value={view === 'map' ? 'map' : 'table'}
+          data={[
+            { value: 'table', label: t('view.table') },
+            { value: 'map', label: t('view.map') },
+          ]}
+          onChange={(value) => setParameters({ view: value })}
+        />
+      </Group>
       <Group gap="sm">
         <SearchInput
           label={t('search')}
@@ -48,16 +60,6 @@ export function OutletFilters({ category, counts }: OutletFiltersProps) {
           data={OUTLET_TYPES.map((value) => ({ value, label: t(`domain:outletType.${value}`) }))}
           value={type}
           onChange={(value) => setParameters({ type: value })}
-        />
-        <SegmentedControl
-          ml="auto"
-          aria-label={t('view.label')}
-          value={view === 'map' ? 'map' : 'table'}
-          data={[
-            { value: 'table', label: t('view.table') },
-            { value: 'map', label: t('view.map') },
-          ]}
-          onChange={(value) => setParameters({ view: value })}
         />
       </Group>
     </>

@@ -19,7 +19,7 @@ export function useVisitColumns() {
       key: 'date',
       header: t('column.date'),
       type: 'instant',
-      width: 140,
+      width: 132,
       getValue: ({ visit }) => visit.startedAt,
       render: ({ visit }) => (
         <Anchor component={Link} to={getVisitLink(visit)} size="sm" className="tabular">

@@ -2,7 +2,7 @@ import { Group, Tooltip } from '@mantine/core';
 import {
   mdiCameraOutline,
   mdiCartOutline,
-  mdiFormatListChecks,
+  mdiClipboardTextOutline,
   mdiPackageVariantClosed,
 } from '@mdi/js';
 import { TASK_STEPS, type TaskStep } from '@shelfroute/core/records/task';
@@ -11,7 +11,7 @@ import { Icon } from '../../components/Icon';
 import { useTaskText } from './useTaskText';
 
 const STEP_ICONS: Record<TaskStep, string> = {
-  questionnaire: mdiFormatListChecks,
+  questionnaire: mdiClipboardTextOutline,
   media: mdiCameraOutline,
   stock: mdiPackageVariantClosed,
   order: mdiCartOutline,

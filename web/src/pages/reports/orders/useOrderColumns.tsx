@@ -29,7 +29,7 @@ export function useOrderColumns() {
       key: 'number',
       header: t('orders.number'),
       type: 'number',
-      width: 72,
+      width: 64,
       getValue: ({ order }) => order.number,
       render: ({ order }) => order.number ?? '–',
     };
@@ -48,7 +48,7 @@ export function useOrderColumns() {
         key: 'status',
         header: t('orders.exportStatus'),
         type: 'text',
-        width: 156,
+        width: 148,
         getValue: getStatusText,
         render: (row) => (
           <ToneLabel tone={EXPORT_STATUS_TONES[getStatus(row)]}>{getStatusText(row)}</ToneLabel>
@@ -67,7 +67,7 @@ export function useOrderColumns() {
         key: 'total',
         header: t('orders.total', { currency }),
         type: 'money',
-        width: 130,
+        width: 116,
         getValue: ({ order }) => order.total_cents,
       },
       id,

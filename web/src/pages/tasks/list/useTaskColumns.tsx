@@ -16,7 +16,7 @@ export function useTaskColumns(): Column<Task>[] {
     {
       key: 'due',
       header: t('column.due'),
-      width: '17%',
+      width: '15%',
       getSortValue: (task) => task.due_from,
       render: (task) => (
         <TwoLineText
@@ -33,7 +33,7 @@ export function useTaskColumns(): Column<Task>[] {
     {
       key: 'worker',
       header: t('field.worker'),
-      width: '19%',
+      width: '17%',
       render: (task) => task.assignee_name,
     },
     {
