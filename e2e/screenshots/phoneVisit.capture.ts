@@ -32,6 +32,8 @@ test('phone visit', async ({ phone, phoneScreens: screens }) => {
     await device.setPermission('location', 'granted');
     await clickControl(phone, 'Start visit');
     await visit.finishButton.click();
+    await screens.capture('questionnaire-error');
+    await visit.closeStep();
     await screens.capture('visit-error');
   });
 

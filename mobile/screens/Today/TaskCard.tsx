@@ -31,6 +31,8 @@ export function TaskCard({ task, day, position }: Props) {
   const { formatTime, formatDate, formatDistance } = useFormatters();
   const formatDue = (instant: number) =>
     getDay(instant, timeZone) === day ? formatTime(instant) : formatDate(instant);
+  const fromText = formatDue(task.due_from);
+  const toText = formatDue(task.due_to);
   const distanceM = getOutletDistanceM(position, task);
   const location = [task.outlet_address, distanceM !== null && formatDistance(distanceM)]
     .filter(Boolean)
@@ -41,20 +43,18 @@ export function TaskCard({ task, day, position }: Props) {
 
   return (
     <Touchable
-      label={[task.outlet_name, status, formatDue(task.due_from), location, notice]
-        .filter(Boolean)
-        .join(', ')}
+      label={[task.outlet_name, status, fromText, location, notice].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
     >
       <Card style={styles.card}>
         <View style={styles.columns}>
           <View style={styles.times}>
             <Text variant="bodyStrong" isTabular>
-              {formatDue(task.due_from)}
+              {fromText}
             </Text>
             {task.origin === 'planned' && (
               <Text variant="caption" color="muted" isTabular>
-                {formatDue(task.due_to)}
+                {toText === fromText ? formatTime(task.due_to) : toText}
               </Text>
             )}
           </View>
