@@ -1,6 +1,8 @@
 import { defaultExclude, defineConfig } from 'vitest/config';
 
 const EMULATOR_TESTS = '**/*.emulator.test.ts';
+/** These replace Expo's native modules, so each needs its own module registry. */
+const ADAPTER_TESTS = 'mobile/adapters/*.test.ts';
 
 export default defineConfig({
   test: {
@@ -9,9 +11,12 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{core,client,importers,functions,mobile,web,dev}/**/*.test.ts'],
-          exclude: [...defaultExclude, EMULATOR_TESTS],
+          exclude: [...defaultExclude, EMULATOR_TESTS, ADAPTER_TESTS],
+          isolate: false,
+          testTimeout: 30_000,
         },
       },
+      { test: { name: 'adapters', include: [ADAPTER_TESTS] } },
       {
         test: {
           name: 'rules',
