@@ -29,6 +29,17 @@ async function fetchCatalogueDocument<Data>(
   return snapshot.data() as Data | undefined;
 }
 
+async function fetchPage(liteFirestore: Firestore, manifest: CatalogueManifest, index: number) {
+  const { org_id, generation } = manifest;
+  const pageId = getCataloguePageId(org_id, generation, index);
+  const page = await fetchCatalogueDocument<CataloguePage>(liteFirestore, pageId);
+  if (page) return page;
+  throw new AppError(
+    'not_found',
+    `catalogue generation ${generation} was replaced during the download`,
+  );
+}
+
 /**
  * Passes each page of the published catalogue to `onPage`, one at a time, and returns the cursor
  * from which `listenToChanges` continues. With nothing published, that is `INITIAL_CURSOR`.
@@ -44,23 +55,16 @@ export async function downloadCatalogue(
   );
   if (!manifest) return INITIAL_CURSOR;
 
-  const pageIds = Array.from({ length: manifest.page_count }, (_, index) =>
-    getCataloguePageId(orgId, manifest.generation, index),
-  );
-  for (let start = 0; start < pageIds.length; start += PAGE_CONCURRENCY) {
-    const pages = await Promise.all(
-      pageIds
-        .slice(start, start + PAGE_CONCURRENCY)
-        .map((id) => fetchCatalogueDocument<CataloguePage>(liteFirestore, id)),
-    );
-    for (const page of pages) {
-      if (!page)
-        throw new AppError(
-          'not_found',
-          `catalogue generation ${manifest.generation} was replaced during the download`,
-        );
-      await onPage(unpackProducts(page), manifest);
-    }
+  // Later pages download while `onPage` stores an earlier one.
+  const requests: Promise<CataloguePage>[] = [];
+  for (let index = 0; index < manifest.page_count; index += 1) {
+    const request = fetchPage(liteFirestore, manifest, index);
+    // A rejection is reported when its page is awaited, unless an earlier page has failed.
+    request.catch(() => undefined);
+    requests.push(request);
+    const oldestRequest = requests.length === PAGE_CONCURRENCY ? requests.shift() : undefined;
+    if (oldestRequest) await onPage(unpackProducts(await oldestRequest), manifest);
   }
+  for (const request of requests) await onPage(unpackProducts(await request), manifest);
   return manifest.snapshot_at;
 }
