@@ -1,4 +1,6 @@
+import type { Page } from '@playwright/test';
 import { DAY_MS } from '@shelfroute/core/days';
+import type { Product } from '@shelfroute/core/records/product';
 import { buildDeviceOrder, buildDeviceStockCount } from '@shelfroute/dev/testing/builders';
 
 import { PreviewDevice } from './pages/phone/PreviewDevice';
@@ -7,9 +9,10 @@ import { TodayPage } from './pages/phone/TodayPage';
 import { VisitPage } from './pages/phone/VisitPage';
 import { saveRecords } from './support/backend';
 import { expect, test } from './support/fixtures';
+import type { TestOrganisation } from './support/organisation';
 import { signIn } from './support/signIn';
 
-async function openOrderScanner(organisation, phone) {
+async function openOrderScanner(organisation: TestOrganisation, phone: Page) {
   await organisation.addProduct({ barcode: '4601234567890', price_cents: 4550 });
   await organisation.addTask({ steps: ['order'] });
   await signIn(phone, organisation.worker);
@@ -19,7 +22,7 @@ async function openOrderScanner(organisation, phone) {
 }
 
 /** Stores last week's visit, which counted 5 and ordered 2 of each of `products` at 1.00. */
-async function addEarlierVisit(organisation, products) {
+async function addEarlierVisit(organisation: TestOrganisation, products: Product[]) {
   const startedAt = Date.now() - 7 * DAY_MS;
   const task = await organisation.addTask({
     steps: ['stock', 'order'],

@@ -1,12 +1,18 @@
+import type { Question } from '@shelfroute/core/records/template';
 import { buildQuestion } from '@shelfroute/dev/testing/builders';
 
 import { QuestionnairePage } from './pages/phone/QuestionnairePage';
 import { TodayPage } from './pages/phone/TodayPage';
 import { VisitPage } from './pages/phone/VisitPage';
 import { expect, test } from './support/fixtures';
+import type { TestOrganisation } from './support/organisation';
 import { signIn } from './support/signIn';
 
-async function addQuestionnaireTask(organisation, questions, instructions = '') {
+async function addQuestionnaireTask(
+  organisation: TestOrganisation,
+  questions: Question[],
+  instructions = '',
+) {
   const { template_id, version } = await organisation.addTemplate({ questions });
   await organisation.addTask({
     steps: ['questionnaire'],
