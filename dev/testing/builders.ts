@@ -6,7 +6,7 @@ import {
 } from '@shelfroute/core/records/media';
 import type { DeviceOrder, Order } from '@shelfroute/core/records/order';
 import type { Organisation } from '@shelfroute/core/records/organisation';
-import type { CensusOutlet, Outlet } from '@shelfroute/core/records/outlet';
+import { type CensusOutlet, NEW_OUTLET_FIELDS, type Outlet } from '@shelfroute/core/records/outlet';
 import type { Product } from '@shelfroute/core/records/product';
 import type { DeviceStockCount, StockCount } from '@shelfroute/core/records/stockCount';
 import type { Task } from '@shelfroute/core/records/task';
@@ -83,15 +83,7 @@ export function buildOutlet(overrides: Partial<Outlet> = {}): Outlet {
     status: 'approved',
     facade_media_id: null,
     region: 'North',
-    is_archived: false,
-    merged_into: null,
-    merged_outlet_ids: [],
-    review_comment: null,
-    external_code: null,
-    legal_name: null,
-    tax_number: null,
-    tax_registration_code: null,
-    last_visit_at: null,
+    ...NEW_OUTLET_FIELDS,
     ...overrides,
   };
 }

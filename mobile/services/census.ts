@@ -5,6 +5,7 @@ import { toCoordinates } from '@shelfroute/core/geo';
 import { UNASSIGNED_REGION } from '@shelfroute/core/records/fields';
 import type { DeviceMediaItem } from '@shelfroute/core/records/media';
 import {
+  NEW_OUTLET_FIELDS,
   type Outlet,
   type OutletDetails,
   outletDetailsSchema,
@@ -18,19 +19,6 @@ import { queueMediaItems, queueRecord } from '../database/syncItems';
 import type { SqlExecutor } from '../types/sql';
 import { getAccount } from './account';
 import type { UserContext } from './userContext';
-
-/** The fields that the server adds to a census outlet, until it has. */
-const UNPROCESSED_OUTLET_FIELDS = {
-  is_archived: false,
-  merged_into: null,
-  merged_outlet_ids: [],
-  review_comment: null,
-  external_code: null,
-  legal_name: null,
-  tax_number: null,
-  tax_registration_code: null,
-  last_visit_at: null,
-} satisfies Partial<Outlet>;
 
 export async function findDuplicateOutlets(
   sql: SqlExecutor,
@@ -78,7 +66,7 @@ export async function saveCensusOutlet(
     const { user } = await getAccount(sql);
     const outlet: Outlet = {
       ...details,
-      ...UNPROCESSED_OUTLET_FIELDS,
+      ...NEW_OUTLET_FIELDS,
       id: outletId,
       org_id: user.org_id,
       owner_id: user.id,

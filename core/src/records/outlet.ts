@@ -63,3 +63,16 @@ export const outletSchema = censusOutletSchema.extend({
   last_visit_at: instantSchema.nullable(),
 });
 export type Outlet = z.infer<typeof outletSchema>;
+
+/** The initial values of the fields that only the server writes. */
+export const NEW_OUTLET_FIELDS = {
+  is_archived: false,
+  merged_into: null,
+  merged_outlet_ids: [],
+  review_comment: null,
+  external_code: null,
+  legal_name: null,
+  tax_number: null,
+  tax_registration_code: null,
+  last_visit_at: null,
+} satisfies Partial<Outlet>;

@@ -1,4 +1,4 @@
-import type { Outlet } from '@shelfroute/core/records/outlet';
+import { NEW_OUTLET_FIELDS, type Outlet } from '@shelfroute/core/records/outlet';
 
 type RequiredFields = Pick<Outlet, 'id' | 'org_id' | 'name' | 'region' | 'created_by'>;
 
@@ -14,15 +14,7 @@ export function createOutlet(fields: RequiredFields & Partial<Outlet>): Outlet {
     owner_id: null,
     status: 'approved',
     facade_media_id: null,
-    is_archived: false,
-    merged_into: null,
-    merged_outlet_ids: [],
-    review_comment: null,
-    external_code: null,
-    legal_name: null,
-    tax_number: null,
-    tax_registration_code: null,
-    last_visit_at: null,
+    ...NEW_OUTLET_FIELDS,
     created_at: Date.now(),
     ...fields,
   };

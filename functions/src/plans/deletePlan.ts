@@ -13,7 +13,8 @@ export const deletePlan = defineCallable(
     if (!plan) return {};
     assertAccess(caller, plan);
     const { time_zone } = await fetchOrganisation(caller.org_id);
-    // The plan is deleted last, so that a failed request can be repeated.
+    // The plan is paused first and deleted last, so that a failed request can be repeated.
+    await getReference('plans', plan_id).update({ is_paused: true });
     await synchronisePlan({ ...plan, is_paused: true }, time_zone, Date.now());
     await getReference('plans', plan_id).delete();
     return {};

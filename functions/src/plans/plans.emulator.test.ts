@@ -6,9 +6,10 @@ import { createVisitScenario } from '@shelfroute/dev/testing/visitScenario';
 import { beforeEach, expect, test } from 'vitest';
 
 import { runOrganisationJob } from '../nightly/runNightlyJob';
-import { fetchRecords, queryOrganisation } from '../shared/collections';
+import { fetchRecords, queryOrganisation, requireRecord } from '../shared/collections';
 import { cancelTasks } from '../tasks';
 import { deletePlan, savePlan } from '.';
+import { synchroniseListedPlan } from './synchronisePlan';
 
 let scenario;
 let plan;
@@ -46,6 +47,15 @@ test('rerunning the nightly job creates no duplicate', async () => {
   await runOrganisationJob(scenario.org_id);
 
   expect(await fetchPlannedTasks()).toEqual(tasks);
+});
+
+test('a plan deleted during the nightly job does not regain its tasks', async () => {
+  const listedPlan = await requireRecord('plans', plan.id);
+  await callAs(scenario.manager, deletePlan, { plan_id: plan.id });
+
+  await synchroniseListedPlan(listedPlan, scenario.organisation.time_zone, Date.now());
+
+  expect(await fetchPlannedTasks()).toEqual([]);
 });
 
 test('the nightly job extends the plan', async () => {

@@ -4,10 +4,11 @@ import { reconcilePlanTask } from '@shelfroute/core/planTasks';
 import type { Outlet } from '@shelfroute/core/records/outlet';
 import type { Plan } from '@shelfroute/core/records/plan';
 import type { User } from '@shelfroute/core/records/user';
-import { uniqBy } from 'es-toolkit';
+import { isEqual, uniqBy } from 'es-toolkit';
 
 import {
   fetchOrganisation,
+  fetchRecord,
   fetchRecords,
   fetchRecordsById,
   queryOrganisation,
@@ -83,9 +84,20 @@ export async function synchronisePlan(plan: Plan, timeZone: string, now: number)
   );
 }
 
+/** A manager can change or delete `plan` after it was read. Its stored state is then applied last. */
+export async function synchroniseListedPlan(
+  plan: Plan,
+  timeZone: string,
+  now: number,
+): Promise<void> {
+  await synchronisePlan(plan, timeZone, now);
+  const storedPlan = (await fetchRecord('plans', plan.id)) ?? { ...plan, is_paused: true };
+  if (!isEqual(storedPlan, plan)) await synchroniseListedPlan(storedPlan, timeZone, now);
+}
+
 /** Synchronises every plan, and then throws if any of them failed. */
 export async function synchroniseOrganisationPlans(orgId: string, now: number): Promise<void> {
   const { time_zone } = await fetchOrganisation(orgId);
   const plans = await fetchRecords(queryOrganisation('plans', orgId));
-  await runAll(plans, CONCURRENT_PLAN_COUNT, (plan) => synchronisePlan(plan, time_zone, now));
+  await runAll(plans, CONCURRENT_PLAN_COUNT, (plan) => synchroniseListedPlan(plan, time_zone, now));
 }
