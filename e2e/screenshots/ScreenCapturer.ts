@@ -45,6 +45,7 @@ export class ScreenCapturer {
       await state.enter(this.page);
       await this.captureLocale(name, locale);
       await state.leave(this.page);
+      await this.page.waitForTimeout(RENDER_DELAY_MS);
     });
   }
 

@@ -9,11 +9,13 @@ export interface NetworkState {
 
 const QUERY_URL = /documents:run(Aggregation)?Query/;
 const LISTENER_URL = /Firestore\/Listen\/channel/;
+/** The Firestore SDK requests this public image when a listener fails, to test the connection. */
+const CONNECTION_TEST_URL = /cleardot\.gif/;
 const SKELETON_NAME = /^(Loading|Загрузка)/;
 const RETRY_BUTTON_NAME = /^(Retry|Повторить)$/;
 
 /** What Chromium logs for each request that a failing state aborts. */
-export const FAILED_REQUEST_ERROR = /ERR_FAILED .*(documents:run|Listen\/channel)/;
+export const FAILED_REQUEST_ERROR = /ERR_FAILED .*(documents:run|Listen\/channel|cleardot\.gif)/;
 
 /** Restarts the app with the requests to `url` intercepted, and again without. */
 function defineInterceptedState(
@@ -23,6 +25,7 @@ function defineInterceptedState(
 ): NetworkState {
   return {
     async enter(page) {
+      await page.route(CONNECTION_TEST_URL, (route) => route.abort());
       await page.route(url, handleRoute);
       await page.reload();
       await waitForState(page);
@@ -30,6 +33,8 @@ function defineInterceptedState(
     async leave(page) {
       await page.unroute(url);
       await page.reload();
+      // Until the app has started, the page's language is the default, not the user's.
+      await page.getByRole('tablist').or(page.getByRole('navigation')).first().waitFor();
     },
   };
 }

@@ -21,6 +21,7 @@ test('phone outlets, census and profile', async ({ phone, phoneScreens: screens 
     await clickControl(phone, /^Corner Market,/);
     await screens.capture('outlet');
     await clickControl(phone, /Stock check/);
+    await phone.getByRole('button', { name: 'Photo 1' }).locator('img').waitFor();
     await screens.capture('past-visit');
     await clickControl(phone, 'Back');
     await clickControl(phone, 'Start unplanned visit');
