@@ -56,7 +56,7 @@ export class ScreenCapturer {
       await this.page.waitForTimeout(RENDER_DELAY_MS);
       const fileName = `${name}.${locale}.${viewport.width}x${viewport.height}.png`;
       const path = getProjectPath(`screenshots/${this.app.directoryName}/${fileName}`);
-      await this.page.screenshot({ path, fullPage: true });
+      await this.page.screenshot({ path });
     }
     if (locale === 'en') {
       const faults = await this.app.listAccessibilityFaults(this.page);

@@ -17,6 +17,16 @@ const RETRY_BUTTON_NAME = /^(Retry|Повторить)$/;
 /** What Chromium logs for each request that a failing state aborts. */
 export const FAILED_REQUEST_ERROR = /ERR_FAILED .*(documents:run|Listen\/channel|cleardot\.gif)/;
 
+const stallRequest = () => {};
+const abortRequest = (route: Route) => route.abort();
+
+const waitForNavigation = (page: Page) =>
+  page.getByRole('tablist').or(page.getByRole('navigation')).first().waitFor();
+const waitForSkeleton = (page: Page) =>
+  page.getByRole('progressbar', { name: SKELETON_NAME }).first().waitFor();
+const waitForRetryButton = (page: Page) =>
+  page.getByRole('button', { name: RETRY_BUTTON_NAME }).first().waitFor();
+
 /** Restarts the app with the requests to `url` intercepted, and again without. */
 function defineInterceptedState(
   url: RegExp,
@@ -25,7 +35,7 @@ function defineInterceptedState(
 ): NetworkState {
   return {
     async enter(page) {
-      await page.route(CONNECTION_TEST_URL, (route) => route.abort());
+      await page.route(CONNECTION_TEST_URL, abortRequest);
       await page.route(url, handleRoute);
       await page.reload();
       await waitForState(page);
@@ -34,31 +44,23 @@ function defineInterceptedState(
       await page.unroute(url);
       await page.reload();
       // Until the app has started, the page's language is the default, not the user's.
-      await page.getByRole('tablist').or(page.getByRole('navigation')).first().waitFor();
+      await waitForNavigation(page);
     },
   };
 }
 
-function defineStalledState(url: RegExp): NetworkState {
-  return defineInterceptedState(
-    url,
-    () => {},
-    (page) => page.getByRole('progressbar', { name: SKELETON_NAME }).first().waitFor(),
-  );
-}
-
-function defineFailingState(url: RegExp): NetworkState {
-  return defineInterceptedState(
-    url,
-    (route) => route.abort(),
-    (page) => page.getByRole('button', { name: RETRY_BUTTON_NAME }).first().waitFor(),
-  );
-}
-
-export const QUERIES_STALLED = defineStalledState(QUERY_URL);
-export const QUERIES_FAILING = defineFailingState(QUERY_URL);
-export const LISTENERS_STALLED = defineStalledState(LISTENER_URL);
-export const LISTENERS_FAILING = defineFailingState(LISTENER_URL);
+export const QUERIES_STALLED = defineInterceptedState(QUERY_URL, stallRequest, waitForNavigation);
+export const QUERIES_FAILING = defineInterceptedState(QUERY_URL, abortRequest, waitForRetryButton);
+export const LISTENERS_STALLED = defineInterceptedState(
+  LISTENER_URL,
+  stallRequest,
+  waitForSkeleton,
+);
+export const LISTENERS_FAILING = defineInterceptedState(
+  LISTENER_URL,
+  abortRequest,
+  waitForRetryButton,
+);
 
 export const PHONE_OFFLINE: NetworkState = {
   enter: (page) => new PreviewDevice(page).setOffline(true),

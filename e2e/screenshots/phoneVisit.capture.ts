@@ -99,6 +99,7 @@ test('phone visit', async ({ phone, phoneScreens: screens }) => {
   await test.step('finish and sync', async () => {
     await screens.capture('visit');
     await clickControl(phone, 'Back');
+    await phone.getByRole('button', { name: /^Continue the visit/ }).scrollIntoViewIfNeeded();
     await screens.capture('today-open-visit');
     await today.continueVisit('Corner Market');
     await device.update({ mediaStore: 'refuse' });
