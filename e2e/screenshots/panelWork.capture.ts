@@ -9,7 +9,7 @@ import { clickControl, test } from './fixtures';
 
 const PRICE_LIST = 'Code,Name,Price\n001,Rye bread,32.00\n002,Sea salt,on request\n';
 
-test('panel dashboard, tasks and visits', async ({ panel, panelScreens: screens }) => {
+test('panel dashboard and tasks', async ({ panel, panelScreens: screens }) => {
   await screens.signIn(MANAGER_LOGIN);
   await panel.getByText('By worker').waitFor();
   await screens.capture('dashboard');
@@ -36,19 +36,24 @@ test('panel dashboard, tasks and visits', async ({ panel, panelScreens: screens 
     await screens.capture('plan-form');
     await clickControl(panel, 'Close');
   });
+});
 
-  await test.step('visits', async () => {
-    const visits = new VisitsPage(panel);
-    await visits.open();
-    await visits.getRows('Far from the outlet').first().click();
-    await visits.photos.first().waitFor();
-    await screens.capture('visit-review');
-    await clickControl(panel, 'Return with comment');
-    await screens.capture('visit-return');
-    await clickControl(panel, 'Close');
-    await visits.photos.first().click();
-    await screens.capture('visit-photo');
-  });
+test('panel visit review', async ({ panel, panelScreens: screens }) => {
+  const visits = new VisitsPage(panel);
+  await screens.signIn(MANAGER_LOGIN);
+  await visits.open();
+  // A visit that started far from its outlet is labelled with the distance.
+  await visits.queue
+    .getByText(/^\d+ m$/)
+    .first()
+    .click();
+  await visits.photos.first().waitFor();
+  await screens.capture('visit-review');
+  await clickControl(panel, 'Return with comment');
+  await screens.capture('visit-return');
+  await clickControl(panel, 'Close');
+  await visits.photos.first().click();
+  await screens.capture('visit-photo');
 });
 
 test('panel outlets, catalogue and templates', async ({ panel, panelScreens: screens }) => {
