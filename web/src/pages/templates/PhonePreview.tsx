@@ -27,7 +27,7 @@ const PreviewQuestion = memo(function PreviewQuestion({
         {question.label || t('question.untitled')}
         {question.required && (
           <Text span inherit c="error">
-            {' *'}
+            &nbsp;*
           </Text>
         )}
       </Text>
