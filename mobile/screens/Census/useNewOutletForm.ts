@@ -6,7 +6,7 @@ import {
 } from '@shelfroute/core/censusForm';
 import type { OutletDetails } from '@shelfroute/core/records/outlet';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useSnackbar } from '../../components/base/Snackbar';
@@ -30,10 +30,13 @@ export function useNewOutletForm(draft: CensusDraft, onSaved: (outletId: string)
   const [showsErrors, setShowsErrors] = useState(false);
   const values = { ...draft, ...fields };
 
+  const locateOutlet = () => locate(undefined, { onError: showError });
+  const locateNewDraft = useEffectEvent(locateOutlet);
+
   // A resumed draft keeps its position, because the worker may have left the outlet since.
   useEffect(() => {
-    if (isNewDraft) locate(undefined, { onError: showError });
-  }, [isNewDraft, locate, showError]);
+    if (isNewDraft) locateNewDraft();
+  }, [isNewDraft]);
 
   function changeFields(changes: Partial<CensusFields>) {
     const changedFields = { ...fields, ...changes };
@@ -71,7 +74,7 @@ export function useNewOutletForm(draft: CensusDraft, onSaved: (outletId: string)
     isLocating,
     isSaving: duplicateSearch.isPending || saveOutlet.isPending,
     changeFields,
-    locate: () => locate(undefined, { onError: showError }),
+    locate: locateOutlet,
     submit,
     saveDespiteDuplicates,
     dismissDuplicates: duplicateSearch.reset,
