@@ -6,6 +6,8 @@ const ADAPTER_TESTS = 'mobile/adapters/*.test.ts';
 
 export default defineConfig({
   test: {
+    // Emulator tests mostly wait, so the default of one idle core would only add time.
+    maxWorkers: '100%',
     projects: [
       {
         test: {

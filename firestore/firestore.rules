@@ -14,11 +14,14 @@ service cloud.firestore {
 
     // An ID token outlives a deactivation or role change by up to an hour, so its claims must
     // still agree with the user's document.
+    function matchesToken(user) {
+      return user.active == true
+        && user.org_id == request.auth.token.org_id
+        && user.role == request.auth.token.role;
+    }
+
     function isMember() {
-      return request.auth != null
-        && getUser().active == true
-        && getUser().org_id == request.auth.token.org_id
-        && getUser().role == request.auth.token.role;
+      return request.auth != null && matchesToken(getUser());
     }
 
     function isMemberOf(record) {
@@ -152,11 +155,15 @@ service cloud.firestore {
 
     match /visits/{visitId} {
       // Anyone who was ever the assignee qualifies, so a changed plan never refuses finished work.
+      function wasAssignedToOwner(task, visit) {
+        return task.org_id == visit.org_id && visit.owner_id in task.assignee_ids;
+      }
+
       // An unplanned visit has no task yet and names itself as the task.
       function isForOwnTask(visit) {
         let taskPath = getPath('tasks', visit.task_id);
         return exists(taskPath)
-          ? get(taskPath).data.org_id == visit.org_id && visit.owner_id in get(taskPath).data.assignee_ids
+          ? wasAssignedToOwner(get(taskPath).data, visit)
           : visit.task_id == visit.id;
       }
 
