@@ -73,7 +73,8 @@ export class SimulatedPhone {
       await sleep(1);
       if (this.hardware.sqlDriver.hasCrashed) await this.relaunch();
       const activeCount = Object.keys(this.store.getState().transfer.progressByItemId).length;
-      settledCheckCount = activeCount === this.network.stalledCount ? settledCheckCount + 1 : 0;
+      // A stalled request can outlive its item, after a timeout or a crash.
+      settledCheckCount = activeCount <= this.network.stalledCount ? settledCheckCount + 1 : 0;
     }
   }
 
