@@ -6,22 +6,15 @@ import { buildWorkerStats } from '@shelfroute/functions/statistics/recomputeStat
 import { chunk } from 'es-toolkit';
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 
-import { getLocalUrl, getPorts } from '../ports';
 import { openObjectDirectory } from '../stack/backend';
 import { getPortOffset } from '../stack/environment';
 import { getDataDirectory } from '../stack/paths';
+import { setTriggersEnabled } from '../stack/triggers';
 import { ADMIN_LOGIN, DEMO_ORG_ID } from '../testLogins';
 import { buildDemoData } from './demoData';
 
 const portOffset = getPortOffset();
 const dataDirectory = process.argv[2] ?? getDataDirectory(portOffset);
-
-async function setTriggersEnabled(isEnabled: boolean): Promise<void> {
-  const action = isEnabled ? 'enableBackgroundTriggers' : 'disableBackgroundTriggers';
-  const url = `${getLocalUrl(getPorts(portOffset).hub)}/functions/${action}`;
-  const response = await fetch(url, { method: 'PUT' });
-  if (!response.ok) throw new Error(`PUT ${url} returned status ${response.status}`);
-}
 
 async function writeRecords(collectionName: string, records: { id: string }[]): Promise<void> {
   const hasChangeCursor = ['outlets', 'products'].includes(collectionName);
@@ -53,7 +46,7 @@ async function writeDemoData(): Promise<void> {
 
 if (!(await fetchRecord('users', ADMIN_LOGIN.id))) {
   console.log('Seeding the demo organisation…');
-  await setTriggersEnabled(false);
+  await setTriggersEnabled(portOffset, false);
   await writeDemoData();
-  await setTriggersEnabled(true);
+  await setTriggersEnabled(portOffset, true);
 }
