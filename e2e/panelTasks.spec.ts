@@ -1,4 +1,5 @@
 import { addDays, getDay } from '@shelfroute/core/days';
+import { getTaskOutletFields } from '@shelfroute/core/taskFields';
 import { buildOutlet } from '@shelfroute/dev/testing/builders';
 
 import { TasksPage } from './pages/panel/TasksPage';
@@ -52,4 +53,31 @@ test('the coming tasks of a recurring plan are handed over to a colleague', asyn
   await tasks.handOver('Anna Weber', 'Pavel Orlov');
 
   await expect(tasks.getRows('Pavel Orlov')).toHaveCount(6);
+});
+
+test('a search lists the tasks of every outlet at a matching address, in order of due time', async ({
+  organisation,
+  panel,
+}) => {
+  const { due_from } = await organisation.addTask();
+  // More outlets than one query holds, with the earliest task at the last of them.
+  const names = Array.from({ length: 14 }, (_, index) => `Kiosk ${index}`);
+  await Promise.all(
+    names.map(async (name, index) => {
+      const outlet = await organisation.addOutlet({ name, address: 'Harbour Quay' });
+      await organisation.addTask({
+        ...getTaskOutletFields(outlet),
+        due_from: due_from + 100 - index,
+      });
+    }),
+  );
+  await signIn(panel, organisation.manager);
+  const tasks = new TasksPage(panel);
+  await tasks.open();
+
+  await tasks.search('quay');
+
+  await expect(tasks.getRows('Anna Weber')).toHaveText(
+    names.toReversed().map((name) => new RegExp(`${name}Harbour`)),
+  );
 });

@@ -119,6 +119,7 @@ export async function createAccessScenario() {
     saveOutlet: outlet,
     reviewOutlet: { outlet_id: records.pendingOutlet.id, decision: 'approved', comment: '' },
     archiveOutlet: { outlet_id: outlet.id, is_archived: false },
+    moveOutlets: { outlet_ids: [outlet.id], region: outlet.region },
     mergeOutlets: { duplicate_id: records.duplicateOutlet.id, survivor_id: outlet.id },
     importOutlets: { records: [{ name: 'Kiosk' }], default_region: outlet.region },
     saveProduct: records.product,

@@ -1,9 +1,10 @@
-import { ADMIN_LOGIN } from '@shelfroute/dev/testLogins';
+import { ADMIN_LOGIN, REGIONAL_MANAGER_LOGIN } from '@shelfroute/dev/testLogins';
 
 import { IntegrationPage } from '../pages/panel/IntegrationPage';
 import { PanelShell } from '../pages/panel/PanelShell';
 import { ReportsPage } from '../pages/panel/ReportsPage';
 import { clickControl, test } from './fixtures';
+import { openPath } from './panelPages';
 
 test('panel integration, reports, users and settings', async ({ panel, panelScreens: screens }) => {
   const shell = new PanelShell(panel);
@@ -52,4 +53,16 @@ test('panel integration, reports, users and settings', async ({ panel, panelScre
     await shell.openSection('Settings');
     await screens.capture('settings');
   });
+});
+
+test('panel of a regional manager', async ({ panel, panelScreens: screens }) => {
+  await screens.signIn(REGIONAL_MANAGER_LOGIN);
+  await panel.getByText('By worker').waitFor();
+  await screens.capture('regional-dashboard');
+  await openPath(panel, '/users');
+  await screens.capture('regional-users');
+  await openPath(panel, '/settings');
+  await screens.capture('no-access');
+  await openPath(panel, '/unknown');
+  await screens.capture('not-found');
 });

@@ -1,20 +1,18 @@
-import { type ReactNode, StrictMode } from 'react';
-import { createRoot } from 'react-dom/client';
+import type { ReactNode } from 'react';
 
 import { App } from './App';
-import { AppProviders } from './AppProviders';
-import type { AppDependencies } from './hooks/useDependencies';
+import { QueryProvider } from './components/QueryProvider';
+import { type AppDependencies, DependenciesContext } from './hooks/useDependencies';
+import { renderRoot } from './renderRoot';
 
-/** Renders the panel into `#root`. `overlay` is drawn over it, inside the same providers. */
+/** Renders the panel. `overlay` is drawn over it, inside the same providers. */
 export function renderPanel(dependencies: AppDependencies, overlay?: ReactNode): void {
-  const container = document.getElementById('root');
-  if (!container) throw new Error('index.html has no element with id "root"');
-  createRoot(container).render(
-    <StrictMode>
-      <AppProviders dependencies={dependencies}>
+  renderRoot(
+    <DependenciesContext value={dependencies}>
+      <QueryProvider>
         <App />
         {overlay}
-      </AppProviders>
-    </StrictMode>,
+      </QueryProvider>
+    </DependenciesContext>,
   );
 }

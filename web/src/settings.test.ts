@@ -8,17 +8,25 @@ const environment = {
 };
 
 test('names a missing setting', () => {
-  expect(() => parseSettings({ ...environment, VITE_FIREBASE_PROJECT_ID: '' })).toThrow(
-    'VITE_FIREBASE_PROJECT_ID is required',
-  );
+  const { problems } = parseSettings({ ...environment, VITE_FIREBASE_PROJECT_ID: '' });
+
+  expect(problems).toEqual(['VITE_FIREBASE_PROJECT_ID is required']);
 });
 
 test('refuses a map style URL without TLS', () => {
-  expect(() =>
-    parseSettings({ ...environment, VITE_MAP_STYLE_URL: 'http://maps.example.com/style.json' }),
-  ).toThrow('VITE_MAP_STYLE_URL must be an https:// URL');
+  const result = parseSettings({
+    ...environment,
+    VITE_MAP_STYLE_URL: 'http://maps.example.com/style.json',
+  });
+
+  expect(result).toEqual({
+    settings: undefined,
+    problems: ['VITE_MAP_STYLE_URL must be an https:// URL'],
+  });
 });
 
 test('reads an empty map style URL as none', () => {
-  expect(parseSettings({ ...environment, VITE_MAP_STYLE_URL: '' }).VITE_MAP_STYLE_URL).toBeNull();
+  expect(
+    parseSettings({ ...environment, VITE_MAP_STYLE_URL: '' }).settings.VITE_MAP_STYLE_URL,
+  ).toBeNull();
 });

@@ -11,10 +11,11 @@ const settingsSchema = z.object({
   ),
 });
 
-/** Validates the build-time variables. Throws an error that names each missing or invalid one. */
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Validates the build-time variables. `problems` names each missing or invalid one. */
 export function parseSettings(environment: Record<string, unknown>) {
-  const result = settingsSchema.safeParse(environment);
-  if (result.success) return result.data;
-  const problems = result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`);
-  throw new Error(`Invalid panel settings: ${problems.join('; ')}. See web/.env.example.`);
+  const { data, error } = settingsSchema.safeParse(environment);
+  const problems = error?.issues.map(({ path, message }) => `${path.join('.')} ${message}`) ?? [];
+  return { settings: data, problems };
 }

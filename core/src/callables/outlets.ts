@@ -37,6 +37,18 @@ export const archiveOutletContract = {
   response: emptySchema,
 } satisfies CallableContract;
 
+export const MAX_OUTLETS_PER_MOVE = 200;
+
+/** Sets the region of all the outlets, or of none if any of them is refused. */
+export const moveOutletsContract = {
+  name: 'moveOutlets',
+  request: z.object({
+    outlet_ids: z.array(idSchema).min(1).max(MAX_OUTLETS_PER_MOVE),
+    region: outletSchema.shape.region,
+  }),
+  response: emptySchema,
+} satisfies CallableContract;
+
 export const mergeOutletsContract = {
   name: 'mergeOutlets',
   request: z.object({ duplicate_id: idSchema, survivor_id: idSchema }),

@@ -33,6 +33,10 @@ export class TasksPage {
     await this.page.getByRole('tab', { name }).click();
   }
 
+  async search(text: string) {
+    await this.page.getByRole('searchbox').fill(text);
+  }
+
   /** Returns the task or plan rows that contain `text`. */
   getRows(text: string) {
     return this.page.getByRole('row').filter({ hasText: text });

@@ -21,6 +21,7 @@ import { receiveVisit } from '../visits/receiveVisit';
 import { archiveOutlet } from './archiveOutlet';
 import { completeCensusOutlet } from './completeCensusOutlet';
 import { mergeOutlets } from './mergeOutlets';
+import { moveOutlets } from './moveOutlets';
 import { reviewOutlet } from './reviewOutlet';
 import { saveOutlet } from './saveOutlet';
 import { updateFacadePhoto } from './updateFacadePhoto';
@@ -244,4 +245,35 @@ test('a facade photo follows its outlet to another region', async () => {
   await updateFacadePhoto(outlet.id);
 
   expect((await fetchRecord('mediaItems', photo.id)).region).toBe('South');
+});
+
+describe('moveOutlets', () => {
+  const moveToSouth = (outlets) =>
+    callAs(org.admin, moveOutlets, { outlet_ids: outlets.map(({ id }) => id), region: 'South' });
+
+  test('changes only the region of each outlet', async () => {
+    const outlets = [await addOutlet({ region: 'unassigned' }), await addOutlet({ name: 'Kiosk' })];
+
+    await moveToSouth(outlets);
+
+    expect(await Promise.all(outlets.map(fetchOutlet))).toMatchObject(
+      outlets.map((outlet) => ({ ...outlet, region: 'South' })),
+    );
+  });
+
+  test('moves no outlet when one belongs to another organisation', async () => {
+    const outlets = [await addOutlet(), await addOutlet({ org_id: 'other-org' })];
+
+    await expect(moveToSouth(outlets)).rejects.toMatchObject({ code: 'forbidden' });
+
+    expect(await fetchOutlet(outlets[0])).toMatchObject({ region: 'North' });
+  });
+
+  test('refuses a region that the organisation does not have', async () => {
+    const request = { outlet_ids: [(await addOutlet()).id], region: 'Atlantis' };
+
+    await expect(callAs(org.admin, moveOutlets, request)).rejects.toMatchObject({
+      code: 'unknown_region',
+    });
+  });
 });

@@ -1,6 +1,4 @@
-import { createAccessScenario } from '@shelfroute/dev/testing/accessScenario';
 import { callAs } from '@shelfroute/dev/testing/functionHarness';
-import { pickBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 const deployedFunctions = Object.assign(
@@ -43,6 +41,7 @@ const ALLOWED_ACTORS = {
   saveOutlet: REGION_MANAGERS,
   reviewOutlet: REGION_MANAGERS,
   archiveOutlet: REGION_MANAGERS,
+  moveOutlets: REGION_MANAGERS,
   mergeOutlets: REGION_MANAGERS,
   importOutlets: ['other organisation admin', ...REGION_MANAGERS],
   saveProduct: MANAGERS,

@@ -7,15 +7,22 @@ interface FormActionsProps {
   submitLabel: string;
   isPending: boolean;
   onCancel: () => void;
+  onStop?: () => void;
 }
 
-export function FormActions({ submitLabel, isPending, onCancel }: FormActionsProps) {
+export function FormActions({ submitLabel, isPending, onCancel, onStop }: FormActionsProps) {
   const { t } = useTranslation();
   return (
     <Group justify="flex-end" gap="sm" className={classes.root}>
-      <Button variant="default" onClick={onCancel} disabled={isPending}>
-        {t('action.cancel')}
-      </Button>
+      {isPending && onStop ? (
+        <Button variant="default" onClick={onStop}>
+          {t('action.stop')}
+        </Button>
+      ) : (
+        <Button variant="default" onClick={onCancel} disabled={isPending}>
+          {t('action.cancel')}
+        </Button>
+      )}
       <Button type="submit" loading={isPending}>
         {submitLabel}
       </Button>

@@ -1,9 +1,8 @@
 import { Modal, type ModalProps, Stack } from '@mantine/core';
-import { useModals } from '@mantine/modals';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { useConfirmDiscard } from '../hooks/useConfirmDiscard';
-import { useRestoreFocus } from '../hooks/useRestoreFocus';
+import { useDialogProps } from '../hooks/useDialogProps';
 import { FormActions } from './FormActions';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
@@ -16,6 +15,8 @@ interface FormModalProps {
   isPending: boolean;
   onSubmit: ComponentProps<'form'>['onSubmit'];
   onClose: () => void;
+  /** Offers "Stop" while the form is pending. */
+  onStop?: () => void;
   children: ReactNode;
 }
 
@@ -23,8 +24,7 @@ interface FormModalProps {
 export function FormModal(props: FormModalProps) {
   const { title, size, submitLabel, isDirty, isPending, onSubmit, onClose, children } = props;
   const confirmDiscard = useConfirmDiscard();
-  const isConfirming = useModals().modals.length > 0;
-  useRestoreFocus();
+  const dialogProps = useDialogProps();
 
   function requestClose() {
     if (isPending) return;
@@ -33,19 +33,17 @@ export function FormModal(props: FormModalProps) {
   }
 
   return (
-    <Modal
-      opened
-      title={title}
-      size={size}
-      onClose={requestClose}
-      closeOnEscape={!isConfirming}
-      trapFocus={!isConfirming}
-    >
+    <Modal {...dialogProps} title={title} size={size} onClose={requestClose}>
       {(isDirty || isPending) && <UnsavedChangesGuard />}
       <form onSubmit={onSubmit} noValidate>
         <Stack>
           {children}
-          <FormActions submitLabel={submitLabel} isPending={isPending} onCancel={requestClose} />
+          <FormActions
+            submitLabel={submitLabel}
+            isPending={isPending}
+            onCancel={requestClose}
+            onStop={props.onStop}
+          />
         </Stack>
       </form>
     </Modal>

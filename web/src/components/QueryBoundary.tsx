@@ -1,3 +1,4 @@
+import { Paper } from '@mantine/core';
 import type { ReactNode } from 'react';
 
 import type { QueryState } from '../hooks/useSubscription';
@@ -7,6 +8,8 @@ import { SkeletonRows } from './SkeletonRows';
 interface QueryBoundaryProps<Data> {
   query: QueryState<Data>;
   skeleton?: ReactNode;
+  /** Draws the error and the skeleton in a card, for content that is one. */
+  isFramed?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -14,8 +17,10 @@ interface QueryBoundaryProps<Data> {
 export function QueryBoundary<Data>({
   query,
   skeleton = <SkeletonRows />,
+  isFramed,
   children,
 }: QueryBoundaryProps<Data>) {
   if (query.data !== undefined) return children(query.data);
-  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
+  const state = query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
+  return isFramed ? <Paper withBorder>{state}</Paper> : state;
 }

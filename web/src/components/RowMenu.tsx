@@ -1,9 +1,10 @@
 import { ActionIcon, Menu } from '@mantine/core';
-import { mdiDotsHorizontal } from '@mdi/js';
+import { mdiDotsHorizontal, mdiPencilOutline } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
 
 import { Icon } from './Icon';
 
-interface RowAction {
+export interface RowAction {
   label: string;
   /** A path from `@mdi/js`. */
   icon: string;
@@ -14,11 +15,19 @@ interface RowAction {
 interface RowMenuProps {
   /** The accessible name, which names the row's record. */
   label: string;
-  /** False entries are left out. */
+  onEdit: () => void;
+  /** The actions after "Edit". False entries are left out. */
   actions: readonly (RowAction | false)[];
 }
 
-export function RowMenu({ label, actions }: RowMenuProps) {
+export function RowMenu({ label, onEdit, actions }: RowMenuProps) {
+  const { t } = useTranslation();
+  const editAction: RowAction = {
+    label: t('action.edit'),
+    icon: mdiPencilOutline,
+    onClick: onEdit,
+  };
+
   return (
     <Menu position="bottom-end" withInitialFocusPlaceholder={false}>
       <Menu.Target>
@@ -34,7 +43,7 @@ export function RowMenu({ label, actions }: RowMenuProps) {
         </ActionIcon>
       </Menu.Target>
       <Menu.Dropdown>
-        {actions
+        {[editAction, ...actions]
           .filter((action) => action !== false)
           .map((action) => (
             <Menu.Item

@@ -17,7 +17,7 @@ interface SearchInputProps {
   width?: number | string;
 }
 
-export function SearchInput({ label, value, onChange, width = 280 }: SearchInputProps) {
+export function SearchInput({ label, value, onChange, width = 256 }: SearchInputProps) {
   const { t } = useTranslation();
   // Typed text that `value` does not reflect yet.
   const [draft, setDraft] = useState<string | null>(null);

@@ -3,6 +3,7 @@ import type { Outlet } from '@shelfroute/core/records/outlet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../components/joinDetails';
 import { useFormatters } from '../hooks/useFormatters';
 import { getErrorMessage } from '../locales/getErrorMessage';
 import type { Directory } from './directoryContext';
@@ -47,7 +48,7 @@ export function OutletOptions({
                   {outlet.name}
                 </Text>
                 <Text size="xs" c="inherit" opacity={0.75} truncate>
-                  {[outlet.address, formatRegion(outlet.region)].filter(Boolean).join(' · ')}
+                  {joinDetails(outlet.address, formatRegion(outlet.region))}
                 </Text>
               </div>
               {selectedIds.has(outlet.id) && <CheckIcon size={12} />}

@@ -9,7 +9,7 @@ import { collection, type Firestore as LiteFirestore, query, where } from 'fireb
 import { openDirectoryCache } from './directoryCache';
 import type { DirectorySource } from './directoryStore';
 
-/** From this many changed products on, the catalogue pages are the cheaper way to catch up. */
+/** From this many changed products on, the catalogue pages are the cheaper way to update. */
 const CATALOGUE_RELOAD_CHANGE_COUNT = 1000;
 
 interface DirectoryContext extends ReadContext {

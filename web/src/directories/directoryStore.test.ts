@@ -38,10 +38,15 @@ test('sorts downloaded records by name', async () => {
   expect(store.getState().data).toEqual([APPLE, PEAR]);
 });
 
-test('reads only the changes after a cached snapshot', async () => {
+test('downloads only the changes after a cached snapshot', async () => {
   const { source } = await openStore({ cached: buildSnapshot([APPLE], 7) });
 
   expect(source.download).toHaveBeenCalledExactlyOnceWith(buildCursor(7));
+});
+
+test('listens from the cursor of a cached snapshot', async () => {
+  const { source } = await openStore({ cached: buildSnapshot([APPLE], 7) });
+
   expect(source.listen).toHaveBeenCalledWith(buildCursor(7), expect.anything());
 });
 

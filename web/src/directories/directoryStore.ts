@@ -28,7 +28,7 @@ export class DirectoryStore<Record extends NamedRecord> {
   private state: DirectoryState<Record> = { data: undefined, error: null };
   private snapshot: DirectorySnapshot<Record> | null = null;
   private cachedSnapshot: DirectorySnapshot<Record> | null = null;
-  private pendingCatchUp: Promise<void> | null = null;
+  private pendingDownload: Promise<void> | null = null;
   private connection: AbortController | null = null;
 
   constructor(private readonly source: DirectorySource<Record>) {}
@@ -47,42 +47,42 @@ export class DirectoryStore<Record extends NamedRecord> {
   reconnect = (): void => {
     this.connection?.abort();
     this.connection = new AbortController();
-    if (this.state.error) this.publish(null);
+    if (this.state.error) this.publishState(null);
     void this.connect(this.connection.signal);
   };
 
   private async connect(signal: AbortSignal): Promise<void> {
-    await (this.pendingCatchUp ??= this.catchUp());
-    // A failed catch-up leaves any earlier snapshot, which the listener updates once it is online.
+    await (this.pendingDownload ??= this.downloadChanges());
+    // A failed download leaves any earlier snapshot, which the listener updates once it is online.
     if (signal.aborted || !this.snapshot) return;
 
     const writeCache = throttle(() => this.writeCache(), CACHE_WRITE_INTERVAL_MS, { signal });
     const stopListening = this.source.listen(this.snapshot.cursor, {
       onChanges: (records, cursor) => {
-        this.update({ records, cursor });
+        this.updateSnapshot({ records, cursor });
         writeCache();
       },
-      onError: (error) => this.publish(error),
+      onError: (error) => this.publishState(error),
     });
     signal.addEventListener('abort', stopListening);
   }
 
-  private async catchUp(): Promise<void> {
+  private async downloadChanges(): Promise<void> {
     try {
       this.snapshot ??= this.cachedSnapshot = await this.source.cache.readSnapshot();
-      this.publish(null);
-      this.update(await this.source.download(this.snapshot?.cursor ?? null));
+      this.publishState(null);
+      this.updateSnapshot(await this.source.download(this.snapshot?.cursor ?? null));
     } catch (error) {
-      this.publish(error);
+      this.publishState(error);
     } finally {
-      this.pendingCatchUp = null;
+      this.pendingDownload = null;
     }
   }
 
-  private update({ records, cursor }: DirectorySnapshot<Record>): void {
+  private updateSnapshot({ records, cursor }: DirectorySnapshot<Record>): void {
     if (!this.snapshot || records.length > 0)
       this.snapshot = { records: applyChanges(this.snapshot?.records ?? [], records), cursor };
-    this.publish(null);
+    this.publishState(null);
   }
 
   private writeCache(): void {
@@ -91,7 +91,7 @@ export class DirectoryStore<Record extends NamedRecord> {
     void this.source.cache.writeSnapshot(this.snapshot);
   }
 
-  private publish(error: unknown): void {
+  private publishState(error: unknown): void {
     const data = this.snapshot?.records;
     if (data === this.state.data && error === this.state.error) return;
     this.state = { data, error };

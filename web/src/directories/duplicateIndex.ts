@@ -7,7 +7,7 @@ export type PossibleDuplicate = ReturnType<typeof findPossibleDuplicates<Outlet>
 
 /**
  * Returns the possible duplicates of pending outlets, by the pending outlet id. Each is
- * compared only with the outlets in its band of latitude, so a large census stays quick.
+ * compared only with the outlets in its band of latitude, so a large census stays fast.
  */
 export function indexPossibleDuplicates(
   outlets: readonly Outlet[],

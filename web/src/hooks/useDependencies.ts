@@ -18,6 +18,6 @@ export const DependenciesContext = createContext<AppDependencies | null>(null);
 
 export function useDependencies(): AppDependencies {
   const dependencies = use(DependenciesContext);
-  if (!dependencies) throw new Error('useDependencies must be called inside AppProviders');
+  if (!dependencies) throw new Error('useDependencies must be called inside renderPanel');
   return dependencies;
 }

@@ -1,7 +1,8 @@
+import { orderBy as sortRecords } from 'es-toolkit';
 import { documentId, limit, orderBy, type Query, query, startAfter } from 'firebase/firestore';
 import { useMemo } from 'react';
 
-import { useLiveQuery } from './useLiveQuery';
+import { useLiveQueries } from './useLiveQuery';
 import { usePageParameter } from './usePageParameter';
 import type { QueryState } from './useSubscription';
 
@@ -17,22 +18,22 @@ export interface Paging {
 }
 
 /**
- * Listens to one page of `baseQuery`. The `page` URL parameter holds its cursor, so a control that
- * changes `baseQuery` or `direction` must remove that parameter.
+ * Listens to one page of the union of `baseQueries`, which must not overlap. The `page` URL parameter
+ * holds its cursor, so a control that changes `baseQueries` or `direction` must remove it.
  */
 export function usePagedQuery<
   Field extends string,
   Row extends { id: string } & Record<Field, number>,
 >(
-  baseQuery: Query<Row> | null,
+  baseQueries: readonly Query<Row>[] | null,
   sortField: Field,
   direction: 'asc' | 'desc',
 ): QueryState<Row[]> & { paging: Paging } {
   const { cursor, showPage, showPreviousPage } = usePageParameter();
   const offset = cursor?.offset ?? 0;
 
-  const { data, error, refetch } = useLiveQuery(
-    baseQuery &&
+  const { data, error, refetch } = useLiveQueries(
+    baseQueries?.map((baseQuery) =>
       query(
         baseQuery,
         orderBy(sortField, direction),
@@ -41,8 +42,12 @@ export function usePagedQuery<
         // The extra row tells whether there is a next page.
         limit(PAGE_SIZE + 1),
       ),
+    ) ?? null,
   );
-  const rows = useMemo(() => data?.slice(0, PAGE_SIZE), [data]);
+  const rows = useMemo(
+    () => data && sortRecords(data, [sortField, 'id'], [direction]).slice(0, PAGE_SIZE),
+    [data, sortField, direction],
+  );
   const lastRow = data && data.length > PAGE_SIZE ? rows?.at(-1) : undefined;
 
   function showPageAfter(row: Row) {

@@ -6,11 +6,11 @@ import { useDropzone } from 'react-dropzone';
 import { useTranslation } from 'react-i18next';
 import writeXlsxFile from 'write-excel-file/browser';
 
+import { ErrorAlert } from '../components/ErrorAlert';
 import { Icon } from '../components/Icon';
 import { IconTile } from '../components/IconTile';
 import { useFormatters } from '../hooks/useFormatters';
 import { notifyError } from '../notifications';
-import { ErrorAlert } from './ErrorAlert';
 import classes from './FileDropzone.module.css';
 import { getTemplateHeaders } from './templateFile';
 

@@ -17,15 +17,17 @@ const WIDE_WIDTH = 1180;
 export function ImportDialog({ kind, onClose }: { kind: ImportKind; onClose: () => void }) {
   const { t } = useTranslation('imports');
   const [file, setFile] = useState<File | null>(null);
-  const { run, start, resume, stop } = useImportRun();
+  const { run, startImport, resumeImport, stopImport } = useImportRun();
   const isRunning = run?.status === 'running';
 
   function renderStep() {
     if (!file) return <FileDropzone kind={kind} onSelect={setFile} />;
     if (!run)
-      return <FileReview kind={kind} file={file} onBack={() => setFile(null)} onStart={start} />;
-    if (isRunning) return <ImportProgress run={run} onStop={stop} />;
-    return <ImportResult run={run} onResume={resume} onClose={onClose} />;
+      return (
+        <FileReview kind={kind} file={file} onBack={() => setFile(null)} onStart={startImport} />
+      );
+    if (isRunning) return <ImportProgress run={run} onStop={stopImport} />;
+    return <ImportResult run={run} onResume={resumeImport} onClose={onClose} />;
   }
 
   return (

@@ -6,10 +6,10 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DataTable } from '../components/DataTable';
+import { ErrorAlert } from '../components/ErrorAlert';
 import { FilterChips } from '../components/FilterChips';
 import { useFormatters } from '../hooks/useFormatters';
 import { useSession } from '../hooks/useSession';
-import { ErrorAlert } from './ErrorAlert';
 import { ErrorTable, PREVIEW_HEIGHT, ROW_NUMBER_WIDTH, toRowErrors } from './ErrorTable';
 
 export interface PreviewColumn<Record> {

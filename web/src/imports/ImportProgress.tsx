@@ -10,7 +10,7 @@ import type { ImportRun } from './useImportRun';
 const MIN_PERCENT = 4;
 
 export function ImportProgress({ run, onStop }: { run: ImportRun; onStop: () => void }) {
-  const { t } = useTranslation('imports');
+  const { t } = useTranslation(['imports', 'common']);
   const { formatNumber } = useFormatters();
   const [isStopping, setIsStopping] = useState(false);
   const sentCount = countRows(run.job.batches.slice(0, run.reports.length));
@@ -37,7 +37,7 @@ export function ImportProgress({ run, onStop }: { run: ImportRun; onStop: () => 
           {t('progress.hint')}
         </Text>
         <Button variant="default" loading={isStopping} onClick={requestStop}>
-          {t('progress.stop')}
+          {t('common:action.stop')}
         </Button>
       </Group>
     </Stack>

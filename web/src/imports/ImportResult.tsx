@@ -5,11 +5,11 @@ import { combineImportReports } from '@shelfroute/core/records/import';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ErrorAlert } from '../components/ErrorAlert';
 import { IconTile } from '../components/IconTile';
 import { useFormatters } from '../hooks/useFormatters';
 import { useSession } from '../hooks/useSession';
 import { getErrorMessage } from '../locales/getErrorMessage';
-import { ErrorAlert } from './ErrorAlert';
 import { ErrorTable, type RowError, toRowErrors } from './ErrorTable';
 import { countRows } from './importJob';
 import type { ImportRun } from './useImportRun';

@@ -13,6 +13,7 @@ import { useWorkers } from '../directories/useUsers';
 import { useDependencies } from '../hooks/useDependencies';
 import { useFormatters } from '../hooks/useFormatters';
 import { useSession } from '../hooks/useSession';
+import { useTaskText } from '../pages/tasks/useTaskText';
 import { createBatches, IMPORT_TIMEOUT_MS, type ImportJob } from './importJob';
 import { ImportPreview, type PreviewColumn } from './ImportPreview';
 import { type ResolvedTask, resolveTasks } from './resolveRecords';
@@ -37,8 +38,9 @@ function useResolvedTasks(file: ImportFile<'tasks'>) {
 }
 
 export function TaskPreview({ file, onStart }: TaskPreviewProps) {
-  const { t } = useTranslation(['imports', 'domain']);
+  const { t } = useTranslation('imports');
   const { formatDateTime } = useFormatters();
+  const { formatSteps } = useTaskText();
   const { functions } = useDependencies();
   const { organisation } = useSession();
   const query = useResolvedTasks(file);
@@ -49,7 +51,7 @@ export function TaskPreview({ file, onStart }: TaskPreviewProps) {
     { field: 'template', render: (task) => task.templateTitle },
     {
       field: 'steps',
-      render: ({ details }) => details.steps.map((step) => t(`domain:step.${step}`)).join(', '),
+      render: ({ details }) => formatSteps(details.steps),
     },
     { field: 'due_from', width: 130, render: ({ details }) => formatDateTime(details.due_from) },
     { field: 'due_to', width: 140, render: ({ details }) => formatDateTime(details.due_to) },

@@ -37,8 +37,8 @@ export function useImportRun() {
 
   return {
     run,
-    start: (job: ImportJob) => void sendBatches(job, []),
-    resume: () => void (run && sendBatches(run.job, run.reports)),
-    stop: () => controllerRef.current?.abort(),
+    startImport: (job: ImportJob) => void sendBatches(job, []),
+    resumeImport: () => void (run && sendBatches(run.job, run.reports)),
+    stopImport: () => controllerRef.current?.abort(),
   };
 }

@@ -1,15 +1,16 @@
-import { Button, Group } from '@mantine/core';
-import { mdiBarcode, mdiMagnify, mdiPlus } from '@mdi/js';
+import { Group } from '@mantine/core';
+import { mdiBarcode } from '@mdi/js';
+import type { Product } from '@shelfroute/core/records/product';
 import { useTranslation } from 'react-i18next';
 
+import { CategoryChips } from '../../components/CategoryChips';
+import { CreateButton } from '../../components/CreateButton';
 import { DataTable } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
-import { FilterChips } from '../../components/FilterChips';
-import { Icon } from '../../components/Icon';
+import { NoMatchState } from '../../components/NoMatchState';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
-import { SearchInput } from '../../components/SearchInput';
-import { useFormatters } from '../../hooks/useFormatters';
+import { SearchFilter } from '../../components/SearchFilter';
 import { useUrlParameters } from '../../hooks/useUrlParameters';
 import { useUrlSort } from '../../hooks/useUrlSort';
 import { ImportButton } from '../../imports/ImportButton';
@@ -19,7 +20,7 @@ import { useProductColumns } from './useProductColumns';
 
 export function CataloguePage() {
   const { t } = useTranslation('catalogue');
-  const { formatNumber } = useFormatters();
+
   const [{ search = '', status, product: productId, create }, setParameters] = useUrlParameters();
   const category = PRODUCT_CATEGORIES.find((name) => name === status) ?? 'active';
   const [sort, setSort] = useUrlSort({
@@ -32,14 +33,7 @@ export function CataloguePage() {
     ? productsQuery.data?.find(({ id }) => id === productId)
     : undefined;
 
-  const createButton = (
-    <Button
-      leftSection={<Icon path={mdiPlus} size={18} />}
-      onClick={() => setParameters({ create: '1' })}
-    >
-      {t('create')}
-    </Button>
-  );
+  const createButton = <CreateButton label={t('create')} />;
   const actions = (
     <>
       <ImportButton kind="products" />
@@ -47,25 +41,26 @@ export function CataloguePage() {
     </>
   );
 
+  function renderEmptyState(products: Product[]) {
+    if (products.length === 0)
+      return <EmptyState icon={mdiBarcode} message={t('empty')} action={createButton} />;
+    if (search) return <NoMatchState message={t('noMatch')} filterNames={['search']} />;
+    return <EmptyState icon={mdiBarcode} message={t(`none.${category}`)} />;
+  }
+
   return (
     <Page title={t('title')} actions={actions} isFullHeight>
       <Group justify="space-between" gap="sm">
-        <FilterChips
+        <CategoryChips
           label={t('filter.label')}
+          categories={PRODUCT_CATEGORIES}
           value={category}
-          options={PRODUCT_CATEGORIES.map((value) => {
-            const { length } = matchesByCategory[value];
-            return { value, label: t(`filter.${value}`), count: length && formatNumber(length) };
-          })}
-          onChange={(value) => setParameters({ status: value })}
+          getLabel={(value) => t(`filter.${value}`)}
+          getCount={(value) => matchesByCategory[value].length}
         />
-        <SearchInput
-          label={t('search')}
-          value={search}
-          onChange={(text) => setParameters({ search: text })}
-        />
+        <SearchFilter label={t('search')} />
       </Group>
-      <QueryBoundary query={productsQuery}>
+      <QueryBoundary query={productsQuery} isFramed>
         {(products) => (
           <DataTable
             key={`${category} ${search}`}
@@ -75,17 +70,7 @@ export function CataloguePage() {
             sort={sort}
             onSortChange={setSort}
             onRowClick={({ id }) => setParameters({ product: id })}
-            emptyState={
-              products.length === 0 ? (
-                <EmptyState icon={mdiBarcode} message={t('empty')} action={createButton} />
-              ) : (
-                <EmptyState
-                  icon={mdiMagnify}
-                  tone="muted"
-                  message={t(search ? 'noMatch' : `none.${category}`)}
-                />
-              )
-            }
+            emptyState={renderEmptyState(products)}
           />
         )}
       </QueryBoundary>

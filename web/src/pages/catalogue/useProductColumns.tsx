@@ -1,8 +1,9 @@
-import { Group, Text, VisuallyHidden } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import type { Product } from '@shelfroute/core/records/product';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createActionsColumn } from '../../components/actionsColumn';
 import type { Column } from '../../components/DataTable';
 import { ToneLabel } from '../../components/ToneLabel';
 import { TwoLineText } from '../../components/TwoLineText';
@@ -67,12 +68,7 @@ export function useProductColumns(barcodeIndex: BarcodeIndex): Column<Product>[]
           ),
         getSortValue: (product) => product.price_cents,
       },
-      {
-        key: 'actions',
-        header: <VisuallyHidden>{t('actions')}</VisuallyHidden>,
-        width: 56,
-        render: (product) => <ProductMenu product={product} />,
-      },
+      createActionsColumn((product) => <ProductMenu product={product} />),
     ],
     [t, formatMoney, currency, barcodeIndex],
   );

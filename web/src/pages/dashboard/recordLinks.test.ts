@@ -12,6 +12,10 @@ test('omits the filters that are not set', () => {
   );
 });
 
+test('the average visit links to completed visits, unplanned ones included', () => {
+  expect(getFigureLink('average_visit', FILTERS)).toContain('result=completed');
+});
+
 test('encodes the region and the worker', () => {
   expect(getFigureLink('orders_total', { ...FILTERS, region: 'A&B', workerId: 'w1' })).toBe(
     '/reports?report=orders&from=2027-01-01&to=2027-01-10&region=A%26B&worker=w1',

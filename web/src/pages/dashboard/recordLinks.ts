@@ -24,8 +24,9 @@ export function getTasksLink(filters: ScopeFilterValues, result: TaskResultFilte
 export function getFigureLink(name: FigureName, filters: ScopeFilterValues): string {
   switch (name) {
     case 'visits_done':
-    case 'average_visit':
       return getTasksLink(filters, 'done');
+    case 'average_visit':
+      return getTasksLink(filters, 'completed');
     case 'on_time_rate':
       return getTasksLink(filters, 'late');
     case 'orders_total':

@@ -7,6 +7,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { useSchemaValidator } from '../../hooks/useSchemaValidator';
 import { useSwitchTransport } from './useSwitchTransport';
 
@@ -14,19 +15,24 @@ const formSchema = updateIntegrationContract.request.extend({
   api_url: z.string().trim().min(1).pipe(z.url()),
 });
 
-export function ApiForm({
-  overview: { settings, has_api_token },
-}: {
+interface ApiFormProps {
   overview: IntegrationOverview;
-}) {
+  /** The form stays mounted behind the other connections' setup, so that its input is kept. */
+  isVisible: boolean;
+}
+
+export function ApiForm({ overview: { settings, has_api_token }, isVisible }: ApiFormProps) {
   const { t } = useTranslation(['integration', 'common']);
   const form = useForm({
     initialValues: { api_url: settings.api_url, api_token: '' },
     validate: useSchemaValidator(formSchema),
   });
-  const { switchTransport, isPending } = useSwitchTransport(settings.transport, () =>
-    form.setFieldValue('api_token', ''),
-  );
+  const { switchTransport, isPending } = useSwitchTransport(settings.transport, ({ api_url }) => {
+    form.setInitialValues({ api_url: api_url ?? '', api_token: '' });
+    form.reset();
+  });
+  const guard = form.isDirty() && <UnsavedChangesGuard />;
+  if (!isVisible) return guard;
 
   return (
     <form
@@ -35,6 +41,7 @@ export function ApiForm({
         switchTransport({ transport: 'json_api', api_url, api_token: api_token || undefined }),
       )}
     >
+      {guard}
       <Stack>
         <TextInput
           label={t('api.address')}

@@ -41,7 +41,7 @@ export function ConnectionCard({ transport, overview }: ConnectionCardProps) {
           </List>
         )}
         {transport === 'one_c' && isActive && <ExchangeCredentials overview={overview} />}
-        {transport === 'json_api' && <ApiForm overview={overview} />}
+        <ApiForm overview={overview} isVisible={transport === 'json_api'} />
         {transport === 'files' && (
           <>
             <CopyField

@@ -4,8 +4,8 @@
   gap: var(--mantine-spacing-sm);
   align-items: flex-start;
   padding: var(--mantine-spacing-md);
-  border-color: var(--mantine-color-gray-2);
-  background: var(--mantine-color-white);
+  border-color: var(--color-border);
+  background: var(--color-surface);
 }
 
 .transport:hover {
@@ -22,5 +22,5 @@
 }
 
 .row + .row {
-  border-top: 1px solid var(--mantine-color-gray-2);
+  border-top: 1px solid var(--color-border);
 }

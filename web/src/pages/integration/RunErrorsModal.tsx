@@ -1,8 +1,9 @@
-import { Alert, Modal, Stack, Table, Text } from '@mantine/core';
+import { Modal, Stack, Table, Text } from '@mantine/core';
 import type { IntegrationRun } from '@shelfroute/core/records/integrationRun';
-import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
+import { ErrorAlert } from '../../components/ErrorAlert';
+import { joinDetails } from '../../components/joinDetails';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRunErrorText } from './useRunErrorText';
 
@@ -15,9 +16,9 @@ export function RunErrorsModal({ run, onClose }: { run: IntegrationRun; onClose:
     <Modal opened size="xl" title={t(`runs.subject.${run.subject}`)} onClose={onClose}>
       <Stack>
         <Text size="sm" c="dimmed" style={{ overflowWrap: 'anywhere' }}>
-          {compact([formatDateTime(run.started_at), run.file_name]).join(' · ')}
+          {joinDetails(formatDateTime(run.started_at), run.file_name)}
         </Text>
-        {failure && <Alert color="error">{getErrorText(failure)}</Alert>}
+        {failure && <ErrorAlert message={getErrorText(failure)} />}
         {errors.length > 0 && (
           <Table layout="fixed" verticalSpacing="xs" style={{ overflowWrap: 'anywhere' }}>
             <Table.Thead>
@@ -30,10 +31,10 @@ export function RunErrorsModal({ run, onClose }: { run: IntegrationRun; onClose:
               {errors.map((error, index) => (
                 <Table.Tr key={index}>
                   <Table.Td>
-                    {compact([
+                    {joinDetails(
                       error.row_number && t('runs.row', { row: error.row_number }),
                       error.label,
-                    ]).join(' · ') || '—'}
+                    ) || '–'}
                   </Table.Td>
                   <Table.Td c="error">{getErrorText(error)}</Table.Td>
                 </Table.Tr>

@@ -45,7 +45,7 @@ export function RunList({ lastJobAt }: { lastJobAt: number | null }) {
           </Text>
         )}
       </Group>
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} isFramed>
         {(runs) => (
           <DataTable
             label={t('runs.title')}

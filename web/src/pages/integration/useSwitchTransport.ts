@@ -7,18 +7,22 @@ import { useCallable } from '../../hooks/useCallable';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useRefreshOverview } from './useOverview';
 
-type Changes = CallableInput<typeof updateIntegrationContract> & { transport: Transport };
+type Request = CallableInput<typeof updateIntegrationContract>;
+type Changes = Request & { transport: Transport };
 
 /** Returns a function that saves a connection, asking first if that stops `activeTransport`. */
-export function useSwitchTransport(activeTransport: Transport, onSuccess?: () => void) {
+export function useSwitchTransport(
+  activeTransport: Transport,
+  onSuccess?: (changes: Request) => void,
+) {
   const { t } = useTranslation('integration');
   const confirm = useConfirm();
   const refreshOverview = useRefreshOverview();
   const save = useCallable(updateIntegrationContract, {
     successMessage: t('saved'),
-    onSuccess: () => {
+    onSuccess: (_, changes) => {
       void refreshOverview();
-      onSuccess?.();
+      onSuccess?.(changes);
     },
   });
 

@@ -1,10 +1,11 @@
 import { Alert, Button, Group, Stack } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../components/joinDetails';
 import { TwoLineText } from '../../components/TwoLineText';
+import type { PossibleDuplicate } from '../../directories/duplicateIndex';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUrlParameters } from '../../hooks/useUrlParameters';
-import type { PossibleDuplicate } from '../../directories/duplicateIndex';
 
 export function DuplicateList({ duplicates }: { duplicates: PossibleDuplicate[] }) {
   const { t } = useTranslation('outlets');
@@ -23,12 +24,10 @@ export function DuplicateList({ duplicates }: { duplicates: PossibleDuplicate[] 
           <Group key={outlet.id} justify="space-between" wrap="nowrap">
             <TwoLineText
               primary={outlet.name}
-              secondary={[
+              secondary={joinDetails(
                 t('distanceAway', { distance: formatDistance(distanceM) }),
                 outlet.address,
-              ]
-                .filter(Boolean)
-                .join(' · ')}
+              )}
             />
             <Button
               variant="default"

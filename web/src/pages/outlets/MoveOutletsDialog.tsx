@@ -1,13 +1,15 @@
-import { Progress, Select, Text } from '@mantine/core';
-import { saveOutletContract } from '@shelfroute/core/callables/outlets';
+import { Select, Text } from '@mantine/core';
+import { MAX_OUTLETS_PER_MOVE, moveOutletsContract } from '@shelfroute/core/callables/outlets';
 import type { Outlet } from '@shelfroute/core/records/outlet';
+import { chunk, sumBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BatchProgress } from '../../components/BatchProgress';
 import { FormModal } from '../../components/FormModal';
 import { useBatchCallable } from '../../hooks/useBatchCallable';
 import { useSession } from '../../hooks/useSession';
-import { notifyError, notifySuccess } from '../../notifications';
+import { notifySuccess } from '../../notifications';
 
 interface MoveOutletsDialogProps {
   /** Live, so that a second attempt sends only the outlets that have not moved yet. */
@@ -19,20 +21,23 @@ export function MoveOutletsDialog({ outlets, onClose }: MoveOutletsDialogProps) 
   const { t } = useTranslation(['outlets', 'common']);
   const { regions } = useSession().organisation;
   const [region, setRegion] = useState(regions[0] ?? '');
-  const move = useBatchCallable(saveOutletContract);
-  const count = move.isPending ? move.variables.length : outlets.length;
+  const move = useBatchCallable(moveOutletsContract);
+  const countOutlets = (requestCount?: number) =>
+    sumBy(move.variables?.slice(0, requestCount) ?? [], ({ outlet_ids }) => outlet_ids.length);
 
   function moveOutlets() {
-    move.mutate(
-      outlets.map((outlet) => ({ ...outlet, region })),
-      {
-        onSuccess: () => {
-          notifySuccess(t('move.done', { count, region }));
-          onClose();
-        },
-        onError: notifyError,
+    const outletIds = outlets.map(({ id }) => id);
+    const requests = chunk(outletIds, MAX_OUTLETS_PER_MOVE).map((outlet_ids) => ({
+      outlet_ids,
+      region,
+    }));
+    move.mutate(requests, {
+      onSuccess: (responses) => {
+        const count = Math.min(responses.length * MAX_OUTLETS_PER_MOVE, outletIds.length);
+        notifySuccess(t('move.done', { count, region }));
+        onClose();
       },
-    );
+    });
   }
 
   return (
@@ -46,8 +51,11 @@ export function MoveOutletsDialog({ outlets, onClose }: MoveOutletsDialogProps) 
         moveOutlets();
       }}
       onClose={onClose}
+      onStop={move.stopSending}
     >
-      <Text size="sm">{t('move.message', { count })}</Text>
+      <Text size="sm">
+        {t('move.message', { count: move.isPending ? countOutlets() : outlets.length })}
+      </Text>
       <Select
         label={t('common:filter.region')}
         data={regions}
@@ -56,9 +64,12 @@ export function MoveOutletsDialog({ outlets, onClose }: MoveOutletsDialogProps) 
         disabled={move.isPending}
         onChange={(value) => setRegion(value ?? region)}
       />
-      {move.isPending && (
-        <Progress aria-label={t('move.title')} value={(move.completedCount / count) * 100} />
-      )}
+      <BatchProgress
+        savedCount={countOutlets(move.completedCount)}
+        totalCount={countOutlets()}
+        isPending={move.isPending}
+        error={move.error}
+      />
     </FormModal>
   );
 }

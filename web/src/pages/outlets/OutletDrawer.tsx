@@ -1,5 +1,4 @@
 import { Alert, Anchor, Drawer, Group, SimpleGrid, Stack, Table } from '@mantine/core';
-import { useModals } from '@mantine/modals';
 import { toCoordinates } from '@shelfroute/core/geo';
 import type { Outlet } from '@shelfroute/core/records/outlet';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +9,8 @@ import { MapMarker } from '../../components/map/MapMarker';
 import { MediaGrid } from '../../components/media/MediaGrid';
 import { StatusLabel } from '../../components/StatusLabel';
 import { ToneLabel } from '../../components/ToneLabel';
-import { useRestoreFocus } from '../../hooks/useRestoreFocus';
 import type { PossibleDuplicate } from '../../directories/duplicateIndex';
+import { useDialogProps } from '../../hooks/useDialogProps';
 import { DuplicateList } from './DuplicateList';
 import { OutletActions } from './OutletActions';
 import { OutletPoints } from './OutletPoints';
@@ -29,18 +28,10 @@ export function OutletDrawer({ outlet, survivor, duplicates, onClose }: OutletDr
   const { t } = useTranslation('outlets');
   const facts = useOutletFacts().filter(({ getText }) => getText(outlet));
   const position = toCoordinates(outlet.lat, outlet.lon);
-  const isConfirming = useModals().modals.length > 0;
-  useRestoreFocus();
+  const dialogProps = useDialogProps();
 
   return (
-    <Drawer
-      opened
-      size={600}
-      title={outlet.name}
-      onClose={onClose}
-      closeOnEscape={!isConfirming}
-      trapFocus={!isConfirming}
-    >
+    <Drawer {...dialogProps} size={600} title={outlet.name} onClose={onClose}>
       <Stack>
         <Group gap="xs">
           <StatusLabel status={outlet.status} />

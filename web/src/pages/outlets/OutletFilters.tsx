@@ -3,11 +3,10 @@ import { mdiStorefrontOutline } from '@mdi/js';
 import { OUTLET_TYPES } from '@shelfroute/core/records/outlet';
 import { useTranslation } from 'react-i18next';
 
-import { FilterChips } from '../../components/FilterChips';
+import { CategoryChips } from '../../components/CategoryChips';
 import { FilterSelect } from '../../components/FilterSelect';
 import { RegionFilter } from '../../components/RegionFilter';
-import { SearchInput } from '../../components/SearchInput';
-import { useFormatters } from '../../hooks/useFormatters';
+import { SearchFilter } from '../../components/SearchFilter';
 import { useUrlParameters } from '../../hooks/useUrlParameters';
 import { OUTLET_CATEGORIES, type OutletCategory } from './outletCategories';
 
@@ -18,20 +17,18 @@ interface OutletFiltersProps {
 
 export function OutletFilters({ category, counts }: OutletFiltersProps) {
   const { t } = useTranslation(['outlets', 'domain']);
-  const { formatNumber } = useFormatters();
-  const [{ search = '', region = null, type = null, view }, setParameters] = useUrlParameters();
+
+  const [{ region = null, type = null, view }, setParameters] = useUrlParameters();
 
   return (
     <>
       <Group gap="sm">
-        <FilterChips
+        <CategoryChips
           label={t('field.status')}
+          categories={OUTLET_CATEGORIES}
           value={category}
-          options={OUTLET_CATEGORIES.map((value) => {
-            const count = counts[value];
-            return { value, label: t(`category.${value}`), count: count && formatNumber(count) };
-          })}
-          onChange={(status) => setParameters({ status })}
+          getLabel={(value) => t(`category.${value}`)}
+          getCount={(value) => counts[value]}
         />
         <SegmentedControl
           ml="auto"
@@ -45,12 +42,7 @@ export function OutletFilters({ category, counts }: OutletFiltersProps) {
         />
       </Group>
       <Group gap="sm">
-        <SearchInput
-          label={t('search')}
-          width={236}
-          value={search}
-          onChange={(text) => setParameters({ search: text })}
-        />
+        <SearchFilter label={t('search')} />
         <RegionFilter value={region} onChange={(value) => setParameters({ region: value })} />
         <FilterSelect
           label={t('field.type')}

@@ -1,10 +1,10 @@
-import { Button } from '@mantine/core';
-import { mdiMagnify, mdiPlus, mdiStorefrontOutline } from '@mdi/js';
+import { mdiStorefrontOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
+import { CreateButton } from '../../components/CreateButton';
 import { DataTable } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
+import { NoMatchState } from '../../components/NoMatchState';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { useUrlParameters } from '../../hooks/useUrlParameters';
@@ -18,7 +18,7 @@ import { useOutletColumns } from './useOutletColumns';
 import { useOutletList } from './useOutletList';
 
 export function OutletsPage() {
-  const { t } = useTranslation(['outlets', 'common']);
+  const { t } = useTranslation('outlets');
   const [{ view }, setParameters] = useUrlParameters();
   const [sort, setSort] = useUrlSort({ key: 'name', direction: 'asc' });
   const list = useOutletList();
@@ -26,14 +26,7 @@ export function OutletsPage() {
   const columns = useOutletColumns(category, duplicatesById);
   const openOutlet = (outletId: string) => setParameters({ outlet: outletId });
 
-  const createButton = (
-    <Button
-      leftSection={<Icon path={mdiPlus} size={18} />}
-      onClick={() => setParameters({ create: '1' })}
-    >
-      {t('create')}
-    </Button>
-  );
+  const createButton = <CreateButton label={t('create')} />;
   const actions = (
     <>
       <ImportButton kind="outlets" />
@@ -41,19 +34,7 @@ export function OutletsPage() {
     </>
   );
   const emptyState = isFiltered ? (
-    <EmptyState
-      icon={mdiMagnify}
-      tone="muted"
-      message={t('noMatch')}
-      action={
-        <Button
-          variant="default"
-          onClick={() => setParameters({ search: null, region: null, type: null })}
-        >
-          {t('common:action.clearFilters')}
-        </Button>
-      }
-    />
+    <NoMatchState message={t('noMatch')} filterNames={['search', 'region', 'type']} />
   ) : (
     <EmptyState
       icon={mdiStorefrontOutline}
@@ -65,7 +46,7 @@ export function OutletsPage() {
   return (
     <Page title={t('title')} actions={actions} isFullHeight>
       <OutletFilters category={category} counts={list.counts} />
-      <QueryBoundary query={outletsQuery}>
+      <QueryBoundary query={outletsQuery} isFramed>
         {(outlets) => (
           <>
             {category === 'approved' && <UnassignedNotice outlets={outlets} matches={rows} />}

@@ -1,6 +1,7 @@
 import type { Outlet } from '@shelfroute/core/records/outlet';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../components/joinDetails';
 import { useUsers } from '../../directories/useUsers';
 import { useFormatters } from '../../hooks/useFormatters';
 
@@ -47,9 +48,10 @@ export function useOutletFacts(): OutletFact[] {
     {
       label: t('field.created_at'),
       getText: ({ created_at, created_by }) =>
-        [formatDate(created_at, 'withYear'), users?.find(({ id }) => id === created_by)?.full_name]
-          .filter(Boolean)
-          .join(' · '),
+        joinDetails(
+          formatDate(created_at, 'withYear'),
+          users?.find(({ id }) => id === created_by)?.full_name,
+        ),
     },
   ];
 }

@@ -2,15 +2,14 @@ import { Button, Group } from '@mantine/core';
 import { mdiCalendarSyncOutline, mdiPlus } from '@mdi/js';
 import { queryManaged } from '@shelfroute/client/queries';
 import type { Plan } from '@shelfroute/core/records/plan';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DataTable } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
+import { NoMatchState } from '../../components/NoMatchState';
 import { QueryBoundary } from '../../components/QueryBoundary';
-import { RegionFilter } from '../../components/RegionFilter';
-import { WorkerFilter } from '../../components/WorkerFilter';
+import { TeamFilters } from '../../components/TeamFilters';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useSession';
 import { useUrlParameters } from '../../hooks/useUrlParameters';
@@ -19,14 +18,17 @@ import { useTaskFilters } from '../tasks/useTaskFilters';
 import { PlanModal } from './PlanModal';
 import { usePlanColumns } from './usePlanColumns';
 
+/** The value of the `plan` URL parameter that opens an empty form. */
+const NEW_PLAN_ID = 'new';
+
 export function PlanList() {
   const { t } = useTranslation(['plans', 'tasks']);
-  const [, setParameters] = useUrlParameters();
+  const [{ plan: planId }, setParameters] = useUrlParameters();
   const { region, workerId } = useTaskFilters();
   const [sort, setSort] = useUrlSort({ key: 'worker', direction: 'asc' });
   const plansQuery = useLiveQuery(queryManaged(useSession(), 'plans'));
-  const [editor, setEditor] = useState<{ plan: Plan | null } | null>(null);
-  const openEditor = (plan: Plan | null) => setEditor({ plan });
+  const openPlan = plansQuery.data?.find(({ id }) => id === planId);
+  const openEditor = (plan: Plan | null) => setParameters({ plan: plan?.id ?? NEW_PLAN_ID });
   const columns = usePlanColumns(openEditor);
 
   const isMatch = (plan: Plan) =>
@@ -35,15 +37,7 @@ export function PlanList() {
   return (
     <>
       <Group gap="sm">
-        <RegionFilter
-          value={region}
-          onChange={(region) => setParameters({ region, worker: null })}
-        />
-        <WorkerFilter
-          value={workerId}
-          region={region}
-          onChange={(worker) => setParameters({ worker })}
-        />
+        <TeamFilters region={region} workerId={workerId} />
         <Button
           variant="light"
           ml="auto"
@@ -53,7 +47,7 @@ export function PlanList() {
           {t('create')}
         </Button>
       </Group>
-      <QueryBoundary query={plansQuery}>
+      <QueryBoundary query={plansQuery} isFramed>
         {(plans) => (
           <DataTable
             label={t('tasks:view.plans')}
@@ -63,16 +57,26 @@ export function PlanList() {
             onSortChange={setSort}
             onRowClick={openEditor}
             emptyState={
-              <EmptyState
-                icon={mdiCalendarSyncOutline}
-                message={t(plans.length > 0 ? 'noMatch' : 'empty')}
-                action={<Button onClick={() => openEditor(null)}>{t('emptyAction')}</Button>}
-              />
+              plans.length > 0 ? (
+                <NoMatchState message={t('noMatch')} filterNames={['region', 'worker']} />
+              ) : (
+                <EmptyState
+                  icon={mdiCalendarSyncOutline}
+                  message={t('empty')}
+                  action={<Button onClick={() => openEditor(null)}>{t('emptyAction')}</Button>}
+                />
+              )
             }
           />
         )}
       </QueryBoundary>
-      {editor && <PlanModal plan={editor.plan} onClose={() => setEditor(null)} />}
+      {(openPlan || planId === NEW_PLAN_ID) && (
+        <PlanModal
+          key={planId}
+          plan={openPlan ?? null}
+          onClose={() => setParameters({ plan: null })}
+        />
+      )}
     </>
   );
 }

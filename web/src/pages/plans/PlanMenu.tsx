@@ -1,4 +1,4 @@
-import { mdiDeleteOutline, mdiPause, mdiPencilOutline, mdiPlayOutline } from '@mdi/js';
+import { mdiDeleteOutline, mdiPause, mdiPlayOutline } from '@mdi/js';
 import { deletePlanContract, savePlanContract } from '@shelfroute/core/callables/tasks';
 import { MINUTE_MS } from '@shelfroute/core/days';
 import type { Plan } from '@shelfroute/core/records/plan';
@@ -40,8 +40,8 @@ export function PlanMenu({ plan, workerName, onEdit }: PlanMenuProps) {
   return (
     <RowMenu
       label={t('actions', { worker: workerName })}
+      onEdit={onEdit}
       actions={[
-        { label: t('common:action.edit'), icon: mdiPencilOutline, onClick: onEdit },
         plan.is_paused
           ? { label: t('resume'), icon: mdiPlayOutline, onClick: togglePause }
           : { label: t('pause'), icon: mdiPause, onClick: togglePause },

@@ -1,8 +1,8 @@
-import { VisuallyHidden } from '@mantine/core';
 import type { Plan } from '@shelfroute/core/records/plan';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createActionsColumn } from '../../components/actionsColumn';
 import type { Column } from '../../components/DataTable';
 import { ToneLabel } from '../../components/ToneLabel';
 import { TwoLineText } from '../../components/TwoLineText';
@@ -75,13 +75,8 @@ export function usePlanColumns(onEdit: (plan: Plan) => void): Column<Plan>[] {
         </ToneLabel>
       ),
     },
-    {
-      key: 'actions',
-      header: <VisuallyHidden>{t('actionsHeader')}</VisuallyHidden>,
-      width: 60,
-      render: (plan) => (
-        <PlanMenu plan={plan} workerName={getWorkerName(plan)} onEdit={() => onEdit(plan)} />
-      ),
-    },
+    createActionsColumn((plan) => (
+      <PlanMenu plan={plan} workerName={getWorkerName(plan)} onEdit={() => onEdit(plan)} />
+    )),
   ];
 }

@@ -1,5 +1,4 @@
 import { Button, Drawer, Group, Stack } from '@mantine/core';
-import { useModals } from '@mantine/modals';
 import { mdiCalendarRemoveOutline } from '@mdi/js';
 import { queryManaged } from '@shelfroute/client/queries';
 import type { Task } from '@shelfroute/core/records/task';
@@ -12,8 +11,8 @@ import { Link } from 'react-router';
 
 import { EmptyState } from '../../components/EmptyState';
 import { QueryBoundary } from '../../components/QueryBoundary';
+import { useDialogProps } from '../../hooks/useDialogProps';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { useRestoreFocus } from '../../hooks/useRestoreFocus';
 import { useSession } from '../../hooks/useSession';
 import { EditTaskModal } from './forms/EditTaskModal';
 import { TaskSummary } from './TaskSummary';
@@ -27,9 +26,8 @@ export function TaskDrawer({ taskId, onClose }: { taskId: string; onClose: () =>
   const { t } = useTranslation(['tasks', 'common']);
   const taskQuery = useLiveQuery(queryManaged(useSession(), 'tasks', where('id', '==', taskId)));
   const { confirmAction, isPending } = useCancelTasks(onClose);
-  const isConfirming = useModals().modals.length > 0;
+  const dialogProps = useDialogProps();
   const [editedTask, setEditedTask] = useState<Task | null>(null);
-  useRestoreFocus();
 
   if (editedTask) return <EditTaskModal task={editedTask} onClose={() => setEditedTask(null)} />;
 
@@ -72,12 +70,10 @@ export function TaskDrawer({ taskId, onClose }: { taskId: string; onClose: () =>
 
   return (
     <Drawer
-      opened
+      {...dialogProps}
       size={480}
       title={taskQuery.data?.[0]?.outlet_name ?? t('details.title')}
       onClose={onClose}
-      closeOnEscape={!isConfirming}
-      trapFocus={!isConfirming}
     >
       <QueryBoundary query={taskQuery}>
         {([task]) =>

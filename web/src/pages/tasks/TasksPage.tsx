@@ -1,8 +1,9 @@
 import { Button, Tabs } from '@mantine/core';
-import { mdiAccountSwitchOutline, mdiPlus } from '@mdi/js';
+import { mdiAccountSwitchOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CreateButton } from '../../components/CreateButton';
 import { Icon } from '../../components/Icon';
 import { Page } from '../../components/Page';
 import { useUrlParameters } from '../../hooks/useUrlParameters';
@@ -33,12 +34,7 @@ export function TasksPage() {
         {t('handOver.action')}
       </Button>
       <ImportButton kind="tasks" />
-      <Button
-        leftSection={<Icon path={mdiPlus} size={18} />}
-        onClick={() => setParameters({ create: '1' })}
-      >
-        {t('create.action')}
-      </Button>
+      <CreateButton label={t('create.action')} />
     </>
   );
 

@@ -6,11 +6,20 @@ import { type QueryConstraint, where } from 'firebase/firestore';
 import type { ScopeFilterValues } from '../../hooks/useScopeFilters';
 import type { Session } from '../../hooks/useSession';
 
-export const TASK_RESULTS = ['done', 'late', 'not_done', 'not_possible', 'unplanned'] as const;
+export const TASK_RESULTS = [
+  'done',
+  'late',
+  'not_done',
+  'not_possible',
+  'unplanned',
+  'completed',
+] as const;
 export type TaskResultFilter = (typeof TASK_RESULTS)[number];
 
 export interface TaskFilters extends ScopeFilterValues {
   outletId?: string;
+  /** Words of an outlet's name, address or code. */
+  search?: string;
   /** At most one of `status` and `result` is set. */
   status?: TaskStatus;
   result?: TaskResultFilter;
@@ -27,6 +36,7 @@ const CONSTRAINTS_BY_RESULT: Record<TaskResultFilter, QueryConstraint[]> = {
   not_done: [isPlanned, where('status', 'in', ['planned', 'in_progress', 'returned', 'missed'])],
   not_possible: [isPlanned, isFinished, where('result.outcome', '==', 'not_possible')],
   unplanned: [where('origin', '==', 'unplanned'), isFinished],
+  completed: [isFinished, isCompleted],
 };
 
 /** Every filter but the dates is an equality, so Firestore merges one `due_from` index per field. */

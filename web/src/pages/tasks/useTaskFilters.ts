@@ -15,6 +15,7 @@ export function useTaskFilters(): TaskFilters {
   return {
     ...scope,
     outletId: parameters.outlet,
+    search: parameters.outlet ? undefined : parameters.search?.trim(),
     status,
     result: status ? undefined : TASK_RESULTS.find((name) => name === parameters.result),
   };

@@ -32,26 +32,26 @@ export function QuestionActions({ question, index, questions, onChange }: Questi
       name: 'moveUp',
       icon: mdiArrowUp,
       isDisabled: index === 0,
-      run: () => onChange(moveQuestion(questions, index, index - 1)),
+      onClick: () => onChange(moveQuestion(questions, index, index - 1)),
     },
     {
       name: 'moveDown',
       icon: mdiArrowDown,
       isDisabled: index === questions.length - 1,
-      run: () => onChange(moveQuestion(questions, index, index + 1)),
+      onClick: () => onChange(moveQuestion(questions, index, index + 1)),
     },
     {
       name: 'duplicate',
       icon: mdiContentCopy,
       isDisabled: questions.length >= MAX_QUESTION_COUNT,
-      run: () => onChange(duplicateQuestion(questions, index)),
+      onClick: () => onChange(duplicateQuestion(questions, index)),
     },
-    { name: 'remove', icon: mdiTrashCanOutline, isDisabled: false, run: requestRemoval },
+    { name: 'remove', icon: mdiTrashCanOutline, isDisabled: false, onClick: requestRemoval },
   ] as const;
 
   return (
     <Group gap={0} wrap="nowrap">
-      {actions.map(({ name, icon, isDisabled, run }) => {
+      {actions.map(({ name, icon, isDisabled, onClick }) => {
         const label = t(`question.${name}`, { number: index + 1 });
         return (
           <ActionIcon
@@ -62,7 +62,7 @@ export function QuestionActions({ question, index, questions, onChange }: Questi
             aria-label={label}
             title={label}
             disabled={isDisabled}
-            onClick={run}
+            onClick={onClick}
           >
             <Icon path={icon} size={18} />
           </ActionIcon>

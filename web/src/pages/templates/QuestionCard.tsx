@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
+import { joinDetails } from '../../components/joinDetails';
 import { QuestionActions } from './QuestionActions';
 import { moveQuestion } from './questionEdits';
 import { type QuestionEditProps, QuestionFields } from './QuestionFields';
@@ -27,7 +28,7 @@ export function QuestionCard({ isExpanded, onToggle, ...editProps }: QuestionCar
     path.startsWith(`questions.${index}.`),
   )?.[1];
   const { condition } = question;
-  const summary = [
+  const summary = joinDetails(
     t(`type.${question.type}`),
     question.required && t('question.required'),
     condition &&
@@ -35,7 +36,7 @@ export function QuestionCard({ isExpanded, onToggle, ...editProps }: QuestionCar
         number: questions.findIndex(({ id }) => id === condition.question_id) + 1,
         answer: getAnswerLabel(condition.value),
       }),
-  ];
+  );
   const borderColor = error ? colors.error : isExpanded ? colors.primary : colors.border;
 
   function allowQuestionDrop(event: DragEvent) {
@@ -75,7 +76,7 @@ export function QuestionCard({ isExpanded, onToggle, ...editProps }: QuestionCar
                 {index + 1}. {question.label || t('question.untitled')}
               </Text>
               <Text size="xs" c={error && !isExpanded ? 'error' : 'dimmed'} truncate>
-                {error && !isExpanded ? error : summary.filter(Boolean).join(' · ')}
+                {error && !isExpanded ? error : summary}
               </Text>
             </div>
           </Group>

@@ -15,7 +15,7 @@ import { Icon } from '../../components/Icon';
 import { Page } from '../../components/Page';
 import { SectionCard } from '../../components/SectionCard';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { AddQuestionButtons } from './AddQuestionButtons';
 import { PhonePreview } from './PhonePreview';
 import { QuestionCard } from './QuestionCard';
@@ -31,7 +31,7 @@ interface TemplateEditorProps {
 
 export function TemplateEditor({ latest, initialContent }: TemplateEditorProps) {
   const { t } = useTranslation(['templates', 'common']);
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const draft = useTemplateDraft(latest, initialContent);
   const { title, questions } = draft.content;
   const previewContent = useDeferredValue(draft.content);
@@ -43,30 +43,25 @@ export function TemplateEditor({ latest, initialContent }: TemplateEditorProps) 
 
   function addQuestion(type: QuestionType) {
     const question = createQuestion(type);
-    draft.update({ questions: [...questions, question] });
+    draft.updateContent({ questions: [...questions, question] });
     setExpandedId(question.id);
   }
 
   function publishDraft() {
     // The first invalid field can take focus only once its question is rendered.
     flushSync(() => {
-      const [, questionIndex] = draft.publish()?.split('.') ?? [];
+      const [, questionIndex] = draft.publishContent()?.split('.') ?? [];
       if (questionIndex) setExpandedId(questions[Number(questionIndex)]?.id);
     });
     fieldsRef.current?.querySelector<HTMLElement>('[aria-invalid=true]')?.focus();
   }
 
   function loadVersion(version: Template) {
-    const replaceDraft = () => draft.update({ title: version.title, questions: version.questions });
+    const replaceDraft = () =>
+      draft.updateContent({ title: version.title, questions: version.questions });
     history.close();
-    if (!draft.isDirty) return replaceDraft();
-    confirm({
-      title: t('common:discard.title'),
-      message: t('common:discard.message'),
-      confirmLabel: t('common:discard.confirm'),
-      isDestructive: true,
-      onConfirm: replaceDraft,
-    });
+    if (draft.isDirty) confirmDiscard(replaceDraft);
+    else replaceDraft();
   }
 
   const actions = (
@@ -116,7 +111,7 @@ export function TemplateEditor({ latest, initialContent }: TemplateEditorProps) 
                 value={title}
                 error={draft.errors.title}
                 autoFocus={!latest}
-                onChange={(event) => draft.update({ title: event.currentTarget.value })}
+                onChange={(event) => draft.updateContent({ title: event.currentTarget.value })}
               />
             </SectionCard>
             {questions.map((question, index) => (
@@ -128,7 +123,9 @@ export function TemplateEditor({ latest, initialContent }: TemplateEditorProps) 
                 errors={draft.errors}
                 isExpanded={question.id === expandedId}
                 onToggle={() => setExpandedId(question.id === expandedId ? undefined : question.id)}
-                onChange={(changedQuestions) => draft.update({ questions: changedQuestions })}
+                onChange={(changedQuestions) =>
+                  draft.updateContent({ questions: changedQuestions })
+                }
               />
             ))}
             <SectionCard

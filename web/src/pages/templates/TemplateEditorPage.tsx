@@ -20,7 +20,9 @@ export function TemplateEditorPage() {
   if (!templatesQuery.data)
     return (
       <Page title={t('title')}>
-        <QueryBoundary query={templatesQuery}>{() => null}</QueryBoundary>
+        <QueryBoundary query={templatesQuery} isFramed>
+          {() => null}
+        </QueryBoundary>
       </Page>
     );
 

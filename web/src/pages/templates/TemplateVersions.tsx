@@ -7,7 +7,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../components/QueryBoundary';
-import { SkeletonRows } from '../../components/SkeletonRows';
 import { ToneLabel } from '../../components/ToneLabel';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
@@ -31,7 +30,7 @@ export function TemplateVersions({ latest, onLoad }: TemplateVersionsProps) {
     <Group align="stretch" wrap="nowrap" gap="xl">
       <Stack flex={1} justify="space-between">
         <Stack gap="xs" mah={480} style={{ overflowY: 'auto' }}>
-          <QueryBoundary query={versionsQuery} skeleton={<SkeletonRows />}>
+          <QueryBoundary query={versionsQuery}>
             {(versions) =>
               versions
                 .toSorted((first, second) => second.version - first.version)

@@ -1,7 +1,7 @@
-import { VisuallyHidden } from '@mantine/core';
 import type { Template } from '@shelfroute/core/records/template';
 import { useTranslation } from 'react-i18next';
 
+import { createActionsColumn } from '../../components/actionsColumn';
 import type { Column } from '../../components/DataTable';
 import { TwoLineText } from '../../components/TwoLineText';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -43,11 +43,6 @@ export function useTemplateColumns(): Column<Template>[] {
       render: (template) => formatDate(template.created_at, 'withYear'),
       getSortValue: (template) => template.created_at,
     },
-    {
-      key: 'actions',
-      header: <VisuallyHidden>{t('column.actions')}</VisuallyHidden>,
-      width: 72,
-      render: (template) => <TemplateMenu template={template} />,
-    },
+    createActionsColumn((template) => <TemplateMenu template={template} />),
   ];
 }

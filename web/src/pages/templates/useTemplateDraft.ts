@@ -24,7 +24,7 @@ export function useTemplateDraft(latest: Template | undefined, initialContent: T
   const errors = getTemplateErrors(content);
 
   /** Publishes the draft if it is valid. Otherwise returns the form path of its first error. */
-  function publish(): string | undefined {
+  function publishContent(): string | undefined {
     setIsShowingErrors(true);
     if (errors.length > 0) return errors[0]?.path;
     publication.mutate({
@@ -38,13 +38,13 @@ export function useTemplateDraft(latest: Template | undefined, initialContent: T
   const visibleErrors = isShowingErrors ? errors : [];
   return {
     content,
-    update: (changes: Partial<TemplateContent>) => setContent({ ...content, ...changes }),
+    updateContent: (changes: Partial<TemplateContent>) => setContent({ ...content, ...changes }),
     errors: Object.fromEntries(visibleErrors.map(({ path, code }) => [path, t(`error.${code}`)])),
     isDirty: JSON.stringify(content) !== JSON.stringify(original),
     nextVersion: baseVersion + 1,
     isOutdated: !publication.isPending && (latest?.version ?? 0) > baseVersion,
     acceptLatestVersion: () => setBaseVersion(latest?.version ?? 0),
-    publish,
+    publishContent,
     isPublishing: publication.isPending,
     isPublished: publication.isSuccess,
   };

@@ -1,17 +1,17 @@
-import { Button, Group } from '@mantine/core';
-import { mdiAccountPlusOutline, mdiMagnify } from '@mdi/js';
+import { Group } from '@mantine/core';
+import { mdiAccountPlusOutline } from '@mdi/js';
 import { isActiveWorker } from '@shelfroute/core/assignment';
 import type { User } from '@shelfroute/core/records/user';
 import { useTranslation } from 'react-i18next';
 
+import { CategoryChips } from '../../components/CategoryChips';
+import { CreateButton } from '../../components/CreateButton';
 import { DataTable } from '../../components/DataTable';
-import { EmptyState } from '../../components/EmptyState';
-import { FilterChips } from '../../components/FilterChips';
-import { Icon } from '../../components/Icon';
+import { NoMatchState } from '../../components/NoMatchState';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { RegionFilter } from '../../components/RegionFilter';
-import { SearchInput } from '../../components/SearchInput';
+import { SearchFilter } from '../../components/SearchFilter';
 import { searchUsers } from '../../directories/searchRecords';
 import { useUsers } from '../../directories/useUsers';
 import { getRegionFilter } from '../../hooks/regionFilter';
@@ -47,37 +47,25 @@ export function UsersPage() {
   const openUser = usersQuery.data?.find(({ id }) => id === userId);
 
   const inviteButton = isAdmin && (
-    <Button
-      leftSection={<Icon path={mdiAccountPlusOutline} size={18} />}
-      onClick={() => setParameters({ create: '1' })}
-    >
-      {t('invite.title')}
-    </Button>
+    <CreateButton label={t('invite.title')} icon={mdiAccountPlusOutline} />
   );
 
   return (
     <Page title={t('title')} actions={inviteButton} isFullHeight>
       <Group justify="space-between" gap="sm">
-        <FilterChips
+        <CategoryChips
           label={t('filter.label')}
+          categories={USER_CATEGORIES}
           value={category}
-          options={USER_CATEGORIES.map((value) => ({
-            value,
-            label: t(`filter.${value}`),
-            count: matches.filter(CATEGORY_PREDICATES[value]).length,
-          }))}
-          onChange={(value) => setParameters({ status: value })}
+          getLabel={(value) => t(`filter.${value}`)}
+          getCount={(value) => matches.filter(CATEGORY_PREDICATES[value]).length}
         />
         <Group gap="sm">
-          <SearchInput
-            label={t('search')}
-            value={search}
-            onChange={(text) => setParameters({ search: text })}
-          />
+          <SearchFilter label={t('search')} />
           <RegionFilter value={region} onChange={(value) => setParameters({ region: value })} />
         </Group>
       </Group>
-      <QueryBoundary query={usersQuery}>
+      <QueryBoundary query={usersQuery} isFramed>
         {() => (
           <DataTable
             label={t('title')}
@@ -86,7 +74,9 @@ export function UsersPage() {
             sort={sort}
             onSortChange={setSort}
             onRowClick={isAdmin ? ({ id }) => setParameters({ user: id }) : undefined}
-            emptyState={<EmptyState icon={mdiMagnify} tone="muted" message={t('noMatch')} />}
+            emptyState={
+              <NoMatchState message={t('noMatch')} filterNames={['search', 'region', 'status']} />
+            }
           />
         )}
       </QueryBoundary>

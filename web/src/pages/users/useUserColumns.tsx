@@ -1,10 +1,11 @@
-import { Text, VisuallyHidden } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { queryManaged } from '@shelfroute/client/queries';
 import type { User } from '@shelfroute/core/records/user';
 import type { Tone } from '@shelfroute/core/theme';
 import { orderBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
+import { createActionsColumn } from '../../components/actionsColumn';
 import type { Column } from '../../components/DataTable';
 import { ToneLabel } from '../../components/ToneLabel';
 import { TwoLineText } from '../../components/TwoLineText';
@@ -80,11 +81,6 @@ export function useUserColumns(): Column<User>[] {
       getSortValue: (user) => listDevices(user)[0]?.last_sync_at ?? null,
     },
   ];
-  const actionsColumn: Column<User> = {
-    key: 'actions',
-    header: <VisuallyHidden>{t('column.actions')}</VisuallyHidden>,
-    width: 56,
-    render: (user) => <UserActionsMenu user={user} />,
-  };
+  const actionsColumn = createActionsColumn<User>((user) => <UserActionsMenu user={user} />);
   return session.user.role === 'admin' ? [...columns, actionsColumn] : columns;
 }

@@ -37,7 +37,8 @@ export function useVisitQueue(filters: VisitFilters) {
   const sortByArrival = (visits: ReturnType<typeof queryQueue>) =>
     visits && query(visits, orderBy('received_at', 'desc'));
 
-  const pageQuery = usePagedQuery(queryQueue(filters.queue), 'received_at', 'desc');
+  const openQueue = queryQueue(filters.queue);
+  const pageQuery = usePagedQuery(openQueue && [openQueue], 'received_at', 'desc');
   return {
     visitsQuery: history.error
       ? { ...pageQuery, error: history.error, refetch: history.refetch }

@@ -5,7 +5,7 @@
 
 .table {
   width: 100%;
-  min-width: 880px;
+  min-width: 720px;
   border-spacing: 0;
   table-layout: fixed;
 
@@ -76,6 +76,27 @@
     overflow: hidden;
     text-overflow: ellipsis;
     white-space: nowrap;
+  }
+}
+
+/* Beside the sidebar, a 1024 px window leaves 88 px for a day. */
+@media (width < 1200px) {
+  .table {
+    td {
+      padding: 3px;
+    }
+    th {
+      padding-inline: var(--mantine-spacing-xs);
+    }
+    th:first-child {
+      width: 112px;
+      padding-left: var(--mantine-spacing-sm);
+    }
+  }
+
+  .task {
+    gap: 2px;
+    padding: 0 4px;
   }
 }
 

@@ -8,8 +8,7 @@ import { Link } from 'react-router';
 import { EmptyState } from '../../../components/EmptyState';
 import { Pager } from '../../../components/Pager';
 import { QueryBoundary } from '../../../components/QueryBoundary';
-import { RegionFilter } from '../../../components/RegionFilter';
-import { WorkerFilter } from '../../../components/WorkerFilter';
+import { TeamFilters } from '../../../components/TeamFilters';
 import { useUsers } from '../../../directories/useUsers';
 import { useUrlParameters } from '../../../hooks/useUrlParameters';
 import { useTaskFilters } from '../useTaskFilters';
@@ -41,15 +40,7 @@ export function WeekBoard() {
     <>
       <Group gap="sm">
         <WeekSwitcher week={week} onChange={({ from, to }) => setParameters({ from, to })} />
-        <RegionFilter
-          value={region}
-          onChange={(region) => setParameters({ region, worker: null, page: null })}
-        />
-        <WorkerFilter
-          value={workerId}
-          region={region}
-          onChange={(worker) => setParameters({ worker, page: null })}
-        />
+        <TeamFilters region={region} workerId={workerId} />
       </Group>
       <Paper withBorder className={classes.frame}>
         <QueryBoundary query={usersQuery}>

@@ -9,6 +9,7 @@ import { chunk } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BatchProgress } from '../../../components/BatchProgress';
 import { FormModal } from '../../../components/FormModal';
 import { OutletMultiSelect } from '../../../directories/OutletMultiSelect';
 import { useBatchCallable } from '../../../hooks/useBatchCallable';
@@ -16,7 +17,6 @@ import { useSession } from '../../../hooks/useSession';
 import { useUrlParameters } from '../../../hooks/useUrlParameters';
 import { notifySuccess } from '../../../notifications';
 import { useTaskFilters } from '../useTaskFilters';
-import { BatchProgress } from './BatchProgress';
 import { DueWindowFields } from './DueWindowFields';
 import {
   DEFAULT_TIMES,

@@ -2,10 +2,10 @@ import { taskDetailsSchema, updateTaskContract } from '@shelfroute/core/callable
 import type { Task } from '@shelfroute/core/records/task';
 import { useTranslation } from 'react-i18next';
 
+import { BatchProgress } from '../../../components/BatchProgress';
 import { FormModal } from '../../../components/FormModal';
 import { useBatchCallable } from '../../../hooks/useBatchCallable';
 import { notifySuccess } from '../../../notifications';
-import { BatchProgress } from './BatchProgress';
 import { useValidatedForm } from './useValidatedForm';
 import { WorkerSelect } from './WorkerSelect';
 

@@ -1,35 +1,21 @@
 import { Button } from '@mantine/core';
-import { mdiCalendarBlankOutline, mdiFilterOffOutline } from '@mdi/js';
+import { mdiCalendarBlankOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
+import { NoMatchState } from '../../../components/NoMatchState';
 import { useUrlParameters } from '../../../hooks/useUrlParameters';
 import type { TaskFilters } from '../taskQuery';
 
-const NO_FILTERS = {
-  region: null,
-  worker: null,
-  outlet: null,
-  status: null,
-  result: null,
-  page: null,
-};
+const FILTER_NAMES = ['search', 'region', 'worker', 'outlet', 'status', 'result'];
 
 export function NoTasks({ filters }: { filters: TaskFilters }) {
-  const { t } = useTranslation(['tasks', 'common']);
+  const { t } = useTranslation('tasks');
   const [, setParameters] = useUrlParameters();
-  const { region, workerId, outletId, status, result } = filters;
+  const { search, region, workerId, outletId, status, result } = filters;
 
-  return [region, workerId, outletId, status, result].some(Boolean) ? (
-    <EmptyState
-      icon={mdiFilterOffOutline}
-      message={t('empty.noMatch')}
-      action={
-        <Button variant="default" onClick={() => setParameters(NO_FILTERS)}>
-          {t('common:action.clearFilters')}
-        </Button>
-      }
-    />
+  return [search, region, workerId, outletId, status, result].some(Boolean) ? (
+    <NoMatchState message={t('empty.noMatch')} filterNames={FILTER_NAMES} />
   ) : (
     <EmptyState
       icon={mdiCalendarBlankOutline}

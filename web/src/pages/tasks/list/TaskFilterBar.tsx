@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FilterSelect } from '../../../components/FilterSelect';
 import { OutletFilter } from '../../../components/OutletFilter';
 import { ScopeFilters } from '../../../components/ScopeFilters';
+import { SearchFilter } from '../../../components/SearchFilter';
 import { useUrlParameters } from '../../../hooks/useUrlParameters';
 import { TASK_RESULTS, type TaskFilters } from '../taskQuery';
 
@@ -20,11 +21,16 @@ export function TaskFilterBar({ filters }: { filters: TaskFilters }) {
 
   return (
     <Group gap="sm">
+      {filters.outletId ? (
+        <OutletFilter
+          value={filters.outletId}
+          onChange={(outlet) => setParameters({ outlet, page: null })}
+        />
+      ) : (
+        <SearchFilter label={t('search')} />
+      )}
       <ScopeFilters filters={filters} />
-      <OutletFilter
-        value={filters.outletId ?? null}
-        onChange={(outlet) => setParameters({ outlet, page: null })}
-      />
+
       <FilterSelect
         label={t('column.status')}
         placeholder={t('filter.allStatuses')}

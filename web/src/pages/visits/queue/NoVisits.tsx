@@ -1,5 +1,5 @@
 import { Button } from '@mantine/core';
-import { mdiCheckAll, mdiClipboardTextOutline, mdiFilterOffOutline } from '@mdi/js';
+import { mdiCheckAll, mdiClipboardTextOutline, mdiMagnify } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
@@ -17,7 +17,8 @@ export function NoVisits({ filters }: { filters: VisitFilters }) {
   if (countActiveFilters(filters) > 0)
     return (
       <EmptyState
-        icon={mdiFilterOffOutline}
+        icon={mdiMagnify}
+        tone="muted"
         message={t('empty.noMatch')}
         action={renderLink(t('common:action.clearFilters'), `/visits?queue=${filters.queue}`)}
       />

@@ -1,13 +1,14 @@
 import { Box, Group, Text, UnstyledButton } from '@mantine/core';
 import type { Visit } from '@shelfroute/core/records/visit';
+import { getVisitInstant, getVisitMinutes } from '@shelfroute/core/visitTime';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../../components/joinDetails';
 import { StatusLabel } from '../../../components/StatusLabel';
 import { ToneLabel } from '../../../components/ToneLabel';
 import { useFormatters } from '../../../hooks/useFormatters';
 import classes from '../VisitsPage.module.css';
-import { getVisitInstant, getVisitMinutes } from '@shelfroute/core/visitTime';
 
 function VisitLabel({ visit }: { visit: Visit }) {
   const { t } = useTranslation(['visits', 'domain']);
@@ -47,11 +48,11 @@ export function VisitRow({ visit, isSelected, onSelect }: VisitRowProps) {
   }, [isSelected]);
 
   const minutes = getVisitMinutes(visit);
-  const details = [
+  const details = joinDetails(
     visit.owner_name,
     formatDateTime(getVisitInstant(visit)),
     minutes && t('minutes', { minutes }),
-  ];
+  );
   return (
     <UnstyledButton
       ref={rowRef}
@@ -67,7 +68,7 @@ export function VisitRow({ visit, isSelected, onSelect }: VisitRowProps) {
           <VisitLabel visit={visit} />
         </Group>
         <Text size="xs" c="dimmed" truncate>
-          {details.filter(Boolean).join(' · ')}
+          {details}
         </Text>
       </Box>
     </UnstyledButton>

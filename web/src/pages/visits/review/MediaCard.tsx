@@ -2,13 +2,14 @@ import { Text } from '@mantine/core';
 import type { MediaItem } from '@shelfroute/core/records/media';
 import type { Template } from '@shelfroute/core/records/template';
 import type { Visit } from '@shelfroute/core/records/visit';
+import { hasReliableClock } from '@shelfroute/core/visitTime';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../../components/joinDetails';
 import { MediaGrid } from '../../../components/media/MediaGrid';
 import { SectionCard } from '../../../components/SectionCard';
 import { ToneLabel } from '../../../components/ToneLabel';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { hasReliableClock } from '@shelfroute/core/visitTime';
 
 interface MediaCardProps {
   visit: Visit;
@@ -24,12 +25,10 @@ export function MediaCard({ visit, mediaItems, template }: MediaCardProps) {
   if (total === 0) return null;
 
   const getCaption = ({ question_id, captured_at }: MediaItem) =>
-    [
+    joinDetails(
       template?.questions.find(({ id }) => id === question_id)?.label,
       hasReliableClock(visit) && formatDateTime(captured_at),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
 
   return (
     <SectionCard

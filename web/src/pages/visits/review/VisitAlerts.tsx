@@ -20,6 +20,7 @@ import type { Tone } from '@shelfroute/core/theme';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../../components/Icon';
+import { joinDetails } from '../../../components/joinDetails';
 import { useUsers } from '../../../directories/useUsers';
 import { useFormatters } from '../../../hooks/useFormatters';
 import classes from './Review.module.css';
@@ -83,9 +84,11 @@ export function VisitAlerts({ visit }: { visit: Visit }) {
     alerts.push({
       tone: review_status === 'approved' ? 'success' : 'warning',
       icon: review_status === 'approved' ? mdiCheck : mdiUndo,
-      text: [t(`domain:status.${review_status}`), reviewer?.full_name, formatDateTime(reviewed_at)]
-        .filter(Boolean)
-        .join(' · '),
+      text: joinDetails(
+        t(`domain:status.${review_status}`),
+        reviewer?.full_name,
+        formatDateTime(reviewed_at),
+      ),
       comment: visit.review_comment,
     });
   if (visit.outcome === 'not_possible')

@@ -1,4 +1,4 @@
-import { Paper, Stack, Text } from '@mantine/core';
+import { Stack, Text } from '@mantine/core';
 import type { Visit } from '@shelfroute/core/records/visit';
 import { useTranslation } from 'react-i18next';
 
@@ -34,14 +34,7 @@ export function VisitReview({ visit, onReviewed }: { visit: Visit; onReviewed: (
           />
         )}
       </div>
-      <QueryBoundary
-        query={detailsQuery}
-        skeleton={
-          <Paper withBorder>
-            <SkeletonRows rowCount={4} />
-          </Paper>
-        }
-      >
+      <QueryBoundary query={detailsQuery} skeleton={<SkeletonRows rowCount={4} />} isFramed>
         {({ task, template, mediaItems, stockCount, order }) => (
           <>
             <MediaCard visit={visit} mediaItems={mediaItems} template={template} />

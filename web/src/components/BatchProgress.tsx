@@ -1,8 +1,8 @@
 import { Alert, Progress, Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../../hooks/useFormatters';
-import { getErrorMessage } from '../../../locales/getErrorMessage';
+import { useFormatters } from '../hooks/useFormatters';
+import { getErrorMessage } from '../locales/getErrorMessage';
 
 interface BatchProgressProps {
   savedCount: number;
@@ -12,7 +12,7 @@ interface BatchProgressProps {
 }
 
 export function BatchProgress({ savedCount, totalCount, isPending, error }: BatchProgressProps) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const progress = t('progress.saved', {
     saved: formatNumber(savedCount),

@@ -6,31 +6,28 @@ import '@mantine/core/styles.layer.css';
 import './theme/global.css';
 
 import { MantineProvider } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, StrictMode } from 'react';
+import { createRoot } from 'react-dom/client';
 import { I18nextProvider } from 'react-i18next';
 
-import { QueryProvider } from './components/QueryProvider';
-import { type AppDependencies, DependenciesContext } from './hooks/useDependencies';
 import { i18n } from './locales/i18n';
 import { resolveCssVariables, theme } from './theme/theme';
 
-interface AppProvidersProps {
-  dependencies: AppDependencies;
-  children: ReactNode;
-}
-
-export function AppProviders({ dependencies, children }: AppProvidersProps) {
-  return (
-    <DependenciesContext value={dependencies}>
+/** Renders `content` into `#root` with the panel's styles and language. */
+export function renderRoot(content: ReactNode): void {
+  const container = document.getElementById('root');
+  if (!container) throw new Error('index.html has no element with id "root"');
+  createRoot(container).render(
+    <StrictMode>
       <I18nextProvider i18n={i18n}>
         <MantineProvider
           theme={theme}
           cssVariablesResolver={resolveCssVariables}
           forceColorScheme="light"
         >
-          <QueryProvider>{children}</QueryProvider>
+          {content}
         </MantineProvider>
       </I18nextProvider>
-    </DependenciesContext>
+    </StrictMode>,
   );
 }

@@ -1,7 +1,7 @@
 import { Alert } from '@mantine/core';
 import { mdiAlertCircleOutline } from '@mdi/js';
 
-import { Icon } from '../components/Icon';
+import { Icon } from './Icon';
 
 export function ErrorAlert({ message }: { message: string }) {
   return (
