@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
-import { DAY_MS } from '@shelfroute/core/days';
-import type { Product } from '@shelfroute/core/records/product';
-import { buildDeviceOrder, buildDeviceStockCount } from '@shelfroute/dev/testing/builders';
 
 import { PreviewDevice } from './pages/phone/PreviewDevice';
 import { ProductsPage } from './pages/phone/ProductsPage';
 import { TodayPage } from './pages/phone/TodayPage';
 import { VisitPage } from './pages/phone/VisitPage';
-import { saveRecords } from './support/backend';
+import { addEarlierVisit } from './support/earlierVisit';
 import { expect, test } from './support/fixtures';
 import type { TestOrganisation } from './support/organisation';
 import { signIn } from './support/signIn';
@@ -19,44 +16,6 @@ async function openOrderScanner(organisation: TestOrganisation, phone: Page) {
   await new TodayPage(phone).startVisit('Corner Market');
   await new VisitPage(phone).openStep('Order');
   await new ProductsPage(phone).openScanner();
-}
-
-/** Stores last week's visit, which counted 5 and ordered 2 of each of `products` at 1.00. */
-async function addEarlierVisit(organisation: TestOrganisation, products: Product[]) {
-  const startedAt = Date.now() - 7 * DAY_MS;
-  const task = await organisation.addTask({
-    steps: ['stock', 'order'],
-    due_from: startedAt,
-    due_to: startedAt + 1,
-  });
-  const id = `${task.id}-visit`;
-  const ids = {
-    id,
-    org_id: organisation.id,
-    owner_id: task.assignee_id,
-    outlet_id: task.outlet_id,
-  };
-  const references = products.map((product) => ({
-    product_id: product.id,
-    name: product.name,
-    sku: product.sku,
-  }));
-  const stockLines = references.map((reference) => ({ ...reference, quantity: 5 }));
-  const orderLines = references.map((reference) => ({
-    ...reference,
-    qty: 2,
-    unit_price_cents: 100,
-  }));
-  await saveRecords('stockCounts', buildDeviceStockCount({ ...ids, lines: stockLines }));
-  await saveRecords(
-    'orders',
-    buildDeviceOrder({ ...ids, lines: orderLines, total_cents: 200 * products.length }),
-  );
-  await organisation.addFinishedVisit(task, {
-    id,
-    started_at: startedAt,
-    finished_at: startedAt + 1,
-  });
 }
 
 test('acceptance 6: scanning a product at 45.50 and entering 4 totals 182.00', async ({
@@ -85,6 +44,21 @@ test('acceptance 11: an unknown code is shown as not in the catalogue', async ({
 
   await expect(phone.getByRole('alert')).toContainText('Product not in catalogue');
   await expect(phone.getByRole('alert')).toContainText('5901234123457');
+});
+
+test('an order step explains an empty catalogue until a product arrives', async ({
+  organisation,
+  phone,
+}) => {
+  await organisation.addTask({ steps: ['order'] });
+  await signIn(phone, organisation.worker);
+  await new TodayPage(phone).startVisit('Corner Market');
+  await new VisitPage(phone).openStep('Order');
+  await expect(phone.getByText('Ask your manager to add them.')).toBeVisible();
+
+  await organisation.addProduct();
+
+  await expect(phone.getByRole('button', { name: 'Start scanning' })).toBeVisible();
 });
 
 test("the last count prefills the stock check, and 4 taps repeat 20 lines at today's prices", async ({

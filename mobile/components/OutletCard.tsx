@@ -50,7 +50,9 @@ export function OutletCard({ outlet }: { outlet: OutletFields }) {
             background="primaryTint"
             label={t('directions')}
             onPress={() =>
-              void openDirections({ name, ...coordinates }).catch(() => showMessage(t('noMapsApp')))
+              void openDirections({ name, ...coordinates }).catch(() =>
+                showMessage('task:noMapsApp'),
+              )
             }
           />
         )}

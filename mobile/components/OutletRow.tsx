@@ -3,7 +3,7 @@ import { statusTones } from '@shelfroute/core/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { OUTLET_ICONS } from '../constants/outletIcons';
+import { OUTLET_ICONS } from '../constants/icons';
 import { spacing } from '../constants/theme';
 import { useFormatters } from '../hooks/useFormatters';
 import { Icon } from './base/Icon';

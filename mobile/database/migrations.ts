@@ -78,4 +78,5 @@ export const USER_MIGRATIONS = [
   );
   CREATE INDEX unsent_sync_items ON sync_items (priority, queued_at) WHERE state != 'sent';
   `,
+  'ALTER TABLE sync_items ADD COLUMN is_dismissed INTEGER NOT NULL DEFAULT 0;',
 ];

@@ -55,3 +55,8 @@ export async function getProducts(sql: SqlExecutor, ids: readonly string[]) {
   const productsById = new Map(products.map((product) => [product.id, product]));
   return ids.flatMap((id) => productsById.get(id) ?? []);
 }
+
+export async function hasActiveProduct(sql: SqlExecutor, options: { requiresPrice: boolean }) {
+  const condition = options.requiresPrice ? 'AND price_cents IS NOT NULL' : '';
+  return (await selectActiveProducts(sql, `${condition} LIMIT 1`, [])).length > 0;
+}

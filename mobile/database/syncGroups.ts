@@ -2,12 +2,15 @@ import type { MediaKind } from '@shelfroute/core/records/media';
 
 import type { SyncItem } from '../types/records';
 import type { SqlExecutor } from '../types/sql';
+import { BLOCKED_ITEM_IDS } from './blockedItems';
 
 export interface SyncEntry extends SyncItem {
   media_kind: MediaKind | null;
   size_bytes: number | null;
   /** Whether this is a visit that has only been started. */
   is_visit_open: boolean;
+  /** Whether the server refused this item or one that it depends on. */
+  is_blocked: boolean;
 }
 
 /** A visit or a census outlet, followed by its files. */
@@ -19,8 +22,9 @@ export interface SyncGroup {
   entries: SyncEntry[];
 }
 
-interface EntryRow extends Omit<SyncEntry, 'is_visit_open'> {
+interface EntryRow extends Omit<SyncEntry, 'is_visit_open' | 'is_blocked'> {
   is_visit_open: number;
+  is_blocked: number;
   group_id: string;
   outlet_name: string;
   is_census: number;
@@ -34,6 +38,7 @@ const SELECT_ENTRIES = `
     media_items.record ->> 'kind' AS media_kind,
     media_items.record ->> 'size_bytes' AS size_bytes,
     entity = 'visit' AND visits.finished_at IS NULL AS is_visit_open,
+    items.id IN ${BLOCKED_ITEM_IDS} AS is_blocked,
     coalesce(visits.record ->> 'outlet_name', outlets.record ->> 'name', '') AS outlet_name,
     visits.id IS NULL AS is_census
   FROM items
@@ -59,7 +64,11 @@ export async function listSyncGroups(sql: SqlExecutor, sentSince: number): Promi
       queuedAt: entry.queued_at,
       entries: [],
     };
-    group.entries.push({ ...entry, is_visit_open: entry.is_visit_open === 1 });
+    group.entries.push({
+      ...entry,
+      is_visit_open: entry.is_visit_open === 1,
+      is_blocked: entry.is_blocked === 1,
+    });
     groupsById.set(group_id, group);
   }
   return [...groupsById.values()].sort(

@@ -33,7 +33,7 @@ export function useLockMutation<Input = void>(
   const { showError } = useSnackbar();
   return useMutation({
     mutationFn: (input: Input) => operation(lock, input),
-    onError: (error) => showError(error),
+    onError: showError,
     onSettled: () => queryClient.invalidateQueries({ queryKey: [QUERY_KEY] }),
   });
 }

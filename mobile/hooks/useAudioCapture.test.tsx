@@ -1,5 +1,5 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act, renderHook } from '@testing-library/react-native';
 
 import { useAudioCapture } from './useAudioCapture';
 
@@ -17,6 +17,9 @@ jest.mock('./useDependencies', () => ({
 }));
 jest.mock('./useIsScreenVisible', () => ({ useIsScreenVisible: () => mockIsVisible }));
 jest.mock('./useVisitEditor', () => ({ useVisitEditor: () => ({ addMedia: mockAddMedia }) }));
+
+// By default React Query notifies in a timer, which fires after `act` has returned.
+notifyManager.setScheduler(queueMicrotask);
 
 async function renderRecording() {
   mockAddMedia.mockReset();
@@ -36,39 +39,37 @@ async function renderRecording() {
   return hook;
 }
 
-async function expectSavedDuration(durationS) {
-  await waitFor(() =>
-    expect(mockAddMedia.mock.calls).toEqual([
-      [expect.objectContaining({ uri: 'file:///note.m4a', durationS })],
-    ]),
-  );
+function expectSavedDuration(durationS) {
+  expect(mockAddMedia.mock.calls).toEqual([
+    [expect.objectContaining({ uri: 'file:///note.m4a', durationS })],
+  ]);
 }
 
 test('saves the recording when a call interrupts it', async () => {
   const { rerender } = await renderRecording();
 
   mockRecorder.isInterrupted = true;
-  rerender();
+  await act(async () => rerender());
 
-  await expectSavedDuration(12);
+  expectSavedDuration(12);
 });
 
 test('saves the recording when the app goes to the background', async () => {
   const { rerender } = await renderRecording();
 
   mockIsVisible = false;
-  rerender();
+  await act(async () => rerender());
 
-  await expectSavedDuration(12);
+  expectSavedDuration(12);
 });
 
 test('saves the recording when it reaches five minutes', async () => {
   const { rerender } = await renderRecording();
 
   mockRecorder.durationS = 300.6;
-  rerender();
+  await act(async () => rerender());
 
-  await expectSavedDuration(300);
+  expectSavedDuration(300);
 });
 
 test('saves once when stop is pressed twice', async () => {
@@ -79,7 +80,7 @@ test('saves once when stop is pressed twice', async () => {
     result.current.stop();
   });
 
-  await expectSavedDuration(12);
+  expectSavedDuration(12);
 });
 
 test('discards a recording that is shorter than a second', async () => {

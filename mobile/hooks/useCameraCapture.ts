@@ -50,7 +50,7 @@ export function useCameraCapture(
       const file = await (mode === 'photo' ? takePhoto(camera) : recordVideo(camera));
       await onCapture(file);
     },
-    onError: (error) => showError(error),
+    onError: showError,
   });
 
   const isRecording = recordedS !== null;

@@ -1,16 +1,12 @@
 import { getErrorTranslation } from '@shelfroute/core/errors';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 /** Returns a function that translates any thrown value into a message for the user. */
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation(['errors']);
 
-  return useCallback(
-    (error) => {
-      const [key, parameters] = getErrorTranslation(error);
-      return t(key, { replace: parameters });
-    },
-    [t],
-  );
+  return (error) => {
+    const [key, parameters] = getErrorTranslation(error);
+    return t(key, { replace: parameters });
+  };
 }

@@ -1,7 +1,9 @@
+import type { TaskStep } from '@shelfroute/core/records/task';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { findProductsByBarcode, getProducts, searchProducts } from '../database/products';
+import { type CatalogueProblem, getCatalogueProblems } from '../services/catalogue';
 import { getLastOrder, getLastStockCount } from '../services/outletHistory';
 import { useUserContext } from './sessionContexts';
 import { useLocalQuery } from './useLocalQuery';
@@ -39,4 +41,10 @@ export function useLastOrder(outletId: string) {
   return useLocalQuery(['lastOrder', outletId], ['visits', 'products', 'outlets'], (sql) =>
     getLastOrder(sql, outletId),
   );
+}
+
+/** Returns why the catalogue makes a step impossible. A step that is possible has no value. */
+export function useCatalogueProblems(): Partial<Record<TaskStep, CatalogueProblem | null>> {
+  const query = useLocalQuery(['catalogueProblems'], ['products', 'cursors'], getCatalogueProblems);
+  return query.data ?? {};
 }

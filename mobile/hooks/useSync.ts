@@ -1,11 +1,14 @@
 import { DAY_MS } from '@shelfroute/core/days';
 import { useMutation } from '@tanstack/react-query';
 
+import { countDismissedItems, dismissBlockedItems } from '../database/blockedItems';
 import { getSetting } from '../database/settings';
 import { listSyncGroups } from '../database/syncGroups';
+import { countUnsentItems } from '../database/syncItems';
+import { removeMissingFile } from '../services/sending/removeMissingFile';
 import { getUnsentWork } from '../services/session/userData';
 import { useAppSelector } from '../store/hooks';
-import { useSignedIn } from './sessionContexts';
+import { useSignedIn, useUserContext } from './sessionContexts';
 import { useLocalQuery } from './useLocalQuery';
 
 export function useIsOnline(): boolean {
@@ -16,9 +19,22 @@ export function useUnsentWork() {
   return useLocalQuery(['unsentWork'], ['queue', 'visits', 'census'], getUnsentWork);
 }
 
-/** Returns the number on the sync badge. */
-export function useUnsentCount(): number {
-  return useUnsentWork().data?.itemCount ?? 0;
+/** Splits the unsent items into those that the sync badge counts and the dismissed ones. */
+export function useBadgeCounts() {
+  return useLocalQuery(['badgeCounts'], ['queue'], async (sql) => {
+    const dismissedCount = await countDismissedItems(sql);
+    return { waitingCount: (await countUnsentItems(sql)) - dismissedCount, dismissedCount };
+  });
+}
+
+export function useDismissBlockedItems() {
+  const { database } = useUserContext();
+  return useMutation({ mutationFn: () => database.write(['queue'], dismissBlockedItems) });
+}
+
+export function useRemoveMissingFile() {
+  const context = useUserContext();
+  return useMutation({ mutationFn: (mediaId: string) => removeMissingFile(context, mediaId) });
 }
 
 /** Returns the unsent items and those sent in the last 24 hours. */

@@ -9,7 +9,7 @@ jest.mock('../hooks/useAppLock', () => ({
   useIsLocked: () => false,
   useLockSettings: () => ({ isPending: false }),
 }));
-jest.mock('../screens/Profile/LockScreen', () => ({ LockScreen: () => null }));
+jest.mock('../screens/Profile/UnlockScreen', () => ({ UnlockScreen: () => null }));
 
 test('the PIN is required again after the interface unmounts', () => {
   const store = createAppStore();

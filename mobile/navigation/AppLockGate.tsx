@@ -4,7 +4,7 @@ import { Portal } from 'react-native-paper';
 
 import { useIsLocked, useLockSettings } from '../hooks/useAppLock';
 import { useIsAppActive } from '../hooks/useIsAppActive';
-import { LockScreen } from '../screens/Profile/LockScreen';
+import { UnlockScreen } from '../screens/Profile/UnlockScreen';
 import { shouldLock } from '../services/AppLock';
 import { verificationExpired, verificationPassed } from '../store/appLockSlice';
 import { useAppDispatch } from '../store/hooks';
@@ -41,7 +41,7 @@ export function AppLockGate({ children }: { children: ReactNode }) {
         // A native modal also covers open dialogs, and takes Android's back button.
         <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={BackHandler.exitApp}>
           <Portal.Host>
-            <LockScreen onUnlock={() => dispatch(verificationPassed())} />
+            <UnlockScreen onUnlock={() => dispatch(verificationPassed())} />
           </Portal.Host>
         </Modal>
       )}

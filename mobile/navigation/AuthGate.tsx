@@ -5,7 +5,7 @@ import { useAuthState, useSessionLocale } from '../hooks/useSession';
 import { AccountErrorScreen, AccountLoadingScreen } from '../screens/SignIn/AccountScreens';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { AppLockGate } from './AppLockGate';
-import { AppNavigator } from './AppNavigator';
+import { StackNavigator } from './StackNavigator';
 
 /** Chooses the screens for the auth status, and applies the signed-in user's language. */
 export function AuthGate() {
@@ -27,7 +27,7 @@ export function AuthGate() {
     case 'signedIn':
       return (
         <AppLockGate>
-          <AppNavigator />
+          <StackNavigator />
         </AppLockGate>
       );
   }

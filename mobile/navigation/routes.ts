@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { MediaTarget, ViewableMedia } from '../types/media';
+import type { ProductStep } from '../types/records';
 
 export type TabParamList = {
   Today: undefined;
@@ -24,14 +25,14 @@ export type StackParamList = {
   Stock: { visitId: string };
   Order: { visitId: string };
   OrderSummary: { visitId: string };
-  Scanner: { visitId: string; step: 'stock' | 'order' };
+  Scanner: { visitId: string; step: ProductStep };
   NotPossible: { visitId: string };
 
   Media: { visitId: string };
   Camera: { target: MediaTarget; mode: 'photo' | 'video' };
   FacadeCamera: undefined;
   AudioRecorder: { visitId: string };
-  MediaPreview: { items: ViewableMedia[]; initialIndex: number; openVisitId?: string };
+  MediaViewer: { items: ViewableMedia[]; initialIndex: number; openVisitId?: string };
   PinSetup: { action: 'create' | 'change' | 'remove' };
 
   OutletHistory: { outletId: string };

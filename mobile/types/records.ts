@@ -13,6 +13,8 @@ import type { PositionFix } from './position';
 
 export type LocalProduct = Omit<Product, 'org_id' | 'external_code'>;
 
+export type ProductStep = 'stock' | 'order';
+
 /** The worker's own visit. It is a draft until `finished_at` is set. */
 export interface LocalVisit extends Omit<DeviceVisit, 'sent_at'> {
   outlet_name: string;
@@ -82,4 +84,6 @@ export interface SyncItem {
   next_attempt_at: number | null;
   queued_at: number;
   sent_at: number | null;
+  /** 1 for a blocked item that the badge leaves out. It is kept and retried like any other. */
+  is_dismissed: 0 | 1;
 }

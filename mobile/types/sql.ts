@@ -7,7 +7,7 @@ export interface SqlExecutor {
   execute(script: string): Promise<void>;
 }
 
-/** One connection to a SQLite file. `createSqlDatabase` adds ordering and transactions. */
+/** One connection to a SQLite file. `SqlDatabase` adds ordering and transactions. */
 export interface SqlConnection extends SqlExecutor {
   close(): Promise<void>;
 }

@@ -16,7 +16,7 @@ interface Props<Item> {
 
 /** A card inside a scrolling screen that renders its first rows, and more on request. */
 export function ExpandableCard<Item>({ items, renderRow, footer }: Props<Item>) {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const nextRowCount = Math.min(items.length - rowCount, ROW_COUNT_INCREMENT);
 

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors, fontFamilies, fontSizes, radii, sizes, spacing } from '../../constants/theme';
@@ -12,7 +12,6 @@ interface Props extends TextInputProps {
   error?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({

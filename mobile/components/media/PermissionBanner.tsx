@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { CAPTURE_PERMISSION_ICONS, type CapturePermission } from '../../constants/permissionIcons';
+import { CAPTURE_PERMISSION_ICONS, type CapturePermission } from '../../constants/icons';
 import { usePermission } from '../../hooks/usePermission';
 import { Banner } from '../base/Banner';
 

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { CAPTURE_PERMISSION_ICONS, type CapturePermission } from '../../constants/permissionIcons';
+import { CAPTURE_PERMISSION_ICONS, type CapturePermission } from '../../constants/icons';
 import { colors } from '../../constants/theme';
 import { usePermission } from '../../hooks/usePermission';
 import { PermissionState } from '../base/States';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useMedia } from '../../hooks/useMedia';
-import { useOpenMediaPreview } from '../../hooks/useOpenMediaPreview';
+import { useOpenMediaViewer } from '../../hooks/useOpenMediaViewer';
 import type { MediaTarget } from '../../types/media';
 import { AddPhotoTile, PHOTO_TILE_STYLE } from './AddPhotoTile';
 import { MediaTile } from './MediaTile';
@@ -15,7 +15,7 @@ export function PhotoField({ target, hasError }: { target: MediaTarget; hasError
   const { t } = useTranslation('media');
   const navigation = useNavigation();
   const photos = useMedia(target).items?.filter(({ kind }) => kind === 'photo');
-  const openPreview = useOpenMediaPreview(photos, target.visitId);
+  const openViewer = useOpenMediaViewer(photos, target.visitId);
 
   return (
     <View style={styles.field}>
@@ -25,7 +25,7 @@ export function PhotoField({ target, hasError }: { target: MediaTarget; hasError
             key={item.id}
             item={item}
             index={index}
-            onPress={openPreview}
+            onPress={openViewer}
             style={PHOTO_TILE_STYLE}
           />
         ))}

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/base/Card';
 import { ListRow } from '../../components/base/ListRow';
-import { OutletMap } from '../../components/OutletMap';
 import { OutletRow } from '../../components/OutletRow';
 import { colors, spacing } from '../../constants/theme';
 import { NEARBY_RADIUS_M } from '../../database/outlets';
@@ -14,6 +13,7 @@ import { useDependencies } from '../../hooks/useDependencies';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { MapPin } from '../../types/device';
 import type { NearbyOutlet } from '../../types/records';
+import { OutletMap } from './OutletMap';
 
 const VISIBLE_RADIUS_M = 400;
 

@@ -5,7 +5,7 @@ import { ListCard } from '../../components/base/Card';
 import { ConfirmDialog } from '../../components/base/Dialog';
 import { ListRow } from '../../components/base/ListRow';
 import { Label } from '../../components/base/StatusLabel';
-import { OUTLET_ICONS } from '../../constants/outletIcons';
+import { OUTLET_ICONS } from '../../constants/icons';
 import { useFormatters } from '../../hooks/useFormatters';
 
 interface Props {

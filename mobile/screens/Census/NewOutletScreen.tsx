@@ -27,14 +27,14 @@ function NewOutletForm({ draft }: { draft: CensusDraft }) {
   const scrollRef = useRef<ScrollView>(null);
   const form = useNewOutletForm(draft, (outletId) => {
     haptics.notify('success');
-    showMessage(t('form.saved'));
+    showMessage('census:form.saved');
     navigation.dispatch(StackActions.replace('OutletHistory', { outletId }));
   });
   const hasInput = hasCensusInput(form.values);
 
   function handleSave() {
     if (form.submit()) return;
-    showMessage(t('form.incomplete'));
+    showMessage('census:form.incomplete');
     scrollRef.current?.scrollTo({ y: 0 });
   }
 

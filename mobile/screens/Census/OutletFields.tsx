@@ -12,8 +12,8 @@ import { ChoiceGroup } from '../../components/base/ChoiceGroup';
 import { FieldError } from '../../components/base/FieldError';
 import { Text } from '../../components/base/Text';
 import { TextField } from '../../components/base/TextField';
-import { FacadePhotoField } from '../../components/media/FacadePhotoField';
 import type { CensusDraft } from '../../types/records';
+import { FacadePhotoField } from './FacadePhotoField';
 
 interface Props {
   values: CensusDraft;

@@ -10,13 +10,13 @@ import { LabelledProgress } from '../../components/base/ProgressBar';
 import { Screen } from '../../components/base/Screen';
 import { Label } from '../../components/base/StatusLabel';
 import { Text } from '../../components/base/Text';
-import { LevelMeter } from '../../components/media/LevelMeter';
 import { PermissionGate } from '../../components/media/PermissionGate';
 import { MIN_RECORDING_DURATION_S } from '../../constants/recording';
 import { spacing } from '../../constants/theme';
 import { useAudioCapture } from '../../hooks/useAudioCapture';
 import { usePermission } from '../../hooks/usePermission';
 import type { ScreenProps } from '../../navigation/routes';
+import { LevelMeter } from './LevelMeter';
 
 export function AudioRecorderScreen({ route }: ScreenProps<'AudioRecorder'>) {
   const { t } = useTranslation('media');

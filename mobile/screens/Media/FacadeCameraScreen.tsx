@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { CameraCapture } from '../../components/camera/CameraCapture';
 import { useCensusDraftEditor } from '../../hooks/useCensusDraft';
 import type { ScreenProps } from '../../navigation/routes';
+import { CameraCapture } from './CameraCapture';
 
 /** Takes one photo and stores it in the draft of the New outlet form. */
 export function FacadeCameraScreen({ navigation }: ScreenProps<'FacadeCamera'>) {

@@ -7,15 +7,15 @@ import { Header } from '../../components/base/Header';
 import { Screen } from '../../components/base/Screen';
 import { Skeleton } from '../../components/base/Skeleton';
 import { EmptyState, ErrorState } from '../../components/base/States';
-import { CaptureButtons } from '../../components/media/CaptureButtons';
 import { MediaTile } from '../../components/media/MediaTile';
 import { PermissionBanner } from '../../components/media/PermissionBanner';
 import { spacing } from '../../constants/theme';
 import { useMedia } from '../../hooks/useMedia';
 import { useMediaSummary } from '../../hooks/useMediaSummary';
-import { useOpenMediaPreview } from '../../hooks/useOpenMediaPreview';
+import { useOpenMediaViewer } from '../../hooks/useOpenMediaViewer';
 import { useVisit } from '../../hooks/useVisits';
 import type { ScreenProps } from '../../navigation/routes';
+import { CaptureButtons } from './CaptureButtons';
 
 const COLUMN_COUNT = 3;
 
@@ -25,7 +25,7 @@ export function MediaScreen({ navigation, route }: ScreenProps<'Media'>) {
   const target = { visitId, questionId: null };
   const { items, error, refetch } = useMedia(target);
   const isRequired = useVisit(visitId).data?.visit.steps.includes('media');
-  const openPreview = useOpenMediaPreview(items, visitId);
+  const openViewer = useOpenMediaViewer(items, visitId);
 
   const summary = useMediaSummary(items ?? []);
   const needsPhoto = isRequired && !items?.some(({ kind }) => kind === 'photo');
@@ -76,7 +76,7 @@ export function MediaScreen({ navigation, route }: ScreenProps<'Media'>) {
         ListEmptyComponent={renderEmptyList()}
         renderItem={({ item, index }) => (
           <View style={styles.cell}>
-            <MediaTile item={item} index={index} onPress={openPreview} />
+            <MediaTile item={item} index={index} onPress={openViewer} />
           </View>
         )}
       />

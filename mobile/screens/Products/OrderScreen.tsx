@@ -4,9 +4,10 @@ import type { OrderLine } from '@shelfroute/core/records/order';
 import { useTranslation } from 'react-i18next';
 
 import { RecordScreen } from '../../components/base/RecordScreen';
+import { SegmentedList } from '../../components/base/SegmentedList';
 import { EmptyState } from '../../components/base/States';
 import { Text } from '../../components/base/Text';
-import { STEP_ICONS } from '../../constants/stepIcons';
+import { STEP_ICONS } from '../../constants/icons';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useVisit } from '../../hooks/useVisits';
 import type { ScreenProps } from '../../navigation/routes';
@@ -18,7 +19,6 @@ import { OrderSuggestions } from './OrderSuggestions';
 import { PriceDetails } from './PriceDetails';
 import { ProductStepLayout } from './ProductStepLayout';
 import { QuantityStepper } from './QuantityStepper';
-import { SegmentedList } from '../../components/base/SegmentedList';
 import { useLineEditor } from './useLineEditor';
 
 export function OrderScreen({ route }: ScreenProps<'Order'>) {

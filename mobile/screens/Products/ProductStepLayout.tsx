@@ -9,9 +9,10 @@ import { Screen } from '../../components/base/Screen';
 import { SearchField } from '../../components/base/SearchField';
 import { CatalogueProgress } from '../../components/CatalogueProgress';
 import { spacing } from '../../constants/theme';
+import { useCatalogueProblems } from '../../hooks/useProducts';
 import type { LineProduct } from '../../services/visits/visitEdits';
-import type { LocalVisit } from '../../types/records';
-import type { ProductStep } from './lineProducts';
+import type { LocalVisit, ProductStep } from '../../types/records';
+import { CatalogueProblemState } from './CatalogueProblemState';
 import { QuantityDialog } from './QuantityDialog';
 import { SearchResults } from './SearchResults';
 
@@ -30,13 +31,20 @@ export function ProductStepLayout({ visit, step, footer, children }: Props) {
   const [searchText, setSearchText] = useState('');
   const [editedProduct, setEditedProduct] = useState<LineProduct | null>(null);
   const isSearching = searchText.trim() !== '';
+  const problem = useCatalogueProblems()[step];
+  const header = <Header title={t(`domain:step.${step}`)} subtitle={visit.outlet_name} />;
+
+  if (problem && visit[`${step}_lines`].length === 0) {
+    return (
+      <Screen header={header}>
+        <CatalogueProgress />
+        <CatalogueProblemState visitId={visit.id} problem={problem} />
+      </Screen>
+    );
+  }
 
   return (
-    <Screen
-      isScrollable={false}
-      header={<Header title={t(`domain:step.${step}`)} subtitle={visit.outlet_name} />}
-      footer={!isSearching && footer}
-    >
+    <Screen isScrollable={false} header={header} footer={!isSearching && footer}>
       <View style={styles.toolbar}>
         <View style={styles.searchRow}>
           <View style={styles.search}>

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecordScreen } from '../../components/base/RecordScreen';
-import { ProductScanner } from '../../components/scanner/ProductScanner';
 import { useVisit } from '../../hooks/useVisits';
 import type { ScreenProps } from '../../navigation/routes';
 import type { LocalProduct } from '../../types/records';
+import { ProductScanner } from './ProductScanner';
 import { QuantityDialog } from './QuantityDialog';
 
 /** Asks for the quantity of each scanned product, then resumes scanning. */

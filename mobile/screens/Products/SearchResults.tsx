@@ -1,15 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../components/base/Icon';
 import { ListRow } from '../../components/base/ListRow';
+import { SegmentedList } from '../../components/base/SegmentedList';
 import { EmptyState, ErrorState } from '../../components/base/States';
 import { Label } from '../../components/base/StatusLabel';
+import { Text } from '../../components/base/Text';
+import { spacing } from '../../constants/theme';
+import { MAX_PRODUCT_RESULT_COUNT } from '../../database/products';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useProductSearch } from '../../hooks/useProducts';
 import { useLoadStatus } from '../../hooks/useSync';
-import type { LocalProduct, LocalVisit } from '../../types/records';
-import { findQuantity, type ProductStep } from './lineProducts';
-import { SegmentedList } from '../../components/base/SegmentedList';
+import type { LocalProduct, LocalVisit, ProductStep } from '../../types/records';
+import { findQuantity } from './lineProducts';
 
 interface Props {
   visit: LocalVisit;
@@ -51,6 +55,13 @@ export function SearchResults({ visit, step, searchText, onSelect }: Props) {
       items={products}
       getKey={(product) => product.id}
       renderRow={renderRow}
+      ListFooterComponent={
+        products.length >= MAX_PRODUCT_RESULT_COUNT ? (
+          <Text variant="caption" color="muted" align="center" style={styles.note}>
+            {t('products.moreMatches')}
+          </Text>
+        ) : null
+      }
       ListEmptyComponent={
         <EmptyState
           icon="magnify"
@@ -62,3 +73,7 @@ export function SearchResults({ visit, step, searchText, onSelect }: Props) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  note: { paddingTop: spacing.lg },
+});

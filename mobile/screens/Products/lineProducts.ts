@@ -1,11 +1,5 @@
-import type { LineProduct } from '../../services/visits/visitEdits';
-import type { LocalVisit } from '../../types/records';
-
-export type ProductStep = 'stock' | 'order';
-
-export function getProductId(product: LineProduct): string {
-  return 'id' in product ? product.id : product.product_id;
-}
+import { getProductId, type LineProduct } from '../../services/visits/visitEdits';
+import type { LocalVisit, ProductStep } from '../../types/records';
 
 /** Returns the quantity that `visit` has for a product in `step`, or null when it has no line. */
 export function findQuantity(

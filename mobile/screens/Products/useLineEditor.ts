@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 
 import { useSnackbar } from '../../components/base/Snackbar';
 import { useVisitEditor } from '../../hooks/useVisitEditor';
-import type { LineProduct } from '../../services/visits/visitEdits';
-import { getProductId, type ProductStep } from './lineProducts';
+import { getProductId, type LineProduct } from '../../services/visits/visitEdits';
+import type { ProductStep } from '../../types/records';
 
 /** Returns functions that change the lines of `step` and show the error if saving fails. */
 export function useLineEditor(visitId: string, step: ProductStep) {

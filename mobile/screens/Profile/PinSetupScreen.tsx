@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../../components/base/Header';
 import { Screen } from '../../components/base/Screen';
 import { useSnackbar } from '../../components/base/Snackbar';
-import { PinEntry } from '../../components/lock/PinEntry';
-import { PinVerification } from '../../components/lock/PinVerification';
 import { useLockMutation } from '../../hooks/useAppLock';
 import type { ScreenProps } from '../../navigation/routes';
 import { MAX_PIN_ATTEMPT_COUNT } from '../../services/AppLock';
 import { verificationPassed } from '../../store/appLockSlice';
 import { useAppDispatch } from '../../store/hooks';
+import { PinEntry } from './PinEntry';
+import { PinVerification } from './PinVerification';
 
 export function PinSetupScreen({ navigation, route }: ScreenProps<'PinSetup'>) {
   const { action } = route.params;
@@ -24,12 +24,12 @@ export function PinSetupScreen({ navigation, route }: ScreenProps<'PinSetup'>) {
   const savePin = useLockMutation(async (lock, pin: string) => {
     await lock.setPin(pin);
     dispatch(verificationPassed());
-    showMessage(t('lock.pinSaved'));
+    showMessage('profile:lock.pinSaved');
     navigation.goBack();
   });
   const removePin = useLockMutation(async (lock) => {
     await lock.removePin();
-    showMessage(t('lock.turnedOff'));
+    showMessage('profile:lock.turnedOff');
     navigation.goBack();
   });
 

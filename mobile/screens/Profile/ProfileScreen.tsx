@@ -10,10 +10,10 @@ import { Screen } from '../../components/base/Screen';
 import { SectionTitle } from '../../components/base/SectionTitle';
 import { useSnackbar } from '../../components/base/Snackbar';
 import { Text } from '../../components/base/Text';
-import { AccountCard } from '../../components/profile/AccountCard';
-import { LockSettingsCard } from '../../components/profile/LockSettingsCard';
-import { SignOutDialog } from '../../components/profile/SignOutDialog';
 import { useSession, useSetLocale } from '../../hooks/useSession';
+import { AccountCard } from './AccountCard';
+import { LockSettingsCard } from './LockSettingsCard';
+import { SignOutDialog } from './SignOutDialog';
 
 export function ProfileScreen() {
   const { t } = useTranslation(['profile', 'common', 'domain']);
@@ -30,7 +30,7 @@ export function ProfileScreen() {
         label={t('language')}
         options={LOCALES.map((value) => ({ value, label: t(`domain:language.${value}`) }))}
         selectedValues={[locale]}
-        onPress={(value) => setLocale.mutate(value, { onError: (error) => showError(error) })}
+        onPress={(value) => setLocale.mutate(value, { onError: showError })}
       />
       <SectionTitle>{t('security')}</SectionTitle>
       <LockSettingsCard />

@@ -53,7 +53,7 @@ export function CodeStep({ email, resendAt, onCodeSent, onChangeEmail }: Props) 
     setCode('');
     verifyCode.reset();
     onCodeSent(response.resend_delay_s);
-    showMessage(t('code.resent'));
+    showMessage('signIn:code.resent');
   }
 
   return (

@@ -10,9 +10,6 @@ import { SectionTitle } from '../../components/base/SectionTitle';
 import { Skeleton } from '../../components/base/Skeleton';
 import { EmptyState, ErrorState } from '../../components/base/States';
 import { Text } from '../../components/base/Text';
-import { DownloadStatus } from '../../components/sync/DownloadStatus';
-import { SyncEntryRow } from '../../components/sync/SyncEntryRow';
-import { SyncSummary } from '../../components/sync/SyncSummary';
 import { spacing } from '../../constants/theme';
 import type { SyncGroup } from '../../database/syncGroups';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -20,6 +17,11 @@ import { useSession } from '../../hooks/useSession';
 import { useLastSyncTime, useSyncGroups } from '../../hooks/useSync';
 import { useToday } from '../../hooks/useTasks';
 import { UPLOADED_FILE_RETENTION_DAYS } from '../../services/session/cleanUp';
+import { DownloadStatus } from './DownloadStatus';
+import { RefusalNotice } from './RefusalNotice';
+import { RemoveMissingFileButton } from './RemoveMissingFileButton';
+import { SyncEntryRow } from './SyncEntryRow';
+import { SyncSummary } from './SyncSummary';
 
 function useIsToday(): (instant: number) => boolean {
   const today = useToday();
@@ -54,7 +56,10 @@ function GroupSection({ group }: { group: SyncGroup }) {
       <SectionTitle>{`${name} · ${formatInstant(group.queuedAt)}`}</SectionTitle>
       <ListCard>
         {group.entries.map((entry) => (
-          <SyncEntryRow key={entry.id} entry={entry} outletName={group.outletName} />
+          <View key={entry.id}>
+            <SyncEntryRow entry={entry} outletName={group.outletName} />
+            {entry.last_error === 'file_missing' && <RemoveMissingFileButton mediaId={entry.id} />}
+          </View>
         ))}
       </ListCard>
     </View>
@@ -86,6 +91,7 @@ export function SyncScreen() {
         ListHeaderComponent={
           <View style={styles.summary}>
             <SyncSummary unsentEntries={unsentEntries} />
+            <RefusalNotice unsentEntries={unsentEntries} />
             <DownloadStatus />
           </View>
         }

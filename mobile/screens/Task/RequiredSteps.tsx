@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/base/Card';
 import { ListRow } from '../../components/base/ListRow';
 import { SectionTitle } from '../../components/base/SectionTitle';
-import { STEP_ICONS } from '../../constants/stepIcons';
+import { STEP_ICONS } from '../../constants/icons';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useLastOrder, useLastStockCount } from '../../hooks/useProducts';
+import { useCatalogueProblems, useLastOrder, useLastStockCount } from '../../hooks/useProducts';
 import { useTemplate } from '../../hooks/useTasks';
 import type { LocalTask } from '../../types/records';
 
 export function RequiredSteps({ task }: { task: LocalTask }) {
-  const { t } = useTranslation(['task', 'domain']);
+  const { t } = useTranslation(['task', 'domain', 'visit']);
   const { formatMoney } = useFormatters();
+  const catalogueProblems = useCatalogueProblems();
   const { data: template } = useTemplate(task.template_id, task.template_version);
   const { data: lastCount } = useLastStockCount(task.outlet_id);
   const { data: lastOrder } = useLastOrder(task.outlet_id);
@@ -30,19 +31,24 @@ export function RequiredSteps({ task }: { task: LocalTask }) {
       : t('steps.order'),
   };
 
+  function renderStep(step: TaskStep) {
+    const problem = catalogueProblems[step];
+    return (
+      <ListRow
+        key={step}
+        icon={STEP_ICONS[step]}
+        tone={problem ? 'warning' : 'muted'}
+        title={t(`domain:step.${step}`)}
+        subtitle={problem ? t(`visit:catalogue.${problem}.title`) : subtitles[step]}
+        subtitleColor={problem ? 'warning' : 'muted'}
+      />
+    );
+  }
+
   return (
     <>
       <SectionTitle>{t('requiredSteps')}</SectionTitle>
-      <ListCard>
-        {TASK_STEPS.filter((step) => task.steps.includes(step)).map((step) => (
-          <ListRow
-            key={step}
-            icon={STEP_ICONS[step]}
-            title={t(`domain:step.${step}`)}
-            subtitle={subtitles[step]}
-          />
-        ))}
-      </ListCard>
+      <ListCard>{TASK_STEPS.filter((step) => task.steps.includes(step)).map(renderStep)}</ListCard>
     </>
   );
 }

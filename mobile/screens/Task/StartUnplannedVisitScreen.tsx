@@ -10,8 +10,9 @@ import { Header } from '../../components/base/Header';
 import { RecordScreen } from '../../components/base/RecordScreen';
 import { Screen } from '../../components/base/Screen';
 import { Text } from '../../components/base/Text';
-import { STEP_ICONS } from '../../constants/stepIcons';
+import { STEP_ICONS } from '../../constants/icons';
 import { useOutlet } from '../../hooks/useOutlets';
+import { useCatalogueProblems } from '../../hooks/useProducts';
 import { useTemplates } from '../../hooks/useTasks';
 import type { ScreenProps } from '../../navigation/routes';
 import { LocationNotice } from './LocationNotice';
@@ -25,12 +26,13 @@ export function StartUnplannedVisitScreen({
   const { outletId } = route.params;
   const outletQuery = useOutlet(outletId);
   const { data: templates = [] } = useTemplates();
+  const catalogueProblems = useCatalogueProblems();
   const { start, isStarting, isBlocked } = useVisitStarter();
   const [selectedSteps, setSelectedSteps] = useState<TaskStep[]>(['media']);
   const [selectedTemplateId, setSelectedTemplateId] = useState<string | null>(null);
 
-  const offeredSteps = TASK_STEPS.filter(
-    (step) => step !== 'questionnaire' || templates.length > 0,
+  const offeredSteps = TASK_STEPS.filter((step) =>
+    step === 'questionnaire' ? templates.length > 0 : !catalogueProblems[step],
   );
   const steps = offeredSteps.filter((step) => selectedSteps.includes(step));
   const templateId = steps.includes('questionnaire')

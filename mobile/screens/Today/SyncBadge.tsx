@@ -6,14 +6,27 @@ import { Icon } from '../../components/base/Icon';
 import { Text } from '../../components/base/Text';
 import { Touchable } from '../../components/base/Touchable';
 import { spacing, tones } from '../../constants/theme';
-import { useUnsentCount } from '../../hooks/useSync';
+import { useBadgeCounts } from '../../hooks/useSync';
+
+const APPEARANCES = {
+  unsent: { tone: 'warning', icon: 'cloud-upload-outline' },
+  onlyDismissed: { tone: 'muted', icon: 'cloud-outline' },
+  allSent: { tone: 'success', icon: 'cloud-check-outline' },
+} as const;
+
+function getBadgeState(waitingCount: number, dismissedCount: number): keyof typeof APPEARANCES {
+  if (waitingCount > 0) return 'unsent';
+  return dismissedCount > 0 ? 'onlyDismissed' : 'allSent';
+}
 
 export function SyncBadge() {
   const { t } = useTranslation('today');
   const navigation = useNavigation();
-  const unsentCount = useUnsentCount();
-  const tone = unsentCount > 0 ? 'warning' : 'success';
-  const label = unsentCount > 0 ? t('badge.unsent', { count: unsentCount }) : t('badge.allSent');
+  const { data: counts } = useBadgeCounts();
+  if (!counts) return null;
+  const state = getBadgeState(counts.waitingCount, counts.dismissedCount);
+  const { tone, icon } = APPEARANCES[state];
+  const label = t(`badge.${state}`, { count: counts.waitingCount });
 
   return (
     <Touchable
@@ -22,11 +35,7 @@ export function SyncBadge() {
       onPress={() => navigation.navigate('Tabs', { screen: 'Sync' })}
       style={[styles.badge, { backgroundColor: tones[tone].tint }]}
     >
-      <Icon
-        name={unsentCount > 0 ? 'cloud-upload-outline' : 'cloud-check-outline'}
-        size="md"
-        color={tone}
-      />
+      <Icon name={icon} size="md" color={tone} />
       <Text variant="bodyStrong" color={tone} isTabular>
         {label}
       </Text>

@@ -11,7 +11,7 @@ import { Icon } from '../../components/base/Icon';
 import { StatusLabel } from '../../components/base/StatusLabel';
 import { Text } from '../../components/base/Text';
 import { Touchable } from '../../components/base/Touchable';
-import { STEP_ICONS } from '../../constants/stepIcons';
+import { STEP_ICONS } from '../../constants/icons';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';

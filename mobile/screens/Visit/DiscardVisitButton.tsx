@@ -23,7 +23,7 @@ export function DiscardVisitButton({ visitId, isDisabled }: Props) {
   async function handleConfirm() {
     try {
       await discard.mutateAsync();
-      showMessage(t('discard.done'));
+      showMessage('visit:discard.done');
       navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Today' }));
     } catch (error) {
       setIsConfirming(false);

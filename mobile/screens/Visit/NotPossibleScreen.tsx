@@ -57,7 +57,7 @@ function NotPossibleForm({ contents }: { contents: VisitContents }) {
   function handleSubmit() {
     setShowsErrors(true);
     const [firstError] = errors;
-    if (firstError) showMessage(t(`notPossible.${firstError}`));
+    if (firstError) showMessage(`visit:notPossible.${firstError}`);
     else if (reason) finish.mutate({ reason, comment }, finishCallbacks);
   }
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/base/Card';
 import { Icon } from '../../components/base/Icon';
 import { ListRow } from '../../components/base/ListRow';
-import { STEP_ICONS } from '../../constants/stepIcons';
+import { STEP_ICONS } from '../../constants/icons';
 import { spacing } from '../../constants/theme';
 
 const APPEARANCES = {

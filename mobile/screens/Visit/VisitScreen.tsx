@@ -60,7 +60,7 @@ function Checklist({ contents }: { contents: VisitContents }) {
     if (canFinish) return finish.mutate(undefined, finishCallbacks);
     haptics.notify('error');
     setShowsErrors(true);
-    if (Object.keys(answerErrors).length === 0) showMessage(t('incomplete'));
+    if (Object.keys(answerErrors).length === 0) showMessage('visit:incomplete');
     else navigation.navigate('Questionnaire', { visitId, showsErrors: true });
   }
 

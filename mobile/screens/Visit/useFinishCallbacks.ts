@@ -1,19 +1,17 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../components/base/Snackbar';
 import { useDependencies } from '../../hooks/useDependencies';
 
 /** Returns the mutation callbacks of a Finish: confirm and return to Today, or show the error. */
 export function useFinishCallbacks() {
-  const { t } = useTranslation('visit');
   const navigation = useNavigation();
   const { haptics } = useDependencies();
   const { showMessage, showError } = useSnackbar();
 
   function onSuccess() {
     haptics.notify('success');
-    showMessage(t('finished'));
+    showMessage('visit:finished');
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Today' }));
   }
 

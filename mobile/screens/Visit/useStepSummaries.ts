@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMediaSummary } from '../../hooks/useMediaSummary';
-import type { VisitContents } from '../../types/records';
+import { useCatalogueProblems } from '../../hooks/useProducts';
+import type { ProductStep, VisitContents } from '../../types/records';
 
 /** Returns, for each step, what it holds so far and what Finish would still require of it. */
 export function useStepSummaries(
@@ -15,6 +16,7 @@ export function useStepSummaries(
 ): Record<TaskStep, { content: string; requirement: string }> {
   const { t } = useTranslation('visit');
   const { formatMoney } = useFormatters();
+  const catalogueProblems = useCatalogueProblems();
   const mediaSummary = useMediaSummary(media.filter((item) => item.question_id === null));
 
   function getQuestionnaireRequirement() {
@@ -39,13 +41,26 @@ export function useStepSummaries(
     return `${t('order.lineCount', { count: lines.length })} · ${formatMoney(getOrderTotalCents(lines))}`;
   }
 
+  function describeCatalogueProblem(step: ProductStep) {
+    const problem = catalogueProblems[step];
+    if (!problem || visit[`${step}_lines`].length > 0) return null;
+    const text = t(`catalogue.${problem}.title`);
+    return { content: text, requirement: text };
+  }
+
   return {
     questionnaire: {
       content: t('steps.answered', countAnswers(template?.questions ?? [], visit.answers)),
       requirement: getQuestionnaireRequirement(),
     },
     media: { content: mediaSummary || t('steps.noMedia'), requirement: t('steps.photoRequired') },
-    stock: { content: getStockContent(), requirement: t('steps.stockRequired') },
-    order: { content: getOrderContent(), requirement: t('steps.orderRequired') },
+    stock: describeCatalogueProblem('stock') ?? {
+      content: getStockContent(),
+      requirement: t('steps.stockRequired'),
+    },
+    order: describeCatalogueProblem('order') ?? {
+      content: getOrderContent(),
+      requirement: t('steps.orderRequired'),
+    },
   };
 }

@@ -1,5 +1,6 @@
 import { type ErrorCode, getErrorCode } from '@shelfroute/core/errors';
 
+import { restoreDependentItems } from '../../database/blockedItems';
 import { setUploadState } from '../../database/mediaItems';
 import { setSetting } from '../../database/settings';
 import { getItemAtRevision, markSent, markUnsuccessful } from '../../database/syncItems';
@@ -60,6 +61,7 @@ async function recordOutcome(sql: SqlExecutor, sentItem: SyncItem, outcome: Outc
     await setUploadState(sql, item.id, outcome.state === 'sent' ? 'done' : 'failed');
   if (outcome.state === 'sent') {
     await markSent(sql, item.id);
+    if (item.is_dismissed) await restoreDependentItems(sql, item.id);
     await setSetting(sql, 'last_sync_at', Date.now());
     return false;
   }

@@ -29,10 +29,18 @@ test('deletes an uploaded file after 7 days', async () => {
   expect((await cleanUpAfterDays(8, { isSent: true })).photoUri).toBeNull();
 });
 
-test('never deletes unsent work', async () => {
-  const { context, visitId, photoUri } = await cleanUpAfterDays(400, { isSent: false });
+test('never deletes an unsent file', async () => {
+  expect((await cleanUpAfterDays(400, { isSent: false })).photoUri).not.toBeNull();
+});
 
-  expect(photoUri).not.toBeNull();
+test('never deletes an unsent visit or its media item', async () => {
+  const { context, visitId } = await cleanUpAfterDays(400, { isSent: false });
+
   expect((await readVisit(context, visitId)).media).toHaveLength(1);
+});
+
+test('never deletes an unsent item from the queue', async () => {
+  const { context } = await cleanUpAfterDays(400, { isSent: false });
+
   expect(await context.database.read(countUnsentItems)).toBe(2);
 });

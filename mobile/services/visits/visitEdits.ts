@@ -22,9 +22,13 @@ export function editVisit({ database }: UserContext, visitId: string, edit: Visi
   });
 }
 
+export function getProductId(product: LineProduct): string {
+  return 'id' in product ? product.id : product.product_id;
+}
+
 function getReference(product: LineProduct) {
   const { name, sku } = product;
-  return { product_id: 'id' in product ? product.id : product.product_id, name, sku };
+  return { product_id: getProductId(product), name, sku };
 }
 
 function getPriceCents(product: LineProduct): number | null {
