@@ -13,7 +13,11 @@ const dependencies = createPreviewDependencies();
 i18n.on('languageChanged', (language) => {
   document.documentElement.lang = language;
 });
-window.previewControls = { updatePreviewState, emitBarcode };
+window.previewControls = {
+  updatePreviewState,
+  emitBarcode,
+  deleteFiles: () => dependencies.fileStore.deleteDirectory('media'),
+};
 registerRootComponent(() => (
   <>
     <App dependencies={dependencies} />

@@ -6,14 +6,14 @@ import { firestore } from '../support/backend';
 import { signIn } from '../support/signIn';
 import type { NetworkState } from './networkStates';
 
-/** Time for transitions, charts and maps to be drawn after a change of size or language. */
-const RENDER_DELAY_MS = 400;
 const SKELETON_SELECTOR = '[role="progressbar"][aria-label="Loading"], .mantine-Skeleton-root';
 
 export interface AppProfile {
   directoryName: string;
   /** The page keeps the last size after a capture. */
   viewports: ViewportSize[];
+  /** Time for transitions, charts and maps to be drawn after a change of size or language. */
+  renderDelayMs: number;
   listAccessibilityFaults(page: Page): Promise<string[]>;
 }
 
@@ -34,7 +34,7 @@ export class ScreenCapturer {
 
   /** Captures the page once its skeletons have disappeared. */
   async capture(name: string): Promise<void> {
-    await this.page.waitForTimeout(RENDER_DELAY_MS);
+    await this.waitForRender();
     await expect(this.page.locator(SKELETON_SELECTOR).filter({ visible: true })).toHaveCount(0);
     await this.captureInBothLocales((locale) => this.captureLocale(name, locale));
   }
@@ -45,7 +45,7 @@ export class ScreenCapturer {
       await state.enter(this.page);
       await this.captureLocale(name, locale);
       await state.leave(this.page);
-      await this.page.waitForTimeout(RENDER_DELAY_MS);
+      await this.waitForRender();
     });
   }
 
@@ -53,7 +53,7 @@ export class ScreenCapturer {
   async captureLocale(name: string, locale: Locale): Promise<void> {
     for (const viewport of this.app.viewports) {
       await this.page.setViewportSize(viewport);
-      await this.page.waitForTimeout(RENDER_DELAY_MS);
+      await this.waitForRender();
       const fileName = `${name}.${locale}.${viewport.width}x${viewport.height}.png`;
       const path = getProjectPath(`screenshots/${this.app.directoryName}/${fileName}`);
       await this.page.screenshot({ path });
@@ -62,6 +62,13 @@ export class ScreenCapturer {
       const faults = await this.app.listAccessibilityFaults(this.page);
       expect.soft(faults, `accessibility faults of ${name}`).toEqual([]);
     }
+  }
+
+  private async waitForRender(): Promise<void> {
+    await this.page.waitForTimeout(this.app.renderDelayMs);
+    await this.page.evaluate(
+      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 })),
+    );
   }
 
   private async captureInBothLocales(capture: (locale: Locale) => Promise<void>): Promise<void> {

@@ -12,6 +12,7 @@ const PHONE: AppProfile = {
     { width: 320, height: 1400 },
     { width: 390, height: 844 },
   ],
+  renderDelayMs: 100,
   listAccessibilityFaults: listUnlabelledControls,
 };
 
@@ -21,6 +22,7 @@ const PANEL: AppProfile = {
     { width: 1024, height: 768 },
     { width: 1440, height: 900 },
   ],
+  renderDelayMs: 400,
   listAccessibilityFaults: listAxeViolations,
 };
 
@@ -36,4 +38,9 @@ export async function clickControl(
   role: Parameters<Page['getByRole']>[0] = 'button',
 ): Promise<void> {
   await page.getByRole(role, { name, exact: true }).first().click();
+}
+
+/** Waits for English `text` on the screen in front. Screens behind it keep their text, hidden. */
+export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
 }

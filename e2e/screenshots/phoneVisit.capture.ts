@@ -1,6 +1,5 @@
 import { WORKER_LOGIN } from '@shelfroute/dev/testLogins';
 
-import { MediaPage } from '../pages/phone/MediaPage';
 import { PreviewDevice } from '../pages/phone/PreviewDevice';
 import { ProductsPage } from '../pages/phone/ProductsPage';
 import { QuestionnairePage } from '../pages/phone/QuestionnairePage';
@@ -9,10 +8,7 @@ import { VisitPage } from '../pages/phone/VisitPage';
 import { clickControl, test } from './fixtures';
 import { PHONE_OFFLINE } from './networkStates';
 
-const APPLE_JUICE_BARCODE = '4601234567890';
-const UNKNOWN_BARCODE = '4006381333931';
-
-test('phone visit', async ({ phone, phoneScreens: screens }) => {
+test('phone tasks and visit', async ({ phone, phoneScreens: screens }) => {
   const device = new PreviewDevice(phone);
   const today = new TodayPage(phone);
   const visit = new VisitPage(phone);
@@ -24,6 +20,15 @@ test('phone visit', async ({ phone, phoneScreens: screens }) => {
     await screens.capture('today');
     await clickControl(phone, /^Coming days/);
     await screens.capture('coming-days');
+    await clickControl(phone, 'Back');
+    await clickControl(phone, /, Returned,/);
+    await screens.capture('task-returned');
+    await clickControl(phone, 'Back');
+    await clickControl(phone, /, Approved,/);
+    await clickControl(phone, 'View visit');
+    await phone.getByRole('button', { name: 'Photo 1' }).locator('img').first().waitFor();
+    await screens.capture('past-visit');
+    await clickControl(phone, 'Back');
     await clickControl(phone, 'Back');
     await today.openTask('Corner Market');
     await screens.capture('task');
@@ -37,7 +42,7 @@ test('phone visit', async ({ phone, phoneScreens: screens }) => {
     await screens.capture('visit-error');
   });
 
-  await test.step('questionnaire', async () => {
+  await test.step('questionnaire and media', async () => {
     const questionnaire = new QuestionnairePage(phone);
     await visit.openStep('Questionnaire');
     await questionnaire.choose('Is the promo display in place?', 'Yes');
@@ -46,49 +51,24 @@ test('phone visit', async ({ phone, phoneScreens: screens }) => {
     await questionnaire.choose('Shelf position', 'Eye level');
     await questionnaire.choose('Price tags correct?', 'Yes');
     await visit.closeStep();
+    await visit.addPhotos(3);
   });
 
-  await test.step('media', async () => {
-    await visit.openStep('Media');
-    await screens.capture('media-empty');
-    await device.setPermission('camera', 'denied');
-    await screens.capture('media-camera-denied');
-    await device.setPermission('camera', 'granted');
-    await clickControl(phone, 'Add photo');
-    await clickControl(phone, 'Take photo');
-    await screens.capture('camera');
-    await clickControl(phone, 'Done');
-    await visit.takePhotos(2);
-    await clickControl(phone, 'Add audio note');
-    await screens.capture('audio-recorder');
-    await clickControl(phone, /^(Back|Close)$/);
-    await new MediaPage(phone).recordAudio();
-    await screens.capture('media');
-    await clickControl(phone, 'Photo 1');
-    await screens.capture('media-preview');
-    await clickControl(phone, 'Close');
-    await visit.closeStep();
-  });
-
-  await test.step('stock check', async () => {
+  await test.step('stock check and order', async () => {
     await visit.openStep('Stock check');
+    await phone
+      .getByRole('textbox', { name: /^Quantity of/ })
+      .nth(0)
+      .fill('0');
+    await phone
+      .getByRole('textbox', { name: /^Quantity of/ })
+      .nth(1)
+      .fill('6');
     await screens.capture('stock');
-    await products.openScanner();
-    await screens.capture('scanner');
-    await device.scanBarcode(APPLE_JUICE_BARCODE);
-    await products.enterQuantity(6);
-    await screens.capture('scanner-quantity');
-    await products.saveQuantity();
-    await device.scanBarcode(UNKNOWN_BARCODE);
-    await screens.capture('scanner-no-match');
-    await clickControl(phone, 'Close');
     await visit.closeStep();
     await screens.captureState('visit-offline', PHONE_OFFLINE);
-  });
-
-  await test.step('order', async () => {
     await visit.openStep('Order');
-    await screens.capture('order-empty');
+    await screens.capture('order-suggestions');
     await products.repeatLastOrder();
     await screens.capture('order');
     await products.reviewOrder();
@@ -96,16 +76,15 @@ test('phone visit', async ({ phone, phoneScreens: screens }) => {
     await visit.closeStep();
   });
 
-  await test.step('finish and sync', async () => {
+  await test.step('open visit', async () => {
     await screens.capture('visit');
     await clickControl(phone, 'Back');
     await phone.getByRole('button', { name: /^Continue the visit/ }).scrollIntoViewIfNeeded();
     await screens.capture('today-open-visit');
     await today.continueVisit('Corner Market');
-    await device.update({ mediaStore: 'refuse' });
-    await visit.finish();
-    await clickControl(phone, /^Sync/, 'tab');
-    await screens.capture('sync-error');
-    await screens.captureState('sync-offline', PHONE_OFFLINE);
+    await clickControl(phone, 'Started by mistake?');
+    await screens.capture('visit-discard');
+    await clickControl(phone, 'Discard');
+    await today.heading.waitFor();
   });
 });

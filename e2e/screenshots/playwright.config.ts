@@ -2,8 +2,10 @@ import { defineConfig } from '@playwright/test';
 
 import baseConfig from '../../playwright.config';
 
+const PHONE_FILES = 'phone*.capture.ts';
+const launchOptions = baseConfig.use?.launchOptions;
+
 export default defineConfig({
-  testMatch: '*.capture.ts',
   outputDir: '../../test-results/screenshots',
   // The captures share the demo users, whose language they change.
   workers: 1,
@@ -11,4 +13,18 @@ export default defineConfig({
   timeout: 600_000,
   expect: baseConfig.expect,
   use: { ...baseConfig.use, contextOptions: { reducedMotion: 'reduce' } },
+  projects: [
+    {
+      name: 'preview',
+      testMatch: PHONE_FILES,
+      // The preview needs no WebGL, and an emulated GPU costs about as much CPU time as the page.
+      use: {
+        launchOptions: {
+          ...launchOptions,
+          args: [...(launchOptions?.args ?? []), '--disable-gpu'],
+        },
+      },
+    },
+    { name: 'web', testMatch: '*.capture.ts', testIgnore: PHONE_FILES },
+  ],
 });

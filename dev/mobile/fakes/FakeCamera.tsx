@@ -3,7 +3,7 @@ import { compressPhoto } from '@shelfroute/mobile/adapters/compressPhoto';
 import type { CameraProps } from '@shelfroute/mobile/types/device';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 
-import { subscribeToBarcodes } from '../preview/previewState';
+import { getPreviewState, subscribeToBarcodes } from '../preview/previewState';
 import { drawShelves } from './drawShelves';
 import { recordStream, type StreamRecording } from './recordStream';
 
@@ -13,7 +13,7 @@ const PAN_PER_FRAME = 0.05;
 const PAN_PER_PHOTO = 5;
 
 /** A camera that points at drawn shelves, and pans along them between photos and during a video. */
-export function FakeCamera({ ref, isTorchOn, onReady, onBarcode }: CameraProps) {
+export function FakeCamera({ ref, isTorchOn, onReady, onError, onBarcode }: CameraProps) {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const offsetRef = useRef(0);
   const recordingRef = useRef<StreamRecording>(null);
@@ -24,6 +24,7 @@ export function FakeCamera({ ref, isTorchOn, onReady, onBarcode }: CameraProps) 
   }
 
   const startCamera = useEffectEvent(() => {
+    if (!getPreviewState().isCameraAvailable) return onError();
     panCamera(Math.floor(Math.random() * 100));
     onReady?.();
   });

@@ -1,4 +1,3 @@
-import { expoSqlDriver } from '@shelfroute/mobile/adapters/expoSqlDriver';
 import { ExpoVideoPlayer } from '@shelfroute/mobile/adapters/ExpoVideoPlayer';
 import { useExpoAudioPlayback } from '@shelfroute/mobile/adapters/useExpoAudioPlayback';
 import { SignedUrlMediaStore } from '@shelfroute/mobile/services/SignedUrlMediaStore';
@@ -28,6 +27,7 @@ import { FakeVideoThumbnail } from '../fakes/FakeVideoThumbnail';
 import { useFakeAudioRecorder } from '../fakes/useFakeAudioRecorder';
 import { installOfflineSwitch } from './offlineSwitch';
 import { getPreviewState } from './previewState';
+import { switchableSqlDriver } from './switchableSqlDriver';
 
 function createSwitchableMediaStore(realStore: MediaStore): MediaStore {
   const fakeStore = new FakeMediaStore(browserFileStore);
@@ -54,7 +54,7 @@ export function createPreviewDependencies(): AppDependencies {
 
   return {
     firebase,
-    sqlDriver: expoSqlDriver,
+    sqlDriver: switchableSqlDriver,
     fileStore: browserFileStore,
     mediaStore: createSwitchableMediaStore(new SignedUrlMediaStore(firebase.functions, uploadBlob)),
     deviceEvents,

@@ -12,6 +12,8 @@ const DEFAULT_STATE: PreviewState = {
   permissions: { location: 'granted', camera: 'granted', microphone: 'granted' },
   isOffline: false,
   mediaStore: 'real',
+  database: 'normal',
+  isCameraAvailable: true,
   biometrics: 'accept',
   hasMap: true,
   isMenuVisible: !navigator.webdriver,

@@ -11,6 +11,10 @@ export interface PreviewState {
   isOffline: boolean;
   /** `real` uploads to the object server. The others are modes of `FakeMediaStore`. */
   mediaStore: 'real' | 'normal' | 'slow' | 'refuse';
+  /** Whether reads of records answer, never answer or fail. Settings are always readable. */
+  database: 'normal' | 'stalled' | 'failing';
+  /** False simulates a camera that another app holds. */
+  isCameraAvailable: boolean;
   biometrics: 'unavailable' | 'accept' | 'reject';
   /** False simulates Android without a Google Maps key. */
   hasMap: boolean;
@@ -19,10 +23,11 @@ export interface PreviewState {
 
 declare global {
   interface Window {
-    /** What the dev menu does, for end-to-end tests. */
+    /** How end-to-end tests control the simulated device. */
     previewControls: {
       updatePreviewState(changes: Partial<PreviewState>): void;
       emitBarcode(barcode: string): void;
+      deleteFiles(): Promise<void>;
     };
   }
 }

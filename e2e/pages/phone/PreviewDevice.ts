@@ -29,6 +29,11 @@ export class PreviewDevice {
     });
   }
 
+  /** Deletes the captured files behind the app's back. */
+  async deleteFiles(): Promise<void> {
+    await this.page.evaluate(() => window.previewControls.deleteFiles());
+  }
+
   /** Shows `barcode` to the open scanner. */
   async scanBarcode(barcode: string): Promise<void> {
     await this.page.getByTestId('viewfinder').waitFor();
