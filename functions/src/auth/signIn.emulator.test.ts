@@ -26,6 +26,13 @@ async function receiveCode() {
   return fetchSignInCode(INBOX_URL, worker.email);
 }
 
+async function requestCodes(codeCount, intervalMs) {
+  for (let index = 0; index < codeCount; index += 1) {
+    await callAs(null, requestCode, { email: worker.email });
+    vi.setSystemTime(Date.now() + intervalMs);
+  }
+}
+
 const submitCode = (code) => callAs(null, verifyCode, { email: worker.email, code });
 const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
 const getErrorCode = (promise) => promise.catch((error) => error.code);
@@ -82,6 +89,16 @@ test('refuses a second request within the resend delay', async () => {
   await receiveCode();
 
   await expect(receiveCode()).rejects.toMatchObject({ code: 'rate_limited' });
+});
+
+test.each([
+  ['an hour', 10, 1, { context: 'minutes', retry_after_min: 50 }],
+  ['a day', 20, 30, { context: 'hours', retry_after_h: 14 }],
+])('in %s, refuses a request after %i codes', async (_, codeCount, intervalMin, parameters) => {
+  vi.setSystemTime(Date.now());
+  await requestCodes(codeCount, intervalMin * MINUTE_MS);
+
+  await expect(receiveCode()).rejects.toMatchObject({ code: 'rate_limited', parameters });
 });
 
 test('accepts a code only once', async () => {

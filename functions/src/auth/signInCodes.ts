@@ -1,7 +1,7 @@
 import { createHmac, randomBytes, randomInt } from 'node:crypto';
 
 import { SIGN_IN_CODE_LENGTH } from '@shelfroute/core/callables/auth';
-import { HOUR_MS, MINUTE_MS } from '@shelfroute/core/days';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@shelfroute/core/days';
 import { AppError } from '@shelfroute/core/errors';
 
 import { fetchRecord, getReference, runTransaction } from '../shared/collections';
@@ -10,9 +10,13 @@ import type { RateLimit } from '../shared/rateLimit';
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;
 
-/** Both limits are per user, and a successful sign-in resets them. */
 export const RESEND_LIMIT: RateLimit = { name: 'code_resend', maxCount: 1, windowMs: 30_000 };
-export const HOURLY_LIMIT: RateLimit = { name: 'code_hourly', maxCount: 10, windowMs: HOUR_MS };
+/** The limits on requesting a code. Each is per user, and a successful sign-in resets it. */
+export const CODE_LIMITS: readonly RateLimit[] = [
+  RESEND_LIMIT,
+  { name: 'code_hourly', maxCount: 10, windowMs: HOUR_MS },
+  { name: 'code_daily', maxCount: 20, windowMs: DAY_MS },
+];
 
 function hashCode(code: string, salt: string): string {
   return createHmac('sha256', salt).update(code).digest('hex');

@@ -5,7 +5,7 @@ import { getReference } from '../shared/collections';
 import { definePublicCallable } from '../shared/defineCallable';
 import { resetRateLimit } from '../shared/rateLimit';
 import { requireActiveUserByEmail, setTokenClaims } from '../users/accounts';
-import { HOURLY_LIMIT, redeemCode, RESEND_LIMIT } from './signInCodes';
+import { CODE_LIMITS, redeemCode } from './signInCodes';
 
 export const verifyCode = definePublicCallable(verifyCodeContract, async ({ email, code }) => {
   const user = await requireActiveUserByEmail(email);
@@ -13,8 +13,7 @@ export const verifyCode = definePublicCallable(verifyCodeContract, async ({ emai
   await Promise.all([
     setTokenClaims(user),
     getReference('users', user.id).update({ last_sign_in_at: Date.now() }),
-    resetRateLimit(RESEND_LIMIT, user.id),
-    resetRateLimit(HOURLY_LIMIT, user.id),
+    ...CODE_LIMITS.map((limit) => resetRateLimit(limit, user.id)),
   ]);
   // Claims in the custom token would override every later role change, so it carries none.
   return { token: await getAuth().createCustomToken(user.id) };

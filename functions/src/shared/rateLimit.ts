@@ -1,4 +1,5 @@
-import { AppError } from '@shelfroute/core/errors';
+import { HOUR_MS, MINUTE_MS } from '@shelfroute/core/days';
+import { AppError, type ErrorParameters } from '@shelfroute/core/errors';
 
 import { fetchRecord, getReference, runTransaction } from './collections';
 import { deriveId } from './deriveId';
@@ -11,13 +12,21 @@ export interface RateLimit {
   windowMs: number;
 }
 
+/** `context` makes i18next choose the variant of the message that has the unit of the delay. */
+function getDelayParameters(delayMs: number): ErrorParameters {
+  if (delayMs > HOUR_MS) return { context: 'hours', retry_after_h: Math.ceil(delayMs / HOUR_MS) };
+  if (delayMs > MINUTE_MS)
+    return { context: 'minutes', retry_after_min: Math.ceil(delayMs / MINUTE_MS) };
+  return { retry_after_s: Math.ceil(delayMs / 1000) };
+}
+
 function assertBelowLimit(limit: RateLimit, window: RateLimitWindow | undefined): void {
   const remainingMs = (window?.expires_at ?? 0) - Date.now();
   if (window && remainingMs > 0 && window.request_count >= limit.maxCount) {
     throw new AppError(
       'rate_limited',
       `${limit.name} allows ${limit.maxCount} requests in ${limit.windowMs} ms`,
-      { retry_after_s: Math.ceil(remainingMs / 1000) },
+      getDelayParameters(remainingMs),
     );
   }
 }
