@@ -28,6 +28,7 @@ const ALL_REGION_MANAGERS = ['manager', 'admin'];
 const MANAGERS = ['regional manager', ...ALL_REGION_MANAGERS];
 const OWNER_AND_MANAGERS = ['owner', ...MANAGERS];
 const REGION_MEMBERS = ['owner', 'other worker', ...MANAGERS];
+const REGION_ONLY_MEMBERS = ['owner', 'other worker', 'regional manager'];
 const MEMBERS = [
   'owner',
   'other worker',
@@ -64,6 +65,7 @@ const DOCUMENTS = [
   { name: 'templates', record: buildTemplate(), readers: MEMBERS },
   { name: 'outlets', record: buildOutlet(), readers: REGION_MEMBERS },
   { name: 'outlets', record: pendingOutlet, readers: OWNER_AND_MANAGERS },
+  { name: 'lastVisitPages', record: regionalRecord, readers: REGION_ONLY_MEMBERS },
   { name: 'tasks', record: buildTask(), readers: OWNER_AND_MANAGERS },
   { name: 'visits', record: buildVisit(), readers: OWNER_AND_MANAGERS },
   { name: 'orders', record: buildOrder(), readers: OWNER_AND_MANAGERS },
@@ -110,6 +112,12 @@ const QUERIES = [
     name: 'outlets',
     filters: { org_id: 'org-1', region: 'North', status: 'approved' },
     readers: REGION_MEMBERS,
+  },
+  { name: 'lastVisitPages', filters: { org_id: 'org-1' }, readers: [] },
+  {
+    name: 'lastVisitPages',
+    filters: { org_id: 'org-1', region: 'North' },
+    readers: REGION_ONLY_MEMBERS,
   },
   { name: 'products', filters: {}, readers: [] },
   { name: 'products', filters: { org_id: 'org-1' }, readers: MEMBERS },

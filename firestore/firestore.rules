@@ -153,6 +153,10 @@ service cloud.firestore {
         && isValidCensusOutlet(request.resource.data);
     }
 
+    match /lastVisitPages/{pageId} {
+      allow get, list: if isMemberOf(resource.data) && resource.data.region == getUser().region;
+    }
+
     match /visits/{visitId} {
       // Anyone who was ever the assignee qualifies, so a changed plan never refuses finished work.
       function wasAssignedToOwner(task, visit) {
@@ -183,18 +187,20 @@ service cloud.firestore {
           && visit.outcome in ['completed', 'not_possible']
           && visit.not_possible_reason in [null, 'closed', 'refused_entry', 'moved', 'other']
           && isText(visit.not_possible_comment, 2000)
+          && visit.get('is_awaiting_receipt', true) == true
           && visit.device_flags is list
           && visit.device_flags.hasOnly(['low_accuracy', 'no_position', 'mocked_location']);
       }
 
       function isWorkerWritingVisit() {
+        let optionalNames = 'is_awaiting_receipt' in request.resource.data ? ['is_awaiting_receipt'] : [];
         return isWorkerWriting(visitId, [
             'id', 'org_id', 'owner_id', 'task_id', 'outlet_id', 'previous_visit_id', 'device_id',
             'revision', 'steps', 'template_id', 'template_version', 'started_at', 'start_lat',
             'start_lon', 'start_accuracy_m', 'finished_at', 'end_lat', 'end_lon', 'answers',
             'media_ids', 'outcome', 'not_possible_reason', 'not_possible_comment', 'device_flags',
             'sent_at'
-          ])
+          ].concat(optionalNames))
           && isValidVisit(request.resource.data);
       }
 

@@ -88,6 +88,14 @@ describe('creating a visit', () => {
     );
   });
 
+  test('is allowed with is_awaiting_receipt', async () => {
+    await assertSucceeds(writeVisit(buildDeviceVisit({ id, is_awaiting_receipt: true })));
+  });
+
+  test('is refused when is_awaiting_receipt is not true', async () => {
+    await assertFails(writeVisit(buildDeviceVisit({ id, is_awaiting_receipt: 'yes' })));
+  });
+
   test('is refused for a manager', async () => {
     await assertFails(
       writeVisit(buildDeviceVisit({ id, task_id: id, owner_id: 'manager-3' }), 'manager'),

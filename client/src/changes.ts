@@ -13,37 +13,29 @@ import {
   type Unsubscribe,
 } from 'firebase/firestore';
 
+import { type ChangeField, splitChangeCursor } from './changeFields';
 import { toAppError } from './errors';
 
 export interface ChangeObserver<Record> {
-  /** Receives the new and changed records, without `updated_at`, and the cursor to store with them. */
+  /** Receives the new and changed records, without timestamps, and the cursor to store with them. */
   onChanges: (records: Record[], cursor: ChangeCursor) => void;
   onError: (error: AppError) => void;
 }
 
-function splitUpdateTime<Record>(document: QueryDocumentSnapshot<Record>) {
-  const { updated_at, ...record } = document.data() as Record & { updated_at: Timestamp };
-  const cursor: ChangeCursor = {
-    seconds: updated_at.seconds,
-    nanoseconds: updated_at.nanoseconds,
-    id: document.id,
-  };
-  return { record: record as Record, cursor };
-}
-
 /**
- * Listens to the documents of `baseQuery` whose `updated_at` is after `cursor`. The first call of
+ * Listens to the documents of `baseQuery` whose `field` is after `cursor`. The first call of
  * `onChanges` comes once the server has answered, even with no records. Removals are not reported.
  */
 export function listenToChanges<Record>(
   baseQuery: Query<Record>,
   cursor: ChangeCursor,
   { onChanges, onError }: ChangeObserver<Record>,
+  field: ChangeField = 'updated_at',
 ): Unsubscribe {
   const updatedAt = new Timestamp(cursor.seconds, cursor.nanoseconds);
   const changesQuery = query(
     baseQuery,
-    orderBy('updated_at'),
+    orderBy(field),
     orderBy(documentId()),
     cursor.id ? startAfter(updatedAt, cursor.id) : startAt(updatedAt),
   );
@@ -60,9 +52,11 @@ export function listenToChanges<Record>(
       }
       if (snapshot.metadata.fromCache) return;
       const lastDocument = snapshot.docs.at(-1);
-      const records = [...undelivered.values()].map((document) => splitUpdateTime(document).record);
+      const records = [...undelivered.values()].map(
+        (document) => splitChangeCursor<Record>(document, field).record,
+      );
       undelivered.clear();
-      onChanges(records, lastDocument ? splitUpdateTime(lastDocument).cursor : cursor);
+      onChanges(records, lastDocument ? splitChangeCursor(lastDocument, field).cursor : cursor);
     },
     (error) => onError(toAppError(error)),
   );

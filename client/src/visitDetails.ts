@@ -2,7 +2,7 @@ import type { MediaItem } from '@shelfroute/core/records/media';
 import type { Order } from '@shelfroute/core/records/order';
 import type { StockCount } from '@shelfroute/core/records/stockCount';
 import type { Task } from '@shelfroute/core/records/task';
-import { getTemplateVersionId, type Template } from '@shelfroute/core/records/template';
+import { getReferencedVersionId, type Template } from '@shelfroute/core/records/template';
 import type { Visit } from '@shelfroute/core/records/visit';
 import { where } from 'firebase/firestore';
 
@@ -21,17 +21,10 @@ export interface VisitDetails {
 
 /** Reads everything that a manager sees beside `visit` in review. */
 export async function fetchVisitDetails(context: ReadContext, visit: Visit): Promise<VisitDetails> {
+  const versionId = getReferencedVersionId(visit);
   const [[task], template, [order], [stockCount], taskMediaItems] = await Promise.all([
     fetchRecords(queryManaged(context, 'tasks', where('id', '==', visit.task_id))),
-    visit.template_id && visit.template_version
-      ? fetchRecord(
-          getReference(
-            context.firestore,
-            'templates',
-            getTemplateVersionId(visit.template_id, visit.template_version),
-          ),
-        )
-      : null,
+    versionId ? fetchRecord(getReference(context.firestore, 'templates', versionId)) : null,
     fetchRecords(queryManaged(context, 'orders', where('id', '==', visit.id))),
     fetchRecords(queryManaged(context, 'stockCounts', where('id', '==', visit.id))),
     fetchRecords(queryManaged(context, 'mediaItems', where('task_id', '==', visit.task_id))),

@@ -14,7 +14,7 @@ type PlanSchedule = Pick<
   'weekdays' | 'interval_weeks' | 'start_day' | 'time_from' | 'time_to' | 'is_paused'
 >;
 
-interface PlanOccurrence {
+export interface PlanOccurrence {
   day: string;
   due_from: number;
   due_to: number;
@@ -27,6 +27,11 @@ function isPlanDay({ start_day, weekdays, interval_weeks }: PlanSchedule, day: s
   );
 }
 
+/** Returns the last day for which plans have tasks at `now`. */
+export function getPlanHorizonDay(now: number, timeZone: string): string {
+  return addDays(getDay(now, timeZone), PLAN_HORIZON_DAY_COUNT);
+}
+
 /** Returns the due windows that have not ended, from today to the end of the planning horizon. */
 export function listPlanOccurrences(
   plan: PlanSchedule,
@@ -34,8 +39,7 @@ export function listPlanOccurrences(
   timeZone: string,
 ): PlanOccurrence[] {
   if (plan.is_paused) return [];
-  const today = getDay(now, timeZone);
-  return listDays({ from: today, to: addDays(today, PLAN_HORIZON_DAY_COUNT) })
+  return listDays({ from: getDay(now, timeZone), to: getPlanHorizonDay(now, timeZone) })
     .filter((day) => isPlanDay(plan, day))
     .map((day) => ({
       day,

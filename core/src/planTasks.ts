@@ -13,7 +13,8 @@ interface PlanTaskInput {
 
 /**
  * Returns the task that a plan needs under one id, or null to leave the id as it is. A plan
- * changes only its future planned tasks, and restores only the tasks that it deleted itself.
+ * changes only its future planned tasks. It restores those that it deleted itself, and unvisited
+ * ones that were cancelled with their outlet: a task that a manager cancels has no `plan_id`.
  */
 export function reconcilePlanTask({
   id,
@@ -24,9 +25,13 @@ export function reconcilePlanTask({
 }: PlanTaskInput): Task | null {
   if (!stored) return assignment ? { ...createTask(id, assignment, now), plan_id: planId } : null;
 
+  if (stored.plan_id !== planId) return null;
   const isFuturePlanned = stored.status === 'planned' && stored.due_from > now;
-  if (stored.plan_id !== planId || !(isFuturePlanned || stored.is_deleted)) return null;
-  if (!assignment) return { ...stored, status: 'cancelled', is_deleted: true };
+  if (!assignment)
+    return isFuturePlanned ? { ...stored, status: 'cancelled', is_deleted: true } : null;
+
+  const isRestorable = stored.status === 'cancelled' && stored.current_visit_id === null;
+  if (!isFuturePlanned && !isRestorable) return null;
   return {
     ...stored,
     ...getAssignedFields(assignment, stored.assignee_ids),

@@ -3,7 +3,13 @@ import { buildOutlet, OUTLET_POSITION } from '@shelfroute/dev/testing/builders';
 import { createOfflinePhone } from '@shelfroute/dev/testing/phone/offlinePhone';
 import { expect, test } from 'vitest';
 
-import { listNearbyOutlets, saveOutlets, searchOutlets } from './outlets';
+import {
+  advanceLastVisits,
+  getOutlet,
+  listNearbyOutlets,
+  saveOutlets,
+  searchOutlets,
+} from './outlets';
 
 test('lists the outlets within 3 km, nearest first', async () => {
   const { database } = await createOfflinePhone();
@@ -30,4 +36,18 @@ test('search matches name and address, and omits archived outlets', async () => 
   const outlets = await database.read((sql) => searchOutlets(sql, 'mill CORNER'));
 
   expect(outlets).toMatchObject([{ id: 'outlet-1' }]);
+});
+
+test.each([
+  [null, 2000],
+  [1000, 2000],
+  [3000, 3000],
+])('a visit at 2000 changes a last visit of %s to %s', async (last_visit_at, expected) => {
+  const { database } = await createOfflinePhone();
+  await database.write([], (sql) => saveOutlets(sql, [buildOutlet({ last_visit_at })]));
+
+  await database.write([], (sql) => advanceLastVisits(sql, { 'outlet-1': 2000 }));
+
+  const outlet = await database.read((sql) => getOutlet(sql, 'outlet-1'));
+  expect(outlet?.last_visit_at).toBe(expected);
 });

@@ -43,6 +43,19 @@ export function saveOutlets(sql: SqlExecutor, outlets: readonly Outlet[]): Promi
   return upsertRows(sql, 'outlets', rows);
 }
 
+/** Stores each instant as the `last_visit_at` of its outlet, unless the outlet has a later one. */
+export async function advanceLastVisits(
+  sql: SqlExecutor,
+  instantsByOutletId: Record<string, number>,
+): Promise<void> {
+  await sql.run(
+    `UPDATE outlets SET record = json_set(record, '$.last_visit_at', visit.value)
+     FROM json_each(?) AS visit
+     WHERE outlets.id = visit.key AND coalesce(record ->> 'last_visit_at', 0) < visit.value`,
+    [JSON.stringify(instantsByOutletId)],
+  );
+}
+
 export async function deleteOutletsNotOwnedBy(sql: SqlExecutor, ownerId: string): Promise<void> {
   await sql.run('DELETE FROM outlets WHERE owner_id IS NOT ?', [ownerId]);
 }

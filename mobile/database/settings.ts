@@ -19,11 +19,14 @@ interface UserSettings {
   pending_locale: Locale;
   last_sync_at: number;
   census_draft: CensusDraft;
+  /** The latest discarded visits, whose start can have reached the server unacknowledged. */
+  discarded_visit_ids: string[];
   has_tasks: true;
   products_cursor: ChangeCursor;
   own_outlets_cursor: ChangeCursor;
   /** The cursor is valid only for the region and outlets version that `scope` encodes. */
   region_outlets_cursor: { scope: string; cursor: ChangeCursor };
+  last_visits_cursor: ChangeCursor;
   received_at_cursor: number;
   reviewed_at_cursor: number;
 }

@@ -1,20 +1,15 @@
-import type { Task } from '@shelfroute/core/records/task';
-import { getTemplateVersionId, type Template } from '@shelfroute/core/records/template';
+import {
+  getReferencedVersionId,
+  type Template,
+  type TemplateReference,
+} from '@shelfroute/core/records/template';
 
 import type { SqlExecutor } from '../types/sql';
 import { findMissingIds, selectRecord, selectRecords, upsertRows } from './rows';
 
-export type TemplateReference = Pick<Task, 'template_id' | 'template_version'>;
-
-function getVersionId({ template_id, template_version }: TemplateReference): string | null {
-  return template_id && template_version
-    ? getTemplateVersionId(template_id, template_version)
-    : null;
-}
-
 export function getTemplate(sql: SqlExecutor, reference: TemplateReference) {
   return selectRecord<Template>(sql, 'SELECT record FROM templates WHERE id = ?', [
-    getVersionId(reference),
+    getReferencedVersionId(reference),
   ]);
 }
 
@@ -28,7 +23,7 @@ export async function listOfferedTemplates(sql: SqlExecutor): Promise<Template[]
 }
 
 export function findMissingTemplateIds(sql: SqlExecutor, references: readonly TemplateReference[]) {
-  const ids = references.flatMap((reference) => getVersionId(reference) ?? []);
+  const ids = references.flatMap((reference) => getReferencedVersionId(reference) ?? []);
   return findMissingIds(sql, 'templates', ids);
 }
 

@@ -1,5 +1,6 @@
 import type { CatalogueManifest, CataloguePage } from './catalogue';
 import type { IntegrationRun } from './integrationRun';
+import type { LastVisitPage } from './lastVisitPage';
 import type { MediaItem } from './media';
 import type { Order } from './order';
 import type { Organisation } from './organisation';
@@ -19,6 +20,7 @@ export interface CollectionRecords {
   users: User;
   devices: Device;
   outlets: Outlet;
+  lastVisitPages: LastVisitPage;
   products: Product;
   cataloguePages: CatalogueManifest | CataloguePage;
   templates: Template;
@@ -34,5 +36,8 @@ export interface CollectionRecords {
 
 export type CollectionName = keyof CollectionRecords;
 
-/** Firestore's limit on the values of an `in` filter. */
-export const MAX_IN_FILTER_SIZE = 30;
+/**
+ * The values of an `in` filter beside up to 3 other filters. Firestore allows 30 values, and 100
+ * filters and sort orders once the other filters are repeated for each value.
+ */
+export const MAX_IN_FILTER_SIZE = 24;

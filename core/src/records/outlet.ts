@@ -39,7 +39,10 @@ export const censusOutletSchema = outletDetailsSchema.extend({
 });
 export type CensusOutlet = z.infer<typeof censusOutletSchema>;
 
-/** The stored document also has `updated_at`, a server timestamp for change cursors. */
+/**
+ * The stored document also has server timestamps for change cursors: every write sets `updated_at`,
+ * and every write but a visit's sets `details_updated_at`.
+ */
 export const outletSchema = censusOutletSchema.extend({
   /** The census worker; null for an outlet from the panel or an import. */
   owner_id: idSchema.nullable(),

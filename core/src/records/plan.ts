@@ -37,5 +37,9 @@ export const planSchema = planDetailsSchema.extend({
   /** The assignee's region. */
   region: regionSchema,
   created_at: instantSchema,
+  /** The plan's tasks match it up to `last_day`. Not set while they may be outdated. */
+  synchronised: z.object({ last_day: daySchema, time_zone: z.string() }).nullish(),
+  /** Random for each change to one of the plan's outlets, so that a running job notices it. */
+  nonce: z.string().optional(),
 });
 export type Plan = z.infer<typeof planSchema>;

@@ -50,3 +50,18 @@ export type Template = z.infer<typeof templateSchema>;
 export function getTemplateVersionId(templateId: string, version: number): string {
   return `${templateId}_v${version}`;
 }
+
+/** The template version that a task or a visit uses. Both are null without a questionnaire. */
+export interface TemplateReference {
+  template_id: string | null;
+  template_version: number | null;
+}
+
+export function getReferencedVersionId({
+  template_id,
+  template_version,
+}: TemplateReference): string | null {
+  return template_id && template_version
+    ? getTemplateVersionId(template_id, template_version)
+    : null;
+}

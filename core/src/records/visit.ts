@@ -69,6 +69,8 @@ export const deviceVisitSchema = z.object({
   device_flags: z.array(z.enum(DEVICE_FLAGS)),
   /** The device clock at this send attempt. The server compares it with the write time. */
   sent_at: instantSchema,
+  /** Written at Finish and removed by the trigger, so that a query finds unprocessed visits. */
+  is_awaiting_receipt: z.literal(true).optional(),
 });
 export type DeviceVisit = z.infer<typeof deviceVisitSchema>;
 

@@ -5,6 +5,7 @@ import { getFlagFields, listMediaIds } from '@shelfroute/core/reviewFlags';
 import { chunk, maxBy, sumBy } from 'es-toolkit';
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 
+import { ensureOutletComplete } from '../outlets/completeCensusOutlet';
 import {
   fetchRecords,
   getReference,
@@ -12,7 +13,6 @@ import {
   requireRecord,
   runTransaction,
 } from '../shared/collections';
-import { prepareOutlet } from '../visits/loadVisitContext';
 
 async function countUploadedMedia({ org_id, owner_id, media_ids }: Visit): Promise<number> {
   const uploaded = queryOrganisation('mediaItems', org_id)
@@ -50,7 +50,7 @@ async function updateVisits(item: DeviceMediaItem): Promise<string | undefined> 
 }
 
 async function fetchOutletRegion(outletId: string): Promise<string> {
-  await prepareOutlet(outletId);
+  await ensureOutletComplete(outletId);
   const { region } = await requireRecord('outlets', outletId);
   return region;
 }

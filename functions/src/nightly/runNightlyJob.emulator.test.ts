@@ -6,6 +6,7 @@ import { saveRecords } from '@shelfroute/dev/testing/functionHarness';
 import { createVisitScenario } from '@shelfroute/dev/testing/visitScenario';
 import { expect, test } from 'vitest';
 
+import { requireRecord } from '../shared/collections';
 import { runOrganisationJob, runOrganisationJobIfDue } from './runNightlyJob';
 
 test('acceptance 10: an overdue planned task becomes missed and counts as not done', async () => {
@@ -56,4 +57,25 @@ test('submits a finished visit whose trigger event was lost', async () => {
   await runOrganisationJobIfDue(organisation, Date.now() + 3 * DAY_MS);
 
   expect((await fetchTask()).status).toBe('submitted');
+});
+
+test('removes is_awaiting_receipt from a visit that it recovers', async () => {
+  const { organisation, org_id, worker, outlet, task } = await createVisitScenario();
+  const fields = { org_id, owner_id: worker.id, task_id: task.id, outlet_id: outlet.id };
+  const visit = buildDeviceVisit({ id: randomUUID(), ...fields, is_awaiting_receipt: true });
+  await saveRecords('visits', visit);
+
+  await runOrganisationJobIfDue(organisation);
+
+  expect(await requireRecord('visits', visit.id)).not.toHaveProperty('is_awaiting_receipt');
+});
+
+test('marks missed tasks although an unprocessed visit fails', async () => {
+  const scenario = await createVisitScenario({ due_from: Date.now() - DAY_MS });
+  const { organisation, org_id } = scenario;
+  await saveRecords('visits', buildDeviceVisit({ id: randomUUID(), org_id, owner_id: 'missing' }));
+
+  await expect(runOrganisationJobIfDue(organisation)).rejects.toThrow('users/missing');
+
+  expect((await scenario.fetchTask()).status).toBe('missed');
 });

@@ -1,7 +1,8 @@
-import { DAY_MS, getDay } from '@shelfroute/core/days';
+import { DAY_MS, getDay, MINUTE_MS } from '@shelfroute/core/days';
 import type { Organisation } from '@shelfroute/core/records/organisation';
 import { markMissedIfOverdue } from '@shelfroute/core/taskEdits';
 
+import { publishLastVisits } from '../outlets/publishLastVisits';
 import { synchroniseOrganisationPlans } from '../plans/synchronisePlan';
 import {
   fetchRecord,
@@ -15,6 +16,8 @@ import { updateMatchingTasks } from '../tasks/writeTasks';
 import { receiveUnprocessedVisits } from '../visits/receiveUnprocessedVisits';
 
 const CONCURRENT_ORGANISATION_COUNT = 4;
+/** Covers the difference between this server's clock and Firestore's. */
+const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
 /** Marks overdue planned tasks as missed and extends the recurring plans. Safe to rerun. */
 export async function runOrganisationJob(orgId: string, now = Date.now()): Promise<void> {
@@ -25,15 +28,21 @@ export async function runOrganisationJob(orgId: string, now = Date.now()): Promi
   await synchroniseOrganisationPlans(orgId, now);
 }
 
-/** Runs the job and recovers lost visit events, once per local day of the organisation. */
+/** Runs every nightly step, once per local day of the organisation, or again if one has failed. */
 export async function runOrganisationJobIfDue({ id, time_zone }: Organisation, now = Date.now()) {
   const day = getDay(now, time_zone);
   const lastRun = await fetchRecord('nightlyRuns', id);
   if (lastRun?.day === day) return;
-  await runOrganisationJob(id, now);
+  const changedAfter = lastRun?.started_at ? lastRun.started_at - CLOCK_TOLERANCE_MS : 0;
   // The extra day covers the offset of the time zone and of device clocks.
-  await receiveUnprocessedVisits(id, lastRun ? Date.parse(lastRun.day) - DAY_MS : 0);
-  await getReference('nightlyRuns', id).set({ id, day });
+  const sentAfter = lastRun ? Date.parse(lastRun.day) - DAY_MS : 0;
+  const steps = [
+    () => receiveUnprocessedVisits(id, sentAfter),
+    () => publishLastVisits(id, day, changedAfter),
+    () => runOrganisationJob(id, now),
+  ];
+  await runAll(steps, 1, (runStep) => runStep());
+  await getReference('nightlyRuns', id).set({ id, day, started_at: now });
 }
 
 export async function forEachOrganisation(action: (organisation: Organisation) => Promise<void>) {

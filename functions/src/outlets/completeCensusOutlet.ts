@@ -17,6 +17,12 @@ export async function completeCensusOutlet(outletId: string): Promise<void> {
   });
 }
 
+/** For a trigger that can run before `onOutletCreated`. It takes no lock on a complete outlet. */
+export async function ensureOutletComplete(outletId: string): Promise<void> {
+  const outlet = await fetchRecord('outlets', outletId);
+  if (outlet && isIncomplete(outlet)) await completeCensusOutlet(outletId);
+}
+
 export const onOutletCreated = onDocumentCreated(
   { document: 'outlets/{outletId}', retry: true },
   async ({ data }) => {

@@ -2,16 +2,13 @@ import type { Outlet } from '@shelfroute/core/records/outlet';
 import type { Task } from '@shelfroute/core/records/task';
 import { getTaskOutletFields, isOpenTask, OPEN_TASK_STATUSES } from '@shelfroute/core/taskFields';
 import { isEqual } from 'es-toolkit';
-import { onDocumentUpdated } from 'firebase-functions/v2/firestore';
 
 import { queryOrganisation, requireRecord } from '../shared/collections';
 import { followMerges } from '../shared/followMerges';
 import { updateMatchingTasks } from '../tasks/writeTasks';
-import { isIncomplete } from './outletAccess';
-import { updateFacadePhoto } from './updateFacadePhoto';
 
 /** Everything about an outlet that its open tasks depend on. */
-function getTaskState(outlet: Outlet) {
+export function getTaskState(outlet: Outlet) {
   return {
     fields: getTaskOutletFields(outlet),
     mergedInto: outlet.merged_into,
@@ -43,15 +40,3 @@ export async function updateOutletTasks(outletId: string): Promise<void> {
   // The trigger of a later edit may have finished first, and its values were just overwritten.
   if (!isEqual(state, await fetchTaskState(outletId))) await updateOutletTasks(outletId);
 }
-
-export const onOutletUpdated = onDocumentUpdated(
-  { document: 'outlets/{outletId}', retry: true },
-  async ({ data }) => {
-    if (!data) return;
-    const before = data.before.data() as Outlet;
-    const after = data.after.data() as Outlet;
-    if (isIncomplete(before) || isEqual(getTaskState(before), getTaskState(after))) return;
-    await updateOutletTasks(after.id);
-    if (before.region !== after.region) await updateFacadePhoto(after.id);
-  },
-);

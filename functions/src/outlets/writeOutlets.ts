@@ -17,7 +17,7 @@ function leavesRegionQuery(before: Outlet, after: Outlet): boolean {
 }
 
 /**
- * Writes the outlets of one organisation that differ from their stored state, with `updated_at`
+ * Writes the outlets of one organisation that differ from their stored state, with the timestamps
  * for change cursors, and increments `outlets_version` of each region that an outlet leaves.
  */
 export function writeOutletChanges(
@@ -27,7 +27,8 @@ export function writeOutletChanges(
   const orgIdsByLeftRegion = new Map<string, string>();
   for (const { before, after } of changes) {
     if (isEqual(before, after)) continue;
-    const document = { ...after, updated_at: FieldValue.serverTimestamp() };
+    const timestamp = FieldValue.serverTimestamp();
+    const document = { ...after, updated_at: timestamp, details_updated_at: timestamp };
     transaction.set(getReference('outlets', after.id), document);
     if (before && leavesRegionQuery(before, after))
       orgIdsByLeftRegion.set(before.region, before.org_id);
@@ -36,4 +37,11 @@ export function writeOutletChanges(
     const versionPath = new FieldPath('outlets_version', region);
     transaction.update(getReference('organisations', orgId), versionPath, FieldValue.increment(1));
   }
+}
+
+/** Advances `last_visit_at`. It leaves `details_updated_at`, so that no phone reads the outlet. */
+export function writeLastVisit(transaction: Transaction, outlet: Outlet, visitedAt: number): void {
+  if (visitedAt <= (outlet.last_visit_at ?? 0)) return;
+  const changes = { last_visit_at: visitedAt, updated_at: FieldValue.serverTimestamp() };
+  transaction.update(getReference('outlets', outlet.id), changes);
 }

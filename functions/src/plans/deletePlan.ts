@@ -14,8 +14,9 @@ export const deletePlan = defineCallable(
     assertAccess(caller, plan);
     const { time_zone } = await fetchOrganisation(caller.org_id);
     // The plan is paused first and deleted last, so that a failed request can be repeated.
-    await getReference('plans', plan_id).update({ is_paused: true });
-    await synchronisePlan({ ...plan, is_paused: true }, time_zone, Date.now());
+    const pausedFields = { is_paused: true, synchronised: null };
+    await getReference('plans', plan_id).update(pausedFields);
+    await synchronisePlan({ ...plan, ...pausedFields }, time_zone, Date.now());
     await getReference('plans', plan_id).delete();
     return {};
   },

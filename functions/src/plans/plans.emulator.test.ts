@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays, DAY_MS, getDay, getTimeOfDay } from '@shelfroute/core/days';
+import { addDays, DAY_MS, getDay, getTimeOfDay, toInstant } from '@shelfroute/core/days';
 import { callAs, saveRecords } from '@shelfroute/dev/testing/functionHarness';
 import { createVisitScenario } from '@shelfroute/dev/testing/visitScenario';
-import { beforeEach, expect, test } from 'vitest';
+import { omit, uniq } from 'es-toolkit';
+import { Transaction } from 'firebase-admin/firestore';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { runOrganisationJob } from '../nightly/runNightlyJob';
+import { processOutletUpdate } from '../outlets/onOutletUpdated';
 import { fetchRecords, queryOrganisation, requireRecord } from '../shared/collections';
 import { cancelTasks } from '../tasks';
 import { deletePlan, savePlan } from '.';
-import { synchroniseListedPlan } from './synchronisePlan';
+import { synchroniseOrganisationPlans, synchronisePlan } from './synchronisePlan';
 
 let scenario;
 let plan;
@@ -19,6 +22,25 @@ const changePlan = (changes) => callAs(scenario.manager, savePlan, { ...plan, ..
 async function fetchPlannedTasks() {
   const query = queryOrganisation('tasks', scenario.org_id).where('status', '==', 'planned');
   return fetchRecords(query);
+}
+
+async function fetchStartTimes(timeZone) {
+  return uniq((await fetchPlannedTasks()).map((task) => getTimeOfDay(task.due_from, timeZone)));
+}
+
+/** Stores `changes` to an outlet and runs its trigger. */
+async function changeOutlet(changes, { id } = scenario.outlet) {
+  const before = await requireRecord('outlets', id);
+  await saveRecords('outlets', { ...before, ...changes });
+  await processOutletUpdate(before, { ...before, ...changes });
+}
+
+/** Returns the number of tasks that the plans of the organisation read at `now`. */
+async function countTaskReads(now) {
+  const getAll = vi.spyOn(Transaction.prototype, 'getAll');
+  onTestFinished(() => getAll.mockRestore());
+  await synchroniseOrganisationPlans(scenario.org_id, now);
+  return getAll.mock.calls.flat().filter(({ path }) => path.startsWith('tasks/')).length;
 }
 
 beforeEach(async () => {
@@ -53,7 +75,7 @@ test('a plan deleted during the nightly job does not regain its tasks', async ()
   const listedPlan = await requireRecord('plans', plan.id);
   await callAs(scenario.manager, deletePlan, { plan_id: plan.id });
 
-  await synchroniseListedPlan(listedPlan, scenario.organisation.time_zone, Date.now());
+  await synchronisePlan(listedPlan, scenario.organisation.time_zone, Date.now() + 2 * DAY_MS);
 
   expect(await fetchPlannedTasks()).toEqual([]);
 });
@@ -105,7 +127,7 @@ test('a plan can be paused after its worker was deactivated', async () => {
 
 test('a plan follows a merged outlet without duplicates', async () => {
   const survivor = await scenario.addOutlet();
-  await saveRecords('outlets', { ...scenario.outlet, status: 'merged', merged_into: survivor.id });
+  await changeOutlet({ status: 'merged', merged_into: survivor.id });
 
   await runOrganisationJob(scenario.org_id);
 
@@ -133,7 +155,81 @@ test('ignores a listed outlet id that another organisation uses later', async ()
   await changePlan({ outlet_ids: [scenario.outlet.id, outletId] });
   const { org_id } = await scenario.addOutlet({ id: outletId, org_id: randomUUID() });
 
-  await runOrganisationJob(scenario.org_id);
+  await runOrganisationJob(scenario.org_id, Date.now() + 2 * DAY_MS);
 
   expect(await fetchRecords(queryOrganisation('tasks', org_id))).toEqual([]);
+});
+
+describe('the nightly job', () => {
+  const getTomorrowNoon = () => toInstant(plan.start_day, '12:00', 'Europe/Berlin');
+
+  test('reads only the task of the day that it adds', async () => {
+    expect(await countTaskReads(getTomorrowNoon())).toBe(1);
+  });
+
+  test('continues an interrupted run with the plans that remain', async () => {
+    await changePlan({ id: randomUUID() });
+    await synchronisePlan(
+      await requireRecord('plans', plan.id),
+      'Europe/Berlin',
+      getTomorrowNoon(),
+    );
+
+    expect(await countTaskReads(getTomorrowNoon())).toBe(1);
+  });
+
+  test('checks every task of a plan that has no stored progress', async () => {
+    const stored = await requireRecord('plans', plan.id);
+    await saveRecords('plans', { ...omit(stored, ['synchronised']), time_from: '10:30' });
+
+    await runOrganisationJob(scenario.org_id);
+
+    expect(await fetchStartTimes('Europe/Berlin')).toEqual(['10:30']);
+  });
+
+  test('moves the tasks to a new time zone', async () => {
+    await saveRecords('organisations', { ...scenario.organisation, time_zone: 'Europe/London' });
+
+    await runOrganisationJob(scenario.org_id);
+
+    expect(await fetchStartTimes('Europe/London')).toEqual(['09:00']);
+  });
+
+  test("deletes the tasks of an outlet that left the plan's region", async () => {
+    await changeOutlet({ region: 'South' });
+
+    await runOrganisationJob(scenario.org_id);
+
+    expect(await fetchPlannedTasks()).toEqual([]);
+  });
+
+  test('keeps one task a day for two listed outlets that were merged', async () => {
+    const duplicate = await scenario.addOutlet();
+    await changePlan({ outlet_ids: [scenario.outlet.id, duplicate.id] });
+    await changeOutlet({ status: 'merged', merged_into: scenario.outlet.id }, duplicate);
+
+    await runOrganisationJob(scenario.org_id);
+
+    expect(await fetchPlannedTasks()).toHaveLength(14);
+  });
+});
+
+describe('restoring an archived outlet', () => {
+  test("brings back its plan's tasks", async () => {
+    await changeOutlet({ is_archived: true });
+
+    await changeOutlet({ is_archived: false });
+
+    expect(await fetchPlannedTasks()).toHaveLength(14);
+  });
+
+  test('leaves a task that a manager cancelled', async () => {
+    const [task] = await fetchPlannedTasks();
+    await callAs(scenario.manager, cancelTasks, { task_ids: [task.id], is_deleted: false });
+    await changeOutlet({ is_archived: true });
+
+    await changeOutlet({ is_archived: false });
+
+    expect((await scenario.fetchTask(task.id)).status).toBe('cancelled');
+  });
 });

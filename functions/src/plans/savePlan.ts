@@ -8,7 +8,8 @@ import { assertAccess, MANAGER_ROLES } from '../shared/access';
 import { fetchOrganisation, fetchRecord, getReference } from '../shared/collections';
 import { defineCallable } from '../shared/defineCallable';
 import { loadAssignments } from '../tasks/loadAssignments';
-import { fetchPlanOutlets, synchronisePlan } from './synchronisePlan';
+import { fetchPlanOutlets } from './loadPlanAssignments';
+import { synchronisePlan } from './synchronisePlan';
 
 /** Applies the checks of a single task to each outlet of the plan, and returns the plan's region. */
 async function validatePlan(caller: User, plan: PlanDetails): Promise<string> {

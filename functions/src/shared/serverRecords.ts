@@ -39,6 +39,7 @@ export interface StatisticsMarker {
 interface NightlyRun {
   id: string;
   day: string;
+  started_at?: number;
 }
 
 /** The record type of each Firestore collection that no client can read. */

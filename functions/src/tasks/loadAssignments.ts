@@ -6,21 +6,12 @@ import type { User } from '@shelfroute/core/records/user';
 import { compact, uniq } from 'es-toolkit';
 
 import { assertAccess } from '../shared/access';
-import { fetchRecords, fetchRecordsById, queryOrganisation } from '../shared/collections';
+import { fetchRecordsById } from '../shared/collections';
+import { fetchLatestTemplate } from '../templates/fetchLatestTemplate';
 
 /** Returns the template that the details need: none without a questionnaire step. */
 export function getTemplateId(details: Pick<TaskDetails, 'steps' | 'template_id'>): string | null {
   return details.steps.includes('questionnaire') ? details.template_id : null;
-}
-
-export async function fetchLatestTemplate(orgId: string, templateId: string | null) {
-  if (templateId === null) return null;
-  const [template] = await fetchRecords(
-    queryOrganisation('templates', orgId)
-      .where('template_id', '==', templateId)
-      .where('is_latest', '==', true),
-  );
-  return template ?? null;
 }
 
 /** Loads the records that each of `tasks` refers to, and throws unless `caller` may assign them. */

@@ -12,16 +12,9 @@ import {
 } from '@shelfroute/core/taskTransitions';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { completeCensusOutlet } from '../outlets/completeCensusOutlet';
 import { isIncomplete } from '../outlets/outletAccess';
 import { fetchRecord, requireRecord } from '../shared/collections';
 import { followMerges } from '../shared/followMerges';
-
-/** Completes a census outlet whose own trigger has not run yet. Call it outside a transaction. */
-export async function prepareOutlet(outletId: string): Promise<void> {
-  const outlet = await fetchRecord('outlets', outletId);
-  if (outlet && isIncomplete(outlet)) await completeCensusOutlet(outletId);
-}
 
 async function fetchSurvivingOutlet(transaction: Transaction, visit: DeviceVisit) {
   const outlet = await fetchRecord('outlets', visit.outlet_id, transaction);

@@ -1,7 +1,7 @@
 import type { DeviceVisit } from '@shelfroute/core/records/visit';
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 
-import { prepareOutlet } from './loadVisitContext';
+import { ensureOutletComplete } from '../outlets/completeCensusOutlet';
 import { receiveVisit } from './receiveVisit';
 import { startVisit } from './startVisit';
 
@@ -9,7 +9,7 @@ import { startVisit } from './startVisit';
 export async function processVisitWrite(written: DeviceVisit): Promise<void> {
   const isServerWrite = 'received_at' in written;
   if (isServerWrite) return;
-  await prepareOutlet(written.outlet_id);
+  await ensureOutletComplete(written.outlet_id);
   await (written.finished_at === null ? startVisit(written.id) : receiveVisit(written.id));
 }
 

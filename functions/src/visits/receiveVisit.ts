@@ -7,9 +7,10 @@ import {
   listMediaIds,
 } from '@shelfroute/core/reviewFlags';
 import { submitTask } from '@shelfroute/core/taskTransitions';
+import { omit } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { writeOutletChanges } from '../outlets/writeOutlets';
+import { writeLastVisit } from '../outlets/writeOutlets';
 import { fetchRecordsById, getReference, runTransaction } from '../shared/collections';
 import { writeTaskChanges } from '../tasks/writeTasks';
 import { type Attachments, loadAttachments } from './loadAttachments';
@@ -48,7 +49,7 @@ function toReceivedVisit(
     ...listEvidenceFlags(visit, distanceM, receipt.receivedAt),
   ];
   return {
-    ...visit,
+    ...omit(visit, ['is_awaiting_receipt']),
     ...getFlagFields({ media_ids: visit.media_ids, review_flags }, receipt.mediaCount),
     received_at: receipt.receivedAt,
     region,
@@ -85,14 +86,6 @@ function writeAttachments(transaction: Transaction, visit: Visit, attachments: A
   }
 }
 
-function writeLastVisit(transaction: Transaction, visit: Visit, { storedOutlet }: VisitContext) {
-  const last_visit_at = getTrustedStart(visit, visit.received_at);
-  if (!storedOutlet || (storedOutlet.last_visit_at ?? 0) >= last_visit_at) return;
-  writeOutletChanges(transaction, [
-    { before: storedOutlet, after: { ...storedOutlet, last_visit_at } },
-  ]);
-}
-
 /** Puts a finished visit into review and moves its task. A repeated call changes nothing. */
 export async function receiveVisit(visitId: string): Promise<void> {
   await runTransaction(async (transaction) => {
@@ -116,7 +109,8 @@ export async function receiveVisit(visitId: string): Promise<void> {
 
     transaction.set(snapshot.ref, visit);
     writeAttachments(transaction, visit, attachments);
-    writeLastVisit(transaction, visit, context);
+    if (context.storedOutlet)
+      writeLastVisit(transaction, context.storedOutlet, getTrustedStart(visit, receivedAt));
     for (const { id } of mediaItems.filter((item) => item.region !== visit.region)) {
       transaction.update(getReference('mediaItems', id), { region: visit.region });
     }

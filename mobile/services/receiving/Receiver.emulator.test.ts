@@ -22,6 +22,7 @@ import {
 import { publishCatalogue } from '@shelfroute/functions/catalogue/publishCatalogue';
 import { completeCensusOutlet } from '@shelfroute/functions/outlets/completeCensusOutlet';
 import { reviewOutlet } from '@shelfroute/functions/outlets/reviewOutlet';
+import { saveOutlet } from '@shelfroute/functions/outlets/saveOutlet';
 import { cancelTasks } from '@shelfroute/functions/tasks/cancelTasks';
 import { reviewVisit } from '@shelfroute/functions/visits/reviewVisit';
 import { expect, test } from 'vitest';
@@ -199,12 +200,12 @@ test('a long-outdated cursor reloads the catalogue pages', async () => {
 });
 
 test('a restart downloads only the outlets that changed', async () => {
-  const { phone, org_id } = await createWorkday();
+  const { phone, manager, org_id } = await createWorkday();
   await expectPolled(() => listOutletNames(phone)).toHaveLength(1);
   await renameLocalRows(phone);
   const newOutlet = buildOutlet({ id: randomUUID(), org_id, name: 'Park Kiosk' });
 
-  await phone.restart(() => saveRecords('outlets', withUpdateTime(newOutlet)));
+  await phone.restart(() => callAs(manager, saveOutlet, newOutlet));
 
   await expectPolled(() => listOutletNames(phone)).toEqual(['Not downloaded again', 'Park Kiosk']);
 });

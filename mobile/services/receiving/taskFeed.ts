@@ -9,6 +9,7 @@ import type { SqlExecutor } from '../../types/sql';
 import { notifyUser } from '../notifications';
 import { listTasks } from '../tasks';
 import type { UserContext } from '../userContext';
+import { repeatDiscards } from '../visits/discardVisit';
 import type { RunFeed } from './Feed';
 import { consumeQuery } from './listen';
 import { downloadMissingTemplates } from './templateFeed';
@@ -58,7 +59,9 @@ async function receiveTaskRange(context: UserContext, signal: AbortSignal): Prom
     // Templates come first, so that every listed task can be started offline.
     await downloadMissingTemplates(context, tasks);
     if ((await getRangeStart(context)) < rangeStart) rangeController.abort();
-    if (!rangeSignal.aborted) await storeTasks(context, tasks);
+    if (rangeSignal.aborted) return;
+    await storeTasks(context, tasks);
+    await repeatDiscards(context, tasks);
   });
 }
 

@@ -1,10 +1,10 @@
+import type { TemplateReference } from '@shelfroute/core/records/template';
 import { where } from 'firebase/firestore';
 
 import {
   findMissingTemplateIds,
   replaceLatestTemplates,
   saveTemplates,
-  type TemplateReference,
 } from '../../database/templates';
 import type { UserContext } from '../userContext';
 import type { RunFeed } from './Feed';

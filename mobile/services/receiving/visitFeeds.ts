@@ -1,8 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '@shelfroute/core/days';
+import { getTrustedStart } from '@shelfroute/core/deviceClock';
 import type { Visit } from '@shelfroute/core/records/visit';
 import { where } from 'firebase/firestore';
 
 import { saveMediaItems } from '../../database/mediaItems';
+import { advanceLastVisits } from '../../database/outlets';
 import { findMissingIds } from '../../database/rows';
 import { getSetting, setSetting } from '../../database/settings';
 import { getVisit, insertReceivedVisit, updateVisit } from '../../database/visits';
@@ -86,8 +88,13 @@ function createVisitFeed(field: 'received_at' | 'reviewed_at'): RunFeed {
       );
       if (visits.length === 0) return;
       if (field === 'received_at') await downloadUnknownVisits(context, visits);
-      await database.write(['visits'], async (sql) => {
-        for (const visit of visits) await storeReview(sql, visit);
+      await database.write(['visits', 'outlets'], async (sql) => {
+        for (const visit of visits) {
+          await storeReview(sql, visit);
+          await advanceLastVisits(sql, {
+            [visit.outlet_id]: getTrustedStart(visit, visit.received_at),
+          });
+        }
         await setSetting(sql, cursorKey, allVisits.at(-1)?.[field] ?? null);
       });
       visits.forEach((visit) => storedStatuses.set(visit.id, visit.review_status));

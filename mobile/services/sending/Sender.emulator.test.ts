@@ -1,9 +1,11 @@
 import { rename, rm } from 'node:fs/promises';
 
+import { DAY_MS, getDay } from '@shelfroute/core/days';
 import { buildCensusOutlet, buildTask } from '@shelfroute/dev/testing/builders';
 import { callAs, saveRecords } from '@shelfroute/dev/testing/functionHarness';
 import { readVisit } from '@shelfroute/dev/testing/phone/offlinePhone';
 import { createWorkday, expectPolled, processVisit } from '@shelfroute/dev/testing/phone/workday';
+import { runOrganisationJobIfDue } from '@shelfroute/functions/nightly/runNightlyJob';
 import { fetchRecord } from '@shelfroute/functions/shared/collections';
 import { reviewVisit } from '@shelfroute/functions/visits/reviewVisit';
 import { afterEach, expect, test, vi } from 'vitest';
@@ -43,6 +45,20 @@ test('sends the order and the stock count with their visit', async () => {
 
   expect(await fetchRecord('orders', visitId)).toMatchObject({ total_cents: 18_200 });
   expect(await fetchRecord('stockCounts', visitId)).toMatchObject({ lines: [{ quantity: 3 }] });
+});
+
+test('the nightly job finds an unprocessed visit from a phone that is days behind', async () => {
+  const { phone, organisation, visitId } = await queueVisit();
+  await phone.setOnline(true);
+  await expectPolled(() => phone.getBadgeCount()).toBe(0);
+  await saveRecords('nightlyRuns', {
+    id: organisation.id,
+    day: getDay(Date.now() + 5 * DAY_MS, 'UTC'),
+  });
+
+  await runOrganisationJobIfDue(organisation, Date.now() + 7 * DAY_MS);
+
+  expect(await fetchRecord('visits', visitId)).toMatchObject({ review_status: 'submitted' });
 });
 
 test('sends a census outlet before the visit to it', async () => {

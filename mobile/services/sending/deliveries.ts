@@ -85,7 +85,8 @@ function getVisitWrites(visit: LocalVisit): DocumentWrite[] {
     status: 'sent',
   };
   const stockCount: DeviceStockCount = { ...attachment, lines: stock_lines };
-  const writes: DocumentWrite[] = [['visits', document]];
+  const finishedVisit: DeviceVisit = { ...document, is_awaiting_receipt: true };
+  const writes: DocumentWrite[] = [['visits', finishedVisit]];
   if (order_lines.length > 0) writes.push(['orders', order]);
   if (stock_lines.length > 0) writes.push(['stockCounts', stockCount]);
   return writes;

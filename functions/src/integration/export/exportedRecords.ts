@@ -5,7 +5,7 @@ import type { Outlet } from '@shelfroute/core/records/outlet';
 import type { Product } from '@shelfroute/core/records/product';
 import type { StockCount } from '@shelfroute/core/records/stockCount';
 import type { Task } from '@shelfroute/core/records/task';
-import { getTemplateVersionId, type Template } from '@shelfroute/core/records/template';
+import { getReferencedVersionId, type Template } from '@shelfroute/core/records/template';
 import type { User } from '@shelfroute/core/records/user';
 import type { Visit } from '@shelfroute/core/records/visit';
 import { pick } from 'es-toolkit';
@@ -85,14 +85,8 @@ export function toExportedOrder(
 }
 export type ExportedOrder = ReturnType<typeof toExportedOrder>;
 
-export function getVisitTemplateId({ template_id, template_version }: Visit): string | null {
-  return template_id && template_version
-    ? getTemplateVersionId(template_id, template_version)
-    : null;
-}
-
 export function toExportedVisit(visit: Visit, references: VisitReferences) {
-  const template = references.templates.get(getVisitTemplateId(visit) ?? '');
+  const template = references.templates.get(getReferencedVersionId(visit) ?? '');
   const stockLines = references.stockCounts.get(visit.id)?.lines ?? [];
   return {
     ...pick(visit, ['id', 'task_id', 'outcome', 'not_possible_reason', 'not_possible_comment']),

@@ -1,4 +1,5 @@
 import type { IntegrationSettings } from '@shelfroute/core/records/integration';
+import { getReferencedVersionId } from '@shelfroute/core/records/template';
 import type { Visit } from '@shelfroute/core/records/visit';
 import { compact } from 'es-toolkit';
 
@@ -9,7 +10,6 @@ import { fetchIntegrationSettings } from '../settings';
 import {
   type ExportedOrder,
   type ExportedVisit,
-  getVisitTemplateId,
   type References,
   toExportedOrder,
   toExportedVisit,
@@ -71,7 +71,7 @@ async function loadVisits({ org_id, record_ids }: ExportBatch, visits: Visit[]) 
       'tasks',
       visits.map((visit) => visit.task_id),
     ),
-    fetchOwnRecords(org_id, 'templates', compact(visits.map(getVisitTemplateId))),
+    fetchOwnRecords(org_id, 'templates', compact(visits.map(getReferencedVersionId))),
   ]);
   const references = await loadReferences(org_id, visits, [...stockCounts.values()]);
   return visits.map((visit) =>
