@@ -4,13 +4,7 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   plugins: [react()],
   // The dependency scan does not follow workers, and a late discovery reloads the page.
-  optimizeDeps: {
-    include: [
-      'csv-parse/browser/esm/sync',
-      'encoding-sniffer/sniffer',
-      'read-excel-file/universal',
-    ],
-  },
+  optimizeDeps: { entries: ['index.html', `${import.meta.dirname}/src/**/*.worker.ts`] },
   // MapLibre is one module of about 1 MB. Only pages that show a map load it.
   build: { chunkSizeWarningLimit: 1200 },
 });

@@ -61,8 +61,10 @@ test('panel of a regional manager', async ({ panel, panelScreens: screens }) => 
   await screens.capture('regional-dashboard');
   await openPath(panel, '/users');
   await screens.capture('regional-users');
-  await openPath(panel, '/settings');
+  await panel.goto('/settings');
+  await panel.getByText('Only administrators').waitFor();
   await screens.capture('no-access');
-  await openPath(panel, '/unknown');
+  await panel.goto('/unknown');
+  await panel.getByText('Page not found').waitFor();
   await screens.capture('not-found');
 });

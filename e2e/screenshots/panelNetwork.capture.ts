@@ -1,5 +1,4 @@
 import { expect, type Page } from '@playwright/test';
-import { REQUEST_TIMEOUT_MS } from '@shelfroute/client/request';
 import { LOCALES } from '@shelfroute/core/records/fields';
 
 import { signIn } from '../support/signIn';
@@ -7,8 +6,12 @@ import { test } from './fixtures';
 import { ALL_PAGES, DATA_PAGES, openPath } from './panelPages';
 
 const DATA_REQUEST_URL = /Firestore\/Listen\/channel|documents:run|getIntegration/;
-/** Time for the router to replace the previous page. */
-const NAVIGATION_DELAY_MS = 400;
+/** The Firestore SDK requests this public image when a listener fails, to test the connection. */
+const CONNECTION_TEST_URL = /cleardot\.gif/;
+/** That of a catalogue page. */
+const LONGEST_TIMEOUT_MS = 60_000;
+/** What is logged when a page goes offline while it downloads a directory or the map's code. */
+const INTERRUPTED_DOWNLOAD_ERROR = /RPC_ERROR HTTP error has no status|assets\/MapCanvas/;
 const RETRY_BUTTON_NAME = /^(Retry|Повторить)$/;
 
 /** Lets every request for data remain unanswered from now on. */
@@ -21,15 +24,18 @@ async function waitForSkeleton(page: Page) {
 }
 
 async function waitForContent(page: Page) {
-  await page.waitForTimeout(NAVIGATION_DELAY_MS);
   await expect(page.locator('.mantine-Skeleton-root')).toHaveCount(0);
 }
 
 /** Advances the page's clock until its stalled requests time out. */
 async function expireRequests(page: Page) {
-  await page.clock.fastForward(REQUEST_TIMEOUT_MS);
+  await page.clock.fastForward(LONGEST_TIMEOUT_MS);
   await page.getByRole('button', { name: RETRY_BUTTON_NAME }).first().waitFor();
 }
+
+test.beforeEach(async ({ panel }) => {
+  await panel.route(CONNECTION_TEST_URL, (route) => route.fulfill({ status: 204 }));
+});
 
 // The language arrives from the server, so it cannot be switched while requests are stalled.
 for (const locale of LOCALES) {
@@ -63,7 +69,9 @@ for (const locale of LOCALES) {
     panel,
     panelScreens: screens,
     organisation,
+    expectedErrors,
   }) => {
+    expectedErrors.push(INTERRUPTED_DOWNLOAD_ERROR);
     await organisation.addProduct();
     await organisation.addTemplate();
     await organisation.addFinishedVisit(await organisation.addTask());

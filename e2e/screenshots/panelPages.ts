@@ -43,4 +43,6 @@ export async function openPath(page: Page, path: string): Promise<void> {
     history.pushState(null, '', url);
     dispatchEvent(new PopStateEvent('popstate'));
   }, path);
+  const [sectionPath] = /^\/\w*/.exec(path) ?? [];
+  await page.locator(`nav [href="${sectionPath}"][aria-current]`).waitFor();
 }

@@ -3,8 +3,8 @@ import { unionBy } from 'es-toolkit';
 import { VisitsPage } from '../pages/panel/VisitsPage';
 import { firestore } from '../support/backend';
 import { test } from './fixtures';
-import { addPanelLongContent } from './panelLongContent';
 import { ALL_PAGES, DATA_PAGES, NO_MATCH_PAGES, openPath } from './panelPages';
+import { addPanelLongContent, addPlan } from './panelRecords';
 
 test('panel pages with no records', async ({ panel, panelScreens: screens, organisation }) => {
   await firestore.doc(`outlets/${organisation.outlet.id}`).delete();
@@ -18,11 +18,7 @@ test('panel pages with no records', async ({ panel, panelScreens: screens, organ
   }
 });
 
-test('panel pages with long content and with no match', async ({
-  panel,
-  panelScreens: screens,
-  organisation,
-}) => {
+test('panel pages with long content', async ({ panel, panelScreens: screens, organisation }) => {
   const { admin, outlet, plan, task, templateId } = await addPanelLongContent(organisation);
   await screens.signIn(admin);
   await panel.getByText('By worker').waitFor();
@@ -44,10 +40,22 @@ test('panel pages with long content and with no match', async ({
     await openPath(panel, path);
     await screens.capture(`${name}-long`);
   }
+  await openPath(panel, '/');
+  await panel.getByRole('table', { name: 'By worker' }).scrollIntoViewIfNeeded();
+  await screens.capture('dashboard-workers-long');
   await openPath(panel, '/visits');
   await new VisitsPage(panel).photos.last().waitFor();
   await panel.getByRole('region', { name: 'Order' }).scrollIntoViewIfNeeded();
   await screens.capture('visit-lines-long');
+});
+
+test('panel pages with no match', async ({ panel, panelScreens: screens, organisation }) => {
+  await organisation.addProduct();
+  await organisation.addTemplate();
+  await addPlan(organisation);
+  await organisation.addTask();
+  await screens.signIn(organisation.admin);
+  await panel.getByRole('heading', { level: 1 }).waitFor();
 
   for (const { name, path } of NO_MATCH_PAGES) {
     await openPath(panel, path);

@@ -18,9 +18,12 @@ function parseDay(text: string): string | null {
 /** A `yyyy-MM-dd` value that can be typed, day first, or picked from a calendar. */
 export function DayInput(props: DateInputProps) {
   const { t } = useTranslation();
+  const dayFormat = t('input.dayFormat');
   return (
     <DateInput
-      valueFormat={t('input.dayFormat')}
+      // The input keeps its text when only the format changes.
+      key={dayFormat}
+      valueFormat={dayFormat}
       dateParser={parseDay}
       leftSection={<Icon path={mdiCalendarOutline} size={18} />}
       leftSectionPointerEvents="none"

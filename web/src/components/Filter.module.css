@@ -1,7 +1,6 @@
 .input {
   border-color: var(--color-border);
   font-weight: 500;
-  text-overflow: ellipsis;
 
   &:focus {
     border-color: var(--mantine-color-primary-filled);

@@ -13,6 +13,8 @@ interface FormModalProps {
   /** Closing or leaving a form with unsaved input asks first. */
   isDirty: boolean;
   isPending: boolean;
+  /** Why the last submission failed. */
+  error?: unknown;
   onSubmit: ComponentProps<'form'>['onSubmit'];
   onClose: () => void;
   /** Offers "Stop" while the form is pending. */
@@ -41,6 +43,7 @@ export function FormModal(props: FormModalProps) {
           <FormActions
             submitLabel={submitLabel}
             isPending={isPending}
+            error={props.error}
             onCancel={requestClose}
             onStop={props.onStop}
           />

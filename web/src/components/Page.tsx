@@ -16,7 +16,7 @@ export function Page({ title, actions, isFullHeight, children }: PageProps) {
   return (
     <Stack px={28} py="lg" h={isFullHeight ? '100%' : undefined} mih={480}>
       <Group justify="space-between" gap="sm" mih={40}>
-        <Title order={1} lineClamp={2}>
+        <Title order={1} lineClamp={2} flex="1 1 0" miw="min-content">
           {title}
         </Title>
         {actions && <Group gap="sm">{actions}</Group>}

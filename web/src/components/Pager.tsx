@@ -21,6 +21,8 @@ export function Pager({ paging, totalCount }: { paging: Paging; totalCount?: num
       size={32}
       radius="sm"
       aria-label={label}
+      bg="white"
+      opacity={onClick ? 1 : 0.5}
       disabled={!onClick}
       onClick={onClick}
     >

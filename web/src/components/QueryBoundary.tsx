@@ -8,7 +8,7 @@ import { SkeletonRows } from './SkeletonRows';
 interface QueryBoundaryProps<Data> {
   query: QueryState<Data>;
   skeleton?: ReactNode;
-  /** Draws the error and the skeleton in a card, for content that is one. */
+  /** Draws the error and the default skeleton in a card, for content that is made of cards. */
   isFramed?: boolean;
   children: (data: Data) => ReactNode;
 }
@@ -16,11 +16,17 @@ interface QueryBoundaryProps<Data> {
 /** Renders the data of a React Query or live query, or else its error or loading state. */
 export function QueryBoundary<Data>({
   query,
-  skeleton = <SkeletonRows />,
+  skeleton,
   isFramed,
   children,
 }: QueryBoundaryProps<Data>) {
   if (query.data !== undefined) return children(query.data);
-  const state = query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
+  if (skeleton && !query.error) return skeleton;
+
+  const state = query.error ? (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  ) : (
+    <SkeletonRows />
+  );
   return isFramed ? <Paper withBorder>{state}</Paper> : state;
 }

@@ -13,6 +13,8 @@ interface CallableOptions<Input, Output> {
   successMessage?: string | ((response: Output, request: Input) => string);
   onSuccess?: (response: Output, request: Input) => void;
   timeoutMs?: number;
+  /** The caller shows the mutation's `error` in its form, so no notification is needed. */
+  isErrorInline?: boolean;
 }
 
 /** Returns a mutation that calls a function and reports its result as a notification. */
@@ -31,6 +33,6 @@ export function useCallable<Contract extends CallableContract>(
       if (message) notifySuccess(message);
       onSuccess?.(response, request);
     },
-    onError: notifyError,
+    onError: options.isErrorInline ? undefined : notifyError,
   });
 }

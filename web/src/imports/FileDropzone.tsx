@@ -73,7 +73,7 @@ export function FileDropzone({ kind, onSelect }: FileDropzoneProps) {
         </Text>
         <Button
           variant="default"
-          leftSection={<Icon path={mdiTrayArrowDown} />}
+          leftSection={<Icon path={mdiTrayArrowDown} size={18} />}
           onClick={downloadTemplate}
         >
           {t('drop.template')}

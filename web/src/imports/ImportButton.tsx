@@ -15,7 +15,11 @@ export function ImportButton({ kind }: { kind: ImportKind }) {
   const [isOpen, { open, close }] = useDisclosure();
   return (
     <>
-      <Button variant="default" leftSection={<Icon path={mdiTrayArrowUp} />} onClick={open}>
+      <Button
+        variant="default"
+        leftSection={<Icon path={mdiTrayArrowUp} size={18} />}
+        onClick={open}
+      >
         {t('open')}
       </Button>
       <Suspense>{isOpen && <ImportDialog kind={kind} onClose={close} />}</Suspense>

@@ -68,7 +68,9 @@
     color: var(--color-surface);
   }
 
-  &[aria-current] {
+  /* The router marks a link as pending while the code of its page is downloaded. */
+  &[aria-current],
+  &:global(.pending) {
     background: var(--color-overlay);
     color: var(--color-surface);
   }

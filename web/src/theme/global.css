@@ -14,3 +14,9 @@ body {
     border-color: var(--color-outline);
   }
 }
+
+/* Replaces Mantine's two-way chevron with `chevron-down` of Material Community Icons. */
+.mantine-ComboboxChevron-chevron {
+  background: currentColor;
+  mask: url('data:image/svg+xml,<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24"><path d="M7.41 8.58 12 13.17l4.59-4.59L18 10l-6 6-6-6z"/></svg>');
+}

@@ -41,6 +41,15 @@ const grayShades: MantineColorsTuple = [
 const FONT_FAMILY = 'Inter, sans-serif';
 const CONTROL_HEIGHT = rem(40);
 const overlayProps = { color: colors.text, backgroundOpacity: 0.45 };
+const dialogStyles = {
+  header: { alignItems: 'flex-start' },
+  title: {
+    fontSize: rem(fontSizes.lg),
+    fontWeight: 700,
+    lineHeight: 1.3,
+    overflowWrap: 'anywhere',
+  },
+};
 
 export const theme = createTheme({
   fontFamily: FONT_FAMILY,
@@ -87,9 +96,14 @@ export const theme = createTheme({
   respectReducedMotion: true,
   components: {
     Button: { styles: { root: { '--button-height-sm': CONTROL_HEIGHT, fontWeight: 600 } } },
-    Input: { styles: { wrapper: { '--input-height-sm': CONTROL_HEIGHT } } },
+    Input: {
+      styles: {
+        wrapper: { '--input-height-sm': CONTROL_HEIGHT },
+        input: { textOverflow: 'ellipsis' },
+      },
+    },
     InputWrapper: {
-      defaultProps: { inputWrapperOrder: ['label', 'input', 'description', 'error'] },
+      defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },
       styles: { label: { marginBottom: spacing.xs } },
     },
     Checkbox: { defaultProps: { radius: 'xs' } },
@@ -97,11 +111,11 @@ export const theme = createTheme({
     Menu: { defaultProps: { radius: 'md' } },
     Modal: {
       defaultProps: { radius: 'lg', padding: 'lg', overlayProps },
-      styles: { title: { fontSize: rem(fontSizes.lg), fontWeight: 700, lineHeight: 1.3 } },
+      styles: dialogStyles,
     },
     Drawer: {
       defaultProps: { position: 'right', padding: 'lg', overlayProps },
-      styles: { title: { fontSize: rem(fontSizes.lg), fontWeight: 700, lineHeight: 1.3 } },
+      styles: dialogStyles,
     },
   },
 });

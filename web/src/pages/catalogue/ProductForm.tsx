@@ -37,6 +37,7 @@ export function ProductForm({ product, barcodeIndex, onClose }: ProductFormProps
   const [id] = useState(() => product?.id ?? crypto.randomUUID());
   const validateRequest = useSchemaValidator(saveProductContract.request);
   const save = useCallable(saveProductContract, {
+    isErrorInline: true,
     successMessage: (_, { name }) => t('saved', { name }),
     onSuccess: onClose,
   });
@@ -67,6 +68,7 @@ export function ProductForm({ product, barcodeIndex, onClose }: ProductFormProps
       submitLabel={t('common:action.save')}
       isDirty={form.isDirty()}
       isPending={save.isPending}
+      error={save.error}
       onSubmit={form.onSubmit((values) => save.mutate(toRequest(values)))}
       onClose={onClose}
     >

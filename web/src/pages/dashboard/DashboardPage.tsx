@@ -54,7 +54,7 @@ export function DashboardPage() {
   const { isPlaceholderData } = statisticsQuery;
   return (
     <Page title={t('title')} actions={<ScopeFilters filters={filters} />}>
-      <QueryBoundary query={statisticsQuery} skeleton={<DashboardSkeleton />}>
+      <QueryBoundary query={statisticsQuery} skeleton={<DashboardSkeleton />} isFramed>
         {({ current, previous }) => (
           <Stack aria-busy={isPlaceholderData} opacity={isPlaceholderData ? 0.5 : 1}>
             <FigureCards current={current.totals} previous={previous.totals} filters={filters} />

@@ -2,13 +2,15 @@ import { Group, Skeleton, Stack } from '@mantine/core';
 import { FIGURE_NAMES } from '@shelfroute/core/figures';
 import { useTranslation } from 'react-i18next';
 
+import classes from './Dashboard.module.css';
+
 export function DashboardSkeleton() {
   const { t } = useTranslation();
   return (
     <Stack role="progressbar" aria-label={t('loading')}>
-      <Group grow>
+      <Group>
         {FIGURE_NAMES.map((name) => (
-          <Skeleton key={name} h={120} radius="lg" />
+          <Skeleton key={name} className={classes.figure} h={120} radius="lg" />
         ))}
       </Group>
       <Group>

@@ -1,4 +1,4 @@
-import { Progress, Text } from '@mantine/core';
+import { Anchor, Progress, Text } from '@mantine/core';
 import {
   mdiAccountPlusOutline,
   mdiBarcode,
@@ -10,6 +10,7 @@ import {
 import { queryManaged, queryOrganisation } from '@shelfroute/client/queries';
 import { limit, type Query, query, where } from 'firebase/firestore';
 import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
 
 import { SectionCard } from '../../components/SectionCard';
 import { ToneLabel } from '../../components/ToneLabel';
@@ -42,7 +43,7 @@ export function SetupChecklist() {
   };
   const doneCount = Object.values(isDone).filter(Boolean).length;
   const progress = t('setup.progress', { done: doneCount, total: STEPS.length });
-  const canInvite = session.user.role === 'admin';
+  const isAdmin = session.user.role === 'admin';
 
   return (
     <SectionCard
@@ -57,6 +58,14 @@ export function SetupChecklist() {
       <Text size="sm" c="dimmed" px="md">
         {t('setup.introduction')}
       </Text>
+      {isAdmin && session.organisation.regions.length === 0 && (
+        <Text size="sm" c="dimmed" px="md" mt={4}>
+          {t('setup.regionsHint')}{' '}
+          <Anchor component={Link} to="/settings" inherit underline="always">
+            {t('setup.regionsLink')}
+          </Anchor>
+        </Text>
+      )}
       <Progress m="md" size={6} aria-label={progress} value={(doneCount / STEPS.length) * 100} />
       {STEPS.map(({ name, path, icon }) => (
         <LinkRow
@@ -65,9 +74,7 @@ export function SetupChecklist() {
           icon={isDone[name] ? mdiCheck : icon}
           tone={isDone[name] ? 'success' : 'primary'}
           title={t(`setup.${name}.title`)}
-          detail={t(
-            name === 'users' && !canInvite ? 'setup.users.askAdmin' : `setup.${name}.detail`,
-          )}
+          detail={t(name === 'users' && !isAdmin ? 'setup.users.askAdmin' : `setup.${name}.detail`)}
           aside={isDone[name] && <ToneLabel tone="success">{t('setup.done')}</ToneLabel>}
         />
       ))}

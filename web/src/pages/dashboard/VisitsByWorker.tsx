@@ -16,7 +16,7 @@ import { getTasksLink } from './recordLinks';
 
 const MAX_TABLE_HEIGHT = 640;
 const FIGURE_COLUMN_WIDTH = '10%';
-const MONEY_COLUMN_WIDTH = 124;
+const MONEY_COLUMN_WIDTH = 132;
 
 type WorkerRow = WorkerSummary & { id: string };
 

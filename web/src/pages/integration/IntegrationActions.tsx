@@ -35,7 +35,7 @@ export function IntegrationActions({ overview }: { overview: IntegrationOverview
     <>
       <Button
         variant="default"
-        leftSection={<Icon path={mdiTrayArrowUp} />}
+        leftSection={<Icon path={mdiTrayArrowUp} size={18} />}
         onClick={() => setIsUploading(true)}
       >
         {t('upload.open')}
@@ -44,7 +44,7 @@ export function IntegrationActions({ overview }: { overview: IntegrationOverview
         <>
           <Button
             variant="default"
-            leftSection={<Icon path={mdiLanConnect} />}
+            leftSection={<Icon path={mdiLanConnect} size={18} />}
             loading={test.isPending}
             onClick={() => test.mutate({})}
           >
@@ -52,7 +52,11 @@ export function IntegrationActions({ overview }: { overview: IntegrationOverview
           </Button>
           <Button
             leftSection={
-              isRunning ? <Loader size="xs" color="muted" /> : <Icon path={mdiPlayOutline} />
+              isRunning ? (
+                <Loader size="xs" color="muted" />
+              ) : (
+                <Icon path={mdiPlayOutline} size={18} />
+              )
             }
             disabled={isRunning}
             onClick={() => run.mutate({})}

@@ -64,7 +64,7 @@ export function IntegrationPage() {
   const query = useOverview();
   return (
     <Page title={t('title')} actions={query.data && <IntegrationActions overview={query.data} />}>
-      <QueryBoundary query={query} skeleton={<IntegrationSkeleton />}>
+      <QueryBoundary query={query} skeleton={<IntegrationSkeleton />} isFramed>
         {(overview) => <IntegrationContent overview={overview} />}
       </QueryBoundary>
     </Page>

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { FormModal } from '../../components/FormModal';
 import { Icon } from '../../components/Icon';
 import { useDependencies } from '../../hooks/useDependencies';
-import { notifyError, notifySuccess } from '../../notifications';
+import { notifySuccess } from '../../notifications';
 import { uploadFiles } from './uploadFiles';
 import { useRefreshOverview } from './useOverview';
 
@@ -42,7 +42,6 @@ export function UploadModal({ onClose }: { onClose: () => void }) {
       void refreshOverview();
       onClose();
     },
-    onError: notifyError,
   });
   const { subject, files } = form.values;
 
@@ -52,6 +51,7 @@ export function UploadModal({ onClose }: { onClose: () => void }) {
       submitLabel={t('upload.submit')}
       isDirty={files.length > 0}
       isPending={upload.isPending}
+      error={upload.error}
       onSubmit={form.onSubmit((values) => upload.mutate(values))}
       onClose={onClose}
     >
@@ -64,7 +64,7 @@ export function UploadModal({ onClose }: { onClose: () => void }) {
         label={t('upload.files')}
         description={t(`upload.hint.${subject}`, LIMITS)}
         placeholder={t('upload.choose')}
-        leftSection={<Icon path={mdiPaperclip} />}
+        leftSection={<Icon path={mdiPaperclip} size={18} />}
         accept={subject === 'products' ? '.csv,.xlsx,.xml' : '.csv,.xlsx'}
         multiple
         {...form.getInputProps('files')}

@@ -25,6 +25,7 @@ export function MergeDialog({ outlet, other, onOtherChange, onClose, onMerged }:
   const [survivor, duplicate] = isKeepingOutlet ? [outlet, other] : [other, outlet];
   const names = { survivor: survivor?.name, duplicate: duplicate?.name };
   const merge = useCallable(mergeOutletsContract, {
+    isErrorInline: true,
     successMessage: t('merge.done', names),
     onSuccess: onMerged,
   });
@@ -36,6 +37,7 @@ export function MergeDialog({ outlet, other, onOtherChange, onClose, onMerged }:
       submitLabel={t('merge.action')}
       isDirty={false}
       isPending={merge.isPending}
+      error={merge.error}
       onSubmit={(event) => {
         event.preventDefault();
         setIsSubmitted(true);

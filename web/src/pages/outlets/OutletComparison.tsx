@@ -5,8 +5,8 @@ import { colors } from '@shelfroute/core/theme';
 import { useTranslation } from 'react-i18next';
 
 import { MediaGrid } from '../../components/media/MediaGrid';
-import { useFormatters } from '../../hooks/useFormatters';
 import { isActiveOutlet } from '../../directories/useOutlets';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useOutletFacts } from './useOutletFacts';
 
 interface OutletComparisonProps {
@@ -37,7 +37,13 @@ export function OutletComparison({ outlets, survivorId, onSurvivorChange }: Outl
               t('merge.distance', { distance: formatDistance(getDistanceM(from, to)) })}
           </Table.Td>
           {outlets.map((outlet) => (
-            <Table.Th key={outlet.id} scope="col" py="sm" bg={getBackground(outlet)}>
+            <Table.Th
+              key={outlet.id}
+              scope="col"
+              py="sm"
+              bg={getBackground(outlet)}
+              style={{ verticalAlign: 'top' }}
+            >
               <Radio
                 name="survivor"
                 label={outlet.name}

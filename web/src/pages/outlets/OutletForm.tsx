@@ -33,6 +33,7 @@ export function OutletForm({ outlet, outlets, onClose }: OutletFormProps) {
     validate: (values) => validateRequest(toSaveOutletRequest(values)),
   });
   const save = useCallable(saveOutletContract, {
+    isErrorInline: true,
     successMessage: (_, { name }) => t('saved', { name }),
     onSuccess: onClose,
   });
@@ -48,6 +49,7 @@ export function OutletForm({ outlet, outlets, onClose }: OutletFormProps) {
       submitLabel={t('common:action.save')}
       isDirty={form.isDirty()}
       isPending={save.isPending}
+      error={save.error}
       onSubmit={form.onSubmit((values) => save.mutate(toSaveOutletRequest(values)))}
       onClose={onClose}
     >

@@ -18,6 +18,7 @@ export function RejectDialog({ outlet: { id, name }, onClose, onRejected }: Reje
   const { t } = useTranslation('outlets');
   const [comment, setComment] = useState('');
   const review = useCallable(reviewOutletContract, {
+    isErrorInline: true,
     successMessage: t('reject.done', { name }),
     onSuccess: onRejected,
   });
@@ -28,6 +29,7 @@ export function RejectDialog({ outlet: { id, name }, onClose, onRejected }: Reje
       submitLabel={t('reject.action')}
       isDirty={comment !== ''}
       isPending={review.isPending}
+      error={review.error}
       onSubmit={(event) => {
         event.preventDefault();
         review.mutate({ outlet_id: id, decision: 'rejected', comment });

@@ -55,6 +55,7 @@ export function PlanModal({ plan, onClose }: { plan: Plan | null; onClose: () =>
     [worker],
   );
   const savePlan = useCallable(savePlanContract, {
+    isErrorInline: true,
     timeoutMs: MINUTE_MS,
     successMessage: t('saved'),
     onSuccess: onClose,
@@ -70,6 +71,7 @@ export function PlanModal({ plan, onClose }: { plan: Plan | null; onClose: () =>
       submitLabel={t('common:action.save')}
       isDirty={form.isDirty()}
       isPending={savePlan.isPending}
+      error={savePlan.error}
       onSubmit={submitPlan}
       onClose={onClose}
     >

@@ -30,7 +30,7 @@ export function usePlanColumns(onEdit: (plan: Plan) => void): Column<Plan>[] {
     {
       key: 'worker',
       header: t('tasks:field.worker'),
-      width: '20%',
+      width: '17%',
       getSortValue: getWorkerName,
       render: (plan) => (
         <TwoLineText primary={getWorkerName(plan)} secondary={formatRegion(plan.region)} />

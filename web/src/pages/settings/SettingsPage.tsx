@@ -71,6 +71,7 @@ export function SettingsPage() {
               label={t('regionNames')}
               description={t('regionsHint')}
               placeholder={t('regionsPlaceholder')}
+              styles={{ inputField: { minWidth: 260 } }}
               {...form.getInputProps('regions')}
             />
           </SectionCard>

@@ -78,9 +78,9 @@ export function TaskDrawer({ taskId, onClose }: { taskId: string; onClose: () =>
       <QueryBoundary query={taskQuery}>
         {([task]) =>
           task && !task.is_deleted ? (
-            <Stack gap="lg">
-              <TaskSummary task={task} />
+            <Stack>
               {renderActions(task)}
+              <TaskSummary task={task} />
             </Stack>
           ) : (
             <EmptyState icon={mdiCalendarRemoveOutline} message={t('details.notFound')} />

@@ -36,10 +36,12 @@ export function UserForm({ user, onClose }: UserFormProps) {
   const { role, region } = form.values;
 
   const update = useCallable(updateUserContract, {
+    isErrorInline: true,
     successMessage: t('saved'),
     onSuccess: onClose,
   });
   const invite = useCallable(inviteUserContract, {
+    isErrorInline: true,
     onSuccess: ({ is_email_sent }, { email }) => {
       notifySuccess(t(is_email_sent ? 'invite.sent' : 'invite.added', { email }));
       if (!is_email_sent) notifyError(new AppError('email_not_sent', 'inviteUser sent no e-mail'));
@@ -58,6 +60,7 @@ export function UserForm({ user, onClose }: UserFormProps) {
       submitLabel={t(user ? 'common:action.save' : 'invite.submit')}
       isDirty={form.isDirty()}
       isPending={update.isPending || invite.isPending}
+      error={update.error ?? invite.error}
       onSubmit={form.onSubmit((values) =>
         user
           ? update.mutate({ ...values, id: user.id, active: user.active })

@@ -1,5 +1,6 @@
 import { Group, Kbd, Stack, Text, Title } from '@mantine/core';
 import { mdiClipboardCheckOutline } from '@mdi/js';
+import { QUEUES } from '@shelfroute/client/visitQueue';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
@@ -11,10 +12,10 @@ import { useUrlParameters } from '../../hooks/useUrlParameters';
 import { BulkApproveButton } from './queue/BulkApproveButton';
 import { NoVisits } from './queue/NoVisits';
 import { OutletHistoryNote } from './queue/OutletHistoryNote';
+import { QueueSkeleton } from './queue/QueueSkeleton';
 import { VisitFilterMenu } from './queue/VisitFilterMenu';
 import { VisitRow } from './queue/VisitRow';
 import { SelectedVisit } from './review/SelectedVisit';
-import { QUEUES } from '@shelfroute/client/visitQueue';
 import { useVisitFilters } from './useVisitFilters';
 import { useVisitQueue } from './useVisitQueue';
 import { useVisitSelection } from './useVisitSelection';
@@ -51,7 +52,7 @@ export function VisitsPage() {
           {outlet && <OutletHistoryNote outlet={outlet} />}
         </Stack>
         <div className={classes.list} onKeyDown={handleListKey}>
-          <QueryBoundary query={visitsQuery}>
+          <QueryBoundary query={visitsQuery} skeleton={<QueueSkeleton />}>
             {(rows) =>
               rows.length === 0 ? (
                 <NoVisits filters={filters} />

@@ -23,6 +23,7 @@ export function EditTaskModal({ task, onClose }: { task: Task; onClose: () => vo
   const { assignee_id, outlet_ids } = form.getValues();
   const isSelectable = useOutletPredicate(assignee_id);
   const updateTask = useCallable(updateTaskContract, {
+    isErrorInline: true,
     successMessage: t('edit.success'),
     onSuccess: onClose,
   });
@@ -39,6 +40,7 @@ export function EditTaskModal({ task, onClose }: { task: Task; onClose: () => vo
       submitLabel={t('common:action.save')}
       isDirty={form.isDirty()}
       isPending={updateTask.isPending}
+      error={updateTask.error}
       onSubmit={form.onSubmit(submitTask)}
       onClose={onClose}
     >

@@ -28,6 +28,7 @@ export function HandOverModal({ workerId, onClose }: { workerId?: string; onClos
     }),
   );
   const handOver = useCallable(handOverTasksContract, {
+    isErrorInline: true,
     timeoutMs: MINUTE_MS,
     successMessage: ({ reassigned_count, skipped_count }) => {
       const message = t('handOver.success', { count: reassigned_count });
@@ -45,6 +46,7 @@ export function HandOverModal({ workerId, onClose }: { workerId?: string; onClos
       submitLabel={t('handOver.submit')}
       isDirty={false}
       isPending={handOver.isPending}
+      error={handOver.error}
       onSubmit={form.onSubmit((values) =>
         handOver.mutate(handOverTasksContract.request.parse(values)),
       )}

@@ -15,7 +15,7 @@ import { getOutletBatches } from './outletBatches';
 export function useTaskPage(filters: TaskFilters, direction: 'asc' | 'desc') {
   const { search } = filters;
   const tasks = queryTasks(useSession(), filters);
-  const outletsQuery = useOutlets();
+  const outletsQuery = useOutlets({ isEnabled: Boolean(search) });
   const outlets = outletsQuery.data;
   const outletIds = useMemo(
     () => (search && outlets ? searchOutlets(outlets, search).map(({ id }) => id) : undefined),

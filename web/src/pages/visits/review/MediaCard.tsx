@@ -11,6 +11,10 @@ import { SectionCard } from '../../../components/SectionCard';
 import { ToneLabel } from '../../../components/ToneLabel';
 import { useFormatters } from '../../../hooks/useFormatters';
 
+/** More files get small tiles, so that the stock check and the order stay near. */
+const MAX_LARGE_TILE_COUNT = 8;
+const SMALL_TILE_WIDTH = 96;
+
 interface MediaCardProps {
   visit: Visit;
   mediaItems: readonly MediaItem[];
@@ -42,7 +46,10 @@ export function MediaCard({ visit, mediaItems, template }: MediaCardProps) {
       }
     >
       {mediaItems.length > 0 ? (
-        <MediaGrid items={mediaItems.map((item) => ({ ...item, caption: getCaption(item) }))} />
+        <MediaGrid
+          items={mediaItems.map((item) => ({ ...item, caption: getCaption(item) }))}
+          minTileWidth={total > MAX_LARGE_TILE_COUNT ? SMALL_TILE_WIDTH : undefined}
+        />
       ) : (
         <Text size="sm" c="dimmed">
           {t('media.noneYet')}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../../components/QueryBoundary';
 import { SectionCard } from '../../../components/SectionCard';
-import { SkeletonRows } from '../../../components/SkeletonRows';
 import { AnswersCard } from './AnswersCard';
 import { AttemptsCard } from './AttemptsCard';
 import { OrderCard, StockCard } from './LineCards';
@@ -34,7 +33,7 @@ export function VisitReview({ visit, onReviewed }: { visit: Visit; onReviewed: (
           />
         )}
       </div>
-      <QueryBoundary query={detailsQuery} skeleton={<SkeletonRows rowCount={4} />} isFramed>
+      <QueryBoundary query={detailsQuery} isFramed>
         {({ task, template, mediaItems, stockCount, order }) => (
           <>
             <MediaCard visit={visit} mediaItems={mediaItems} template={template} />

@@ -20,6 +20,30 @@ const LONG_PERSON_NAME = 'Anastasia-Margarita Konstantinopolskaya-Featherstoneha
 const PHOTO_COUNT = 40;
 const PRICE_CENTS = 999_999;
 
+/** Adds a paused plan with the longest schedule, by default the worker's at the outlet. */
+export async function addPlan(organisation: TestOrganisation, fields: Partial<Plan> = {}) {
+  const plan: Plan = {
+    id: randomUUID(),
+    org_id: organisation.id,
+    region: organisation.outlet.region,
+    assignee_id: organisation.worker.id,
+    outlet_ids: [organisation.outlet.id],
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+    interval_weeks: 12,
+    start_day: '2027-01-04',
+    time_from: '09:00',
+    time_to: '18:00',
+    steps: ['media'],
+    template_id: null,
+    instructions: '',
+    is_paused: true,
+    created_at: Date.now(),
+    ...fields,
+  };
+  await saveRecords('plans', plan);
+  return plan;
+}
+
 /** Submits a visit with a long answer, `PHOTO_COUNT` photos, and lines of `MAX_QUANTITY`. */
 async function addLongVisit(organisation: TestOrganisation, task: Task): Promise<void> {
   const id = randomUUID();
@@ -86,24 +110,14 @@ export async function addPanelLongContent(organisation: TestOrganisation) {
     template_version: 1,
     instructions: LONG_NAME,
   });
-  const plan: Plan = {
-    id: randomUUID(),
-    org_id: organisation.id,
+  const plan = await addPlan(organisation, {
     region,
     assignee_id: worker.id,
     outlet_ids: [outlet.id],
-    weekdays: [1, 2, 3, 4, 5, 6, 7],
-    interval_weeks: 12,
-    start_day: '2027-01-04',
-    time_from: '09:00',
-    time_to: '18:00',
     steps: task.steps,
     template_id,
     instructions: LONG_NAME,
-    is_paused: true,
-    created_at: Date.now(),
-  };
-  await saveRecords('plans', plan);
+  });
   await addLongVisit(organisation, task);
   return { admin, outlet, plan, task, templateId: template_id };
 }
