@@ -2,7 +2,6 @@ import '@shelfroute/functions/initialise';
 
 import { publishCatalogue } from '@shelfroute/functions/catalogue/publishCatalogue';
 import { fetchRecord, MAX_BATCH_SIZE } from '@shelfroute/functions/shared/collections';
-import { buildWorkerStats } from '@shelfroute/functions/statistics/recomputeStatistics';
 import { chunk } from 'es-toolkit';
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 
@@ -12,6 +11,7 @@ import { getDataDirectory } from '../stack/paths';
 import { setTriggersEnabled } from '../stack/triggers';
 import { ADMIN_LOGIN, DEMO_ORG_ID } from '../testLogins';
 import { buildDemoData } from './demoData';
+import { buildWorkerStats } from './workerStats';
 
 const portOffset = getPortOffset();
 const dataDirectory = process.argv[2] ?? getDataDirectory(portOffset);

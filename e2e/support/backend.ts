@@ -12,8 +12,11 @@ export async function saveRecords(
   name: CollectionName,
   ...records: { id: string }[]
 ): Promise<void> {
-  const hasChangeCursor = name === 'outlets' || name === 'products';
-  const serverFields = hasChangeCursor ? { updated_at: FieldValue.serverTimestamp() } : {};
+  const timestamp = FieldValue.serverTimestamp();
+  const serverFields = {
+    ...(name === 'products' && { updated_at: timestamp }),
+    ...(name === 'outlets' && { updated_at: timestamp, details_updated_at: timestamp }),
+  };
   const batch = firestore.batch();
   for (const record of records) {
     batch.set(firestore.collection(name).doc(record.id), { ...record, ...serverFields });

@@ -1,12 +1,7 @@
 import { getDay, getInstantRange, getMonth } from '@shelfroute/core/days';
-import type { Task } from '@shelfroute/core/records/task';
-import {
-  parseDailyTotals,
-  type TaskTotals,
-  type WorkerStats,
-} from '@shelfroute/core/records/workerStats';
-import { createEmptyTotals, sumTaskTotals } from '@shelfroute/core/statistics';
-import { groupBy, isEqual, mapValues, omitBy, uniq } from 'es-toolkit';
+import { parseDailyTotals } from '@shelfroute/core/records/workerStats';
+import { sumTaskTotals } from '@shelfroute/core/statistics';
+import { groupBy, uniq } from 'es-toolkit';
 import { getFirestore, GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
 
 import {
@@ -17,38 +12,11 @@ import {
   queryOrganisation,
   requireRecord,
 } from '../shared/collections';
-import { deriveId } from '../shared/deriveId';
 import type { StatisticsMarker } from '../shared/serverRecords';
+import { getStatsId, toWorkerStats } from './workerStats';
 
 /** Bounds one invocation. The days that remain in the marker trigger the next one. */
 const MAX_DAY_COUNT = 62;
-
-type StatsKey = Pick<WorkerStats, 'org_id' | 'worker_id' | 'region' | 'month'>;
-
-function getStatsId({ org_id, worker_id, region, month }: StatsKey): string {
-  return deriveId(org_id, worker_id, region, month);
-}
-
-function toWorkerStats(key: StatsKey, workerName: string, totalsByDay: Record<string, TaskTotals>) {
-  const days = omitBy(totalsByDay, (totals) => isEqual(totals, createEmptyTotals()));
-  return { ...key, id: getStatsId(key), worker_name: workerName, days_json: JSON.stringify(days) };
-}
-
-/** Returns the statistics documents of a complete set of tasks, for loading data in bulk. */
-export function buildWorkerStats(tasks: readonly Task[], timeZone: string): WorkerStats[] {
-  const getTaskDay = (task: Task) => getDay(task.due_from, timeZone);
-  const getKey = (task: Task): StatsKey => ({
-    org_id: task.org_id,
-    worker_id: task.assignee_id,
-    region: task.region,
-    month: getMonth(getTaskDay(task)),
-  });
-  return Object.values(groupBy(tasks, (task) => getStatsId(getKey(task)))).map((group) => {
-    const task = group[0] as Task;
-    const totalsByDay = mapValues(groupBy(group, getTaskDay), sumTaskTotals);
-    return toWorkerStats(getKey(task), task.assignee_name, totalsByDay);
-  });
-}
 
 async function sumDay(marker: StatisticsMarker, day: string, timeZone: string) {
   const { start, end } = getInstantRange({ from: day, to: day }, timeZone);

@@ -1,7 +1,5 @@
-import { queryManaged, type ReadContext, whereIfSet } from '@shelfroute/client/queries';
-import { type Queue, QUEUES, whereInQueue } from '@shelfroute/client/visitQueue';
+import { type Queue, QUEUES } from '@shelfroute/client/visitQueue';
 import { REVIEW_FLAGS, type ReviewFlag } from '@shelfroute/core/records/visit';
-import { where } from 'firebase/firestore';
 
 import { getRegionFilter } from '../../hooks/regionFilter';
 import { useSession } from '../../hooks/useSession';
@@ -30,22 +28,4 @@ export function useVisitFilters(): VisitFilters {
 
 export function countActiveFilters({ region, workerId, outletId, flag }: VisitFilters): number {
   return [region, workerId, outletId, flag].filter(Boolean).length;
-}
-
-/** `outletIds` replaces `filters.outletId` with that outlet and those merged into it. */
-export function queryVisits(
-  context: ReadContext,
-  filters: VisitFilters,
-  outletIds: readonly string[],
-) {
-  const { queue, region, workerId, flag } = filters;
-  return queryManaged(
-    context,
-    'visits',
-    ...whereInQueue(queue),
-    ...whereIfSet('region', region),
-    ...whereIfSet('owner_id', workerId),
-    ...(flag ? [where('review_flags', 'array-contains', flag)] : []),
-    ...(outletIds.length > 0 ? [where('outlet_id', 'in', outletIds)] : []),
-  );
 }

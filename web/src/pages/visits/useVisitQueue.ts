@@ -5,7 +5,8 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useLiveCount } from '../../hooks/usePendingCounts';
 import { useSession } from '../../hooks/useSession';
-import { queryVisits, type VisitFilters } from './useVisitFilters';
+import { queryVisits } from './queryVisits';
+import type { VisitFilters } from './useVisitFilters';
 
 /** Returns the surviving outlet for `outletId` and every id that its history is stored under. */
 function useOutletHistory(outletId: string | null) {
@@ -34,11 +35,10 @@ export function useVisitQueue(filters: VisitFilters) {
   const history = useOutletHistory(filters.outletId);
   const queryQueue = (queue: VisitFilters['queue']) =>
     history.isLoaded ? queryVisits(session, { ...filters, queue }, history.outletIds) : null;
-  const sortByArrival = (visits: ReturnType<typeof queryQueue>) =>
-    visits && query(visits, orderBy('received_at', 'desc'));
+  const sortByArrival = (queries: ReturnType<typeof queryQueue>) =>
+    queries && queries.map((visits) => query(visits, orderBy('received_at', 'desc')));
 
-  const openQueue = queryQueue(filters.queue);
-  const pageQuery = usePagedQuery(openQueue && [openQueue], 'received_at', 'desc');
+  const pageQuery = usePagedQuery(queryQueue(filters.queue), 'received_at', 'desc');
   return {
     visitsQuery: history.error
       ? { ...pageQuery, error: history.error, refetch: history.refetch }
