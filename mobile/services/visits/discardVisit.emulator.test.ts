@@ -2,7 +2,7 @@ import { serveCallables } from '@shelfroute/dev/testing/phone/callableServer';
 import { createWorkday, expectPolled, processVisit } from '@shelfroute/dev/testing/phone/workday';
 import { fetchRecord } from '@shelfroute/functions/shared/collections';
 import * as visitFunctions from '@shelfroute/functions/visits/discardVisit';
-import { expect, test } from 'vitest';
+import { test } from 'vitest';
 
 import { getStoredTask } from '../../database/tasks';
 import { discardVisit } from './discardVisit';
