@@ -4,11 +4,13 @@ import { App } from '@shelfroute/mobile/App';
 import { i18n } from '@shelfroute/mobile/locales/i18n';
 import { registerRootComponent } from 'expo';
 
+import { FakeDeviceEvents } from '../fakes/FakeDeviceEvents';
 import { DevMenu } from './preview/DevMenu';
 import { createPreviewDependencies } from './preview/previewDependencies';
 import { emitBarcode, updatePreviewState } from './preview/previewState';
 
-const dependencies = createPreviewDependencies();
+const deviceEvents = new FakeDeviceEvents();
+const dependencies = createPreviewDependencies(deviceEvents);
 
 i18n.on('languageChanged', (language) => {
   document.documentElement.lang = language;
@@ -16,6 +18,7 @@ i18n.on('languageChanged', (language) => {
 window.previewControls = {
   updatePreviewState,
   emitBarcode,
+  enterForeground: () => deviceEvents.enterForeground(),
   deleteFiles: () => dependencies.fileStore.deleteDirectory('media'),
 };
 registerRootComponent(() => (

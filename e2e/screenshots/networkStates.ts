@@ -7,67 +7,57 @@ export interface NetworkState {
   leave(page: Page): Promise<void>;
 }
 
-const QUERY_URL = /documents:run(Aggregation)?Query/;
 const LISTENER_URL = /Firestore\/Listen\/channel/;
 /** The Firestore SDK requests this public image when a listener fails, to test the connection. */
 const CONNECTION_TEST_URL = /cleardot\.gif/;
-const SKELETON_NAME = /^(Loading|Загрузка)/;
-const RETRY_BUTTON_NAME = /^(Retry|Повторить)$/;
+/** The emulator can corrupt a listener that is added during a write, such as a change of language. */
+const LISTENER_SETUP_MS = 1500;
+
+export const RETRY_BUTTON_NAME = /^(Retry|Повторить)$/;
 
 /** What Chromium logs for each request that a failing state aborts. */
-export const FAILED_REQUEST_ERROR = /ERR_FAILED .*(documents:run|Listen\/channel|cleardot\.gif)/;
+export const FAILED_REQUEST_ERROR = /ERR_FAILED .*(Listen\/channel|cleardot\.gif)/;
 
-const stallRequest = () => {};
-const abortRequest = (route: Route) => route.abort();
+export const stallRequest = () => {};
+export const abortRequest = (route: Route) => route.abort();
 
-const waitForNavigation = (page: Page) =>
-  page.getByRole('tablist').or(page.getByRole('navigation')).first().waitFor();
-const waitForSkeleton = (page: Page) =>
-  page.getByRole('progressbar', { name: SKELETON_NAME }).first().waitFor();
-const waitForRetryButton = (page: Page) =>
-  page.getByRole('button', { name: RETRY_BUTTON_NAME }).first().waitFor();
+async function restartApp(page: Page): Promise<void> {
+  await page.reload();
+  // Until the app has started, the page's language is the default, not the user's.
+  await page.getByRole('tablist').waitFor();
+}
 
-/** Restarts the app with the requests to `url` intercepted, and again without. */
-function defineInterceptedState(
-  url: RegExp,
+/** Restarts the phone app with its listeners intercepted, and again without. */
+function defineListenerState(
   handleRoute: (route: Route) => unknown,
   waitForState: (page: Page) => Promise<void>,
 ): NetworkState {
   return {
     async enter(page) {
       await page.route(CONNECTION_TEST_URL, abortRequest);
-      await page.route(url, handleRoute);
-      await page.reload();
+      await page.route(LISTENER_URL, handleRoute);
+      await restartApp(page);
       await waitForState(page);
     },
     async leave(page) {
-      await page.unroute(url);
-      await page.reload();
-      // Until the app has started, the page's language is the default, not the user's.
-      await waitForNavigation(page);
+      await page.unroute(LISTENER_URL);
+      await restartApp(page);
+      await page.waitForTimeout(LISTENER_SETUP_MS);
     },
   };
 }
 
-export const QUERIES_STALLED = defineInterceptedState(QUERY_URL, stallRequest, waitForNavigation);
-export const QUERIES_FAILING = defineInterceptedState(QUERY_URL, abortRequest, waitForRetryButton);
-export const LISTENERS_STALLED = defineInterceptedState(
-  LISTENER_URL,
-  stallRequest,
-  waitForSkeleton,
+export const LISTENERS_STALLED = defineListenerState(stallRequest, (page) =>
+  page.getByRole('progressbar').first().waitFor(),
 );
-export const LISTENERS_FAILING = defineInterceptedState(
-  LISTENER_URL,
-  abortRequest,
-  waitForRetryButton,
+export const LISTENERS_FAILING = defineListenerState(abortRequest, (page) =>
+  page.getByRole('button', { name: RETRY_BUTTON_NAME }).waitFor(),
 );
 
 export const PHONE_OFFLINE: NetworkState = {
   enter: (page) => new PreviewDevice(page).setOffline(true),
-  leave: (page) => new PreviewDevice(page).setOffline(false),
-};
-
-export const PANEL_OFFLINE: NetworkState = {
-  enter: (page) => page.context().setOffline(true),
-  leave: (page) => page.context().setOffline(false),
+  async leave(page) {
+    await new PreviewDevice(page).setOffline(false);
+    await page.waitForTimeout(LISTENER_SETUP_MS);
+  },
 };

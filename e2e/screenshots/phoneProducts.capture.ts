@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { buildProduct } from '@shelfroute/dev/testing/builders';
 
 import { PreviewDevice } from '../pages/phone/PreviewDevice';
@@ -87,6 +88,10 @@ test('phone long order', async ({ phone, phoneScreens: screens, organisation }) 
   await addEarlierVisit(organisation, catalogue);
   await organisation.addProduct({ name: LONG_NAME, price_cents: 9_999_999 });
   await organisation.addTask({ steps: ['stock', 'order'] });
+  // The emulator can corrupt a listener that is added while the trigger writes.
+  await expect
+    .poll(() => organisation.listRecords('tasks'))
+    .toContainEqual(expect.objectContaining({ status: 'submitted' }));
   await screens.signIn(organisation.worker);
   await new TodayPage(phone).startVisit('Corner Market');
 

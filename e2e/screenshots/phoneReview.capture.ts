@@ -14,6 +14,7 @@ test('phone review mode', async ({ phone, phoneScreens: screens, expectedErrors 
   await clickControl(phone, /^Flagged/, 'radio');
   await screens.capture('review-visits');
   await clickControl(phone, /Far from the outlet/);
+  await phone.getByRole('button', { name: 'Photo 1' }).locator('img').first().waitFor();
   await screens.capture('review-visit');
   await clickControl(phone, 'Back');
   await new ReviewPage(phone).openStatistics();

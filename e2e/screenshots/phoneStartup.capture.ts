@@ -5,12 +5,11 @@ import { fetchSignInCode } from '@shelfroute/dev/inbox/client';
 import { PreviewDevice } from '../pages/phone/PreviewDevice';
 import { INBOX_URL } from '../support/addresses';
 import { test } from './fixtures';
+import { abortRequest, RETRY_BUTTON_NAME, stallRequest } from './networkStates';
 
 const ACCOUNT_URL = /documents:batchGet/;
 const DOWNLOAD_URL = /documents:runQuery|Firestore\/Listen\/channel|cleardot\.gif/;
 const TAB_NAMES = ['today', 'outlets', 'census', 'sync'] as const;
-
-const stallRequest = () => {};
 
 function openTab(page: Page, name: (typeof TAB_NAMES)[number]) {
   return page.getByRole('tab').nth(TAB_NAMES.indexOf(name)).click();
@@ -35,13 +34,13 @@ for (const locale of LOCALES) {
       const device = new PreviewDevice(phone);
       const worker = await organisation.addUser({ locale });
       const capture = (name: string) => phoneScreens.captureLocale(name, locale);
+      const retryButton = phone.getByRole('button', { name: RETRY_BUTTON_NAME });
       expectedErrors.push(/ERR_FAILED .*documents:batchGet/);
 
       await test.step('account', async () => {
-        await phone.route(ACCOUNT_URL, (route) => route.abort());
+        await phone.route(ACCOUNT_URL, abortRequest);
         await phone.route(DOWNLOAD_URL, stallRequest);
         await submitSignIn(phone, worker.email);
-        const retryButton = phone.getByRole('button', { name: /^(Retry|Повторить)$/ });
         await retryButton.waitFor();
         await capture('account-error');
         await phone.unroute(ACCOUNT_URL);
@@ -68,6 +67,7 @@ for (const locale of LOCALES) {
         await phone.reload();
         for (const name of TAB_NAMES) {
           await openTab(phone, name);
+          await retryButton.filter({ visible: true }).first().waitFor();
           await capture(`${name}-error`);
         }
       });

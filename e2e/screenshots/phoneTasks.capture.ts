@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from '@shelfroute/core/days';
 import { getTaskOutletFields } from '@shelfroute/core/taskFields';
 import { buildQuestion } from '@shelfroute/dev/testing/builders';
 
@@ -21,6 +22,15 @@ test('phone task states and long names', async ({ phone, phoneScreens: screens, 
   });
   await screens.signIn(organisation.worker);
   await screens.capture('today-empty');
+  const yesterday = Date.now() - DAY_MS;
+  await organisation.addTask({
+    status: 'missed',
+    due_from: yesterday - HOUR_MS,
+    due_to: yesterday,
+  });
+  await clickControl(phone, /^Missed earlier/);
+  await screens.capture('missed-earlier');
+  await clickControl(phone, 'Back');
 
   const missedTask = await organisation.addTask({ status: 'missed' });
   const task = await organisation.addTask({

@@ -87,4 +87,15 @@ test('phone tasks and visit', async ({ phone, phoneScreens: screens }) => {
     await clickControl(phone, 'Discard');
     await today.heading.waitFor();
   });
+
+  await test.step('outlet history', async () => {
+    await clickControl(phone, 'Outlets', 'tab');
+    await phone.getByRole('searchbox').fill('Corner Market');
+    await clickControl(phone, /^Corner Market,.*Last visit/);
+    await phone
+      .getByRole('button', { name: /Stock check/ })
+      .first()
+      .scrollIntoViewIfNeeded();
+    await screens.capture('outlet-history');
+  });
 });

@@ -13,6 +13,9 @@ import { useCurrentPosition } from '../hooks/useCurrentPosition';
 import { useDependencies } from '../hooks/useDependencies';
 import { useFormatters } from '../hooks/useFormatters';
 
+/** A longer name is set in smaller type, so that it leaves room for the rest of the screen. */
+const MAX_TITLE_LENGTH = 40;
+
 type OutletFields = Pick<
   Task,
   'outlet_id' | 'outlet_name' | 'outlet_address' | 'outlet_lat' | 'outlet_lon'
@@ -40,7 +43,7 @@ export function OutletCard({ outlet }: { outlet: OutletFields }) {
       )}
       <View style={styles.row}>
         <View style={styles.text}>
-          <Text variant="title">{name}</Text>
+          <Text variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>{name}</Text>
           <Text color="muted">{details.filter(Boolean).join(' · ')}</Text>
         </View>
         {coordinates && (

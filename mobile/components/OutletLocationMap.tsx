@@ -1,13 +1,8 @@
 import { type Coordinates, getDistanceM, MAX_VISIT_DISTANCE_M } from '@shelfroute/core/geo';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../constants/theme';
 import { useDependencies } from '../hooks/useDependencies';
-import { useFormatters } from '../hooks/useFormatters';
 import type { MapPin } from '../types/device';
-import { Icon } from './base/Icon';
-import { Text } from './base/Text';
 
 const MAP_HEIGHT = 170;
 /** Beyond this distance the map shows only the outlet's surroundings. */
@@ -19,28 +14,12 @@ interface Props {
   position: Coordinates | null;
 }
 
-/** One outlet, the circle within which a visit is not flagged, and the user's position. */
+/** One outlet, the circle within which a visit is not flagged, and the user's position, if there is a map. */
 export function OutletLocationMap({ pin, position }: Props) {
-  const { t } = useTranslation('media');
   const { Map } = useDependencies();
-  const { formatDistance } = useFormatters();
   const distanceM = position && getDistanceM(position, pin);
 
-  if (!Map) {
-    return (
-      <View style={styles.summary}>
-        <Icon name="map-marker-distance" size="xl" color="primary" />
-        <Text variant="title" color="primary" align="center">
-          {distanceM === null
-            ? t('map.unknownDistance')
-            : t('map.distance', { distance: formatDistance(distanceM) })}
-        </Text>
-        <Text color="primary" align="center">
-          {pin.address}
-        </Text>
-      </View>
-    );
-  }
+  if (!Map) return null;
 
   const framedDistanceM = distanceM !== null && distanceM <= MAX_FRAMED_DISTANCE_M ? distanceM : 0;
   return (
@@ -58,10 +37,4 @@ export function OutletLocationMap({ pin, position }: Props) {
 
 const styles = StyleSheet.create({
   map: { height: MAP_HEIGHT },
-  summary: {
-    alignItems: 'center',
-    gap: spacing.xs,
-    padding: spacing.xl,
-    backgroundColor: colors.primaryTint,
-  },
 });

@@ -36,13 +36,15 @@ export function OutletRow({ outlet, caption, showsStatus, onPress }: Props) {
       icon={OUTLET_ICONS[outlet.type]}
       tone={hasLabel ? statusTones[status] : 'primary'}
       title={name}
-      subtitle={address}
       label={[name, address, hasLabel && t(`domain:status.${status}`), detail]
         .filter(Boolean)
         .join(', ')}
       trailing={<Icon name="chevron-right" color="outline" />}
       onPress={onPress}
     >
+      <Text color="muted" numberOfLines={2}>
+        {address}
+      </Text>
       <View style={styles.details}>
         {hasLabel && <StatusLabel status={status} />}
         <Text variant="caption" color="muted" style={styles.caption}>

@@ -1,5 +1,5 @@
 import type { CensusFields } from '@shelfroute/core/censusForm';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { getCensusDraft } from '../database/censusDraft';
 import {
@@ -10,7 +10,7 @@ import {
 } from '../services/censusDraft';
 import type { CapturedFile } from '../types/records';
 import { useUserContext } from './sessionContexts';
-import { useLocalQuery } from './useLocalQuery';
+import { invalidateTopics, useLocalQuery } from './useLocalQuery';
 
 export function useCensusDraft() {
   return useLocalQuery(['censusDraft'], ['census'], getCensusDraft);
@@ -29,5 +29,10 @@ export function useCensusDraftEditor() {
 /** Waiting for the position can take up to 30 s. */
 export function useLocateCensusDraft() {
   const context = useUserContext();
-  return useMutation({ mutationFn: () => locateCensusDraft(context) });
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => locateCensusDraft(context),
+    // Stays pending until the draft on screen has the position.
+    onSuccess: () => invalidateTopics(queryClient, ['census']),
+  });
 }

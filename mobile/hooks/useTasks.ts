@@ -2,7 +2,8 @@ import { getDay, MINUTE_MS } from '@shelfroute/core/days';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { getTemplate, listOfferedTemplates } from '../database/templates';
-import { getTask, listTasksAfterDay, listTasksOfDay } from '../services/tasks';
+import { getTask, listOverdueTasks, listTasksAfterDay, listTasksOfDay } from '../services/tasks';
+import type { TaskPeriod } from '../types/records';
 import { useUserContext } from './sessionContexts';
 import { useLocalQuery } from './useLocalQuery';
 import { useSession } from './useSession';
@@ -33,12 +34,12 @@ export function useTodayTasks() {
   );
 }
 
-/** Returns the tasks that start after today, by planned time. */
-export function useUpcomingTasks() {
+export function useTasksOfPeriod(period: TaskPeriod) {
+  const listPeriodTasks = period === 'coming' ? listTasksAfterDay : listOverdueTasks;
   const today = useToday();
   const timeZone = useSession().organisation.time_zone;
-  return useLocalQuery(['upcomingTasks', today, timeZone], ['tasks', 'visits'], (sql) =>
-    listTasksAfterDay(sql, today, timeZone),
+  return useLocalQuery(['periodTasks', period, today, timeZone], ['tasks', 'visits'], (sql) =>
+    listPeriodTasks(sql, today, timeZone),
   );
 }
 

@@ -19,7 +19,7 @@ import { QuestionnaireScreen } from '../screens/Questionnaire/QuestionnaireScree
 import { ReviewVisitScreen } from '../screens/Review/ReviewVisitScreen';
 import { StartUnplannedVisitScreen } from '../screens/Task/StartUnplannedVisitScreen';
 import { TaskDetailScreen } from '../screens/Task/TaskDetailScreen';
-import { ComingDaysScreen } from '../screens/Today/ComingDaysScreen';
+import { OtherDaysScreen } from '../screens/Today/OtherDaysScreen';
 import { NotPossibleScreen } from '../screens/Visit/NotPossibleScreen';
 import { VisitScreen } from '../screens/Visit/VisitScreen';
 import type { StackParamList } from './routes';
@@ -33,7 +33,7 @@ export function StackNavigator() {
     <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="ComingDays" component={ComingDaysScreen} />
+        <Stack.Screen name="OtherDays" component={OtherDaysScreen} />
         <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
         <Stack.Screen name="StartUnplannedVisit" component={StartUnplannedVisitScreen} />
         <Stack.Screen name="Visit" component={VisitScreen} />

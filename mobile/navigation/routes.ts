@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { MediaTarget, ViewableMedia } from '../types/media';
-import type { ProductStep } from '../types/records';
+import type { ProductStep, TaskPeriod } from '../types/records';
 
 export type TabParamList = {
   Today: undefined;
@@ -17,7 +17,7 @@ export type TabParamList = {
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
-  ComingDays: undefined;
+  OtherDays: { period: TaskPeriod };
   TaskDetail: { taskId: string };
   StartUnplannedVisit: { outletId: string };
   Visit: { visitId: string };

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 
 import { updateVisit } from '../database/visits';
 import { storeTasks } from './receiving/taskFeed';
-import { getTask, listTasksAfterDay, listTasksOfDay } from './tasks';
+import { getTask, listOverdueTasks, listTasksAfterDay, listTasksOfDay } from './tasks';
 import { finishVisit } from './visits/finishVisit';
 import { startVisit } from './visits/startVisit';
 import { addMedia } from './visits/visitMedia';
@@ -36,6 +36,15 @@ test('the coming days start after the given day', async () => {
   const tasks = await database.read((sql) => listTasksAfterDay(sql, '2027-01-11', 'UTC'));
 
   expect(tasks.map(({ id }) => id)).toEqual(['tomorrow']);
+});
+
+test('the overdue tasks are those of earlier days that were never started', async () => {
+  const { context, database } = await createOfflinePhone();
+  await storeTasks(context, TASKS);
+
+  const tasks = await database.read((sql) => listOverdueTasks(sql, '2027-01-11', 'UTC'));
+
+  expect(tasks.map(({ id }) => id)).toEqual(['missed']);
 });
 
 test.each([

@@ -70,3 +70,11 @@ export async function listTasksAfterDay(sql: SqlExecutor, day: string, timeZone:
   const { end } = getInstantRange({ from: day, to: day }, timeZone);
   return (await listTasks(sql)).filter((task) => task.due_from >= end);
 }
+
+/** Returns, latest first, the tasks that were due before `day` and were never started. */
+export async function listOverdueTasks(sql: SqlExecutor, day: string, timeZone: string) {
+  const { start } = getInstantRange({ from: day, to: day }, timeZone);
+  return (await listTasks(sql))
+    .filter(({ due_to, status }) => due_to < start && (status === 'missed' || status === 'planned'))
+    .reverse();
+}

@@ -13,6 +13,9 @@ import type { PositionFix } from './position';
 
 export type LocalProduct = Omit<Product, 'org_id' | 'external_code'>;
 
+/** The two lists of tasks beside today's. */
+export type TaskPeriod = 'coming' | 'overdue';
+
 export type ProductStep = 'stock' | 'order';
 
 /** The worker's own visit. It is a draft until `finished_at` is set. */

@@ -9,7 +9,7 @@ import { closeListenersOnUnload } from '../../web/closeListenersOnUnload';
 import { FakeMediaStore } from '../../FakeMediaStore';
 import { uploadBlob } from '../../fakes/uploadBlob';
 import { fakeBackgroundScheduler } from '../../fakes/fakeBackgroundScheduler';
-import { FakeDeviceEvents } from '../../fakes/FakeDeviceEvents';
+import type { FakeDeviceEvents } from '../../fakes/FakeDeviceEvents';
 import { FakeNotifier } from '../../fakes/FakeNotifier';
 import { createEmulatorClients } from '../emulatorClients';
 import { browserFileStore } from '../fakes/browserFileStore';
@@ -46,9 +46,8 @@ function createSwitchableMediaStore(realStore: MediaStore): MediaStore {
 }
 
 /** Real adapters where a browser can run them, and fakes for the rest. */
-export function createPreviewDependencies(): AppDependencies {
+export function createPreviewDependencies(deviceEvents: FakeDeviceEvents): AppDependencies {
   const firebase = createEmulatorClients(browserLocalPersistence);
-  const deviceEvents = new FakeDeviceEvents();
   installOfflineSwitch(firebase.firestore, deviceEvents);
   closeListenersOnUnload(firebase.firestore);
 

@@ -27,6 +27,7 @@ declare global {
     previewControls: {
       updatePreviewState(changes: Partial<PreviewState>): void;
       emitBarcode(barcode: string): void;
+      enterForeground(): void;
       deleteFiles(): Promise<void>;
     };
   }

@@ -29,7 +29,12 @@ export class PreviewDevice {
     });
   }
 
-  /** Deletes the captured files behind the app's back. */
+  /** Makes the app send its queue, without reopening its listeners as Retry now does. */
+  async enterForeground(): Promise<void> {
+    await this.page.evaluate(() => window.previewControls.enterForeground());
+  }
+
+  /** Deletes the captured files without telling the app. */
   async deleteFiles(): Promise<void> {
     await this.page.evaluate(() => window.previewControls.deleteFiles());
   }

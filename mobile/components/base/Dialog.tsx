@@ -39,7 +39,7 @@ export function Dialog({ isVisible, title, message, onDismiss, children }: Props
             contentContainerStyle={styles.content}
           >
             <View style={styles.titles}>
-              <Text variant="title" role="heading">
+              <Text variant="title" role="heading" numberOfLines={3}>
                 {title}
               </Text>
               {Boolean(message) && <Text color="muted">{message}</Text>}

@@ -101,11 +101,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   tabHeader: {
-    minHeight: 80,
+    minHeight: 84,
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  tabRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  tabRow: { minHeight: 40, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,8 @@ interface Props<Data> {
 
 /** Renders the loading, error and missing states of a stack screen that shows one record. */
 export function RecordScreen<Data>({ title, query, missingMessage, children }: Props<Data>) {
-  const { t } = useTranslation('errors');
+  const { t } = useTranslation(['errors', 'common']);
+  const navigation = useNavigation();
   if (query.data) return children(query.data);
 
   return (
@@ -26,7 +28,12 @@ export function RecordScreen<Data>({ title, query, missingMessage, children }: P
       {query.isPending && <Skeleton />}
       {query.isError && <ErrorState error={query.error} onRetry={() => void query.refetch()} />}
       {query.isSuccess && (
-        <EmptyState icon="file-hidden" tone="muted" title={missingMessage ?? t('not_found')} />
+        <EmptyState
+          icon="file-hidden"
+          tone="muted"
+          title={missingMessage ?? t('not_found')}
+          action={{ label: t('common:goBack'), onPress: () => navigation.goBack() }}
+        />
       )}
     </Screen>
   );

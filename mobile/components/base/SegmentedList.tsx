@@ -1,25 +1,43 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { CardSegment } from './Card';
 import { spacing } from '../../constants/theme';
+import { CardSegment } from './Card';
 
 interface Props<Item> extends Pick<
   FlashListProps<Item>,
-  | 'ListHeaderComponent'
-  | 'ListFooterComponent'
-  | 'ListEmptyComponent'
-  | 'onEndReached'
-  | 'refreshControl'
+  'ListFooterComponent' | 'onEndReached' | 'refreshControl'
 > {
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
+  ListHeaderComponent?: ReactElement | null;
+  ListEmptyComponent?: ReactElement | null;
 }
 
 /** A virtualised list that looks like one card. */
-export function SegmentedList<Item>({ items, getKey, renderRow, ...props }: Props<Item>) {
+export function SegmentedList<Item>({
+  items,
+  getKey,
+  renderRow,
+  ListEmptyComponent,
+  ...props
+}: Props<Item>) {
+  // FlashList does not stretch its empty component, which would stay at the top of the screen.
+  if (items.length === 0) {
+    return (
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={props.refreshControl}
+        contentContainerStyle={[styles.content, styles.empty]}
+      >
+        {props.ListHeaderComponent}
+        {ListEmptyComponent}
+      </ScrollView>
+    );
+  }
+
   return (
     <FlashList
       data={items}
@@ -41,4 +59,5 @@ export function SegmentedList<Item>({ items, getKey, renderRow, ...props }: Prop
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  empty: { flexGrow: 1 },
 });

@@ -1,24 +1,31 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { Card } from './Card';
 
 const PULSE_DURATION_MS = 700;
 
-/** Pulsing cards in the shape of list rows. */
+/** Cards in the shape of list rows. They pulse unless the user has reduced motion. */
 export function Skeleton({ rowCount = 4 }: { rowCount?: number }) {
   const { t } = useTranslation();
   const [opacity] = useState(() => new Animated.Value(1));
 
+  const [allowsMotion, setAllowsMotion] = useState(false);
+
   useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => setAllowsMotion(!isReduced));
+  }, []);
+
+  useEffect(() => {
+    if (!allowsMotion) return;
     const fadeTo = (toValue: number) =>
       Animated.timing(opacity, { toValue, duration: PULSE_DURATION_MS, useNativeDriver: true });
     const pulse = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
     pulse.start();
     return () => pulse.stop();
-  }, [opacity]);
+  }, [allowsMotion, opacity]);
 
   return (
     <Animated.View

@@ -47,7 +47,8 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
     <EmptyState
       icon="alert-circle-outline"
       tone="error"
-      title={getErrorMessage(error)}
+      title={t('loadFailed')}
+      message={getErrorMessage(error)}
       action={{ label: t('retry'), onPress: onRetry }}
     />
   );
@@ -86,5 +87,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: spacing.sm,
   },
-  action: { marginTop: spacing.sm },
+  action: { minWidth: 140, marginTop: spacing.sm },
 });

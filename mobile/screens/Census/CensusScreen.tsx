@@ -56,5 +56,5 @@ export function CensusScreen() {
 }
 
 const styles = StyleSheet.create({
-  views: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  views: { padding: spacing.lg, paddingBottom: spacing.md },
 });

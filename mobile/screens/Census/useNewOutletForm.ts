@@ -22,7 +22,7 @@ function getFields({ name, type, address, contact_name, notes }: CensusDraft): C
 export function useNewOutletForm(draft: CensusDraft, onSaved: (outletId: string) => void) {
   const { showError } = useSnackbar();
   const { saveFields } = useCensusDraftEditor();
-  const { mutate: locate, isPending: isLocating } = useLocateCensusDraft();
+  const { mutate: locate, isPending, isIdle } = useLocateCensusDraft();
   const duplicateSearch = useMutation({ mutationFn: useFindDuplicates() });
   const saveOutlet = useSaveCensusOutlet();
   const [fields, setFields] = useState(() => getFields(draft));
@@ -71,7 +71,7 @@ export function useNewOutletForm(draft: CensusDraft, onSaved: (outletId: string)
     values,
     missingFields: showsErrors ? listMissingFields(values) : [],
     duplicates: duplicateSearch.data ?? [],
-    isLocating,
+    isLocating: isPending || (isNewDraft && isIdle),
     isSaving: duplicateSearch.isPending || saveOutlet.isPending,
     changeFields,
     locate: locateOutlet,

@@ -50,30 +50,37 @@ export function MediaScreen({ navigation, route }: ScreenProps<'Media'>) {
     </>
   );
 
+  const header = (
+    <Header title={t('domain:step.media')} subtitle={needsPhoto ? t('required') : summary} />
+  );
+  const banners = (
+    <>
+      <PermissionBanner
+        name="camera"
+        message={t(needsPhoto ? 'permission.cameraRequired' : 'permission.cameraOptional')}
+      />
+      <PermissionBanner name="microphone" message={t('permission.microphoneOptional')} />
+    </>
+  );
+
+  if (!items?.length) {
+    return (
+      <Screen header={header} footer={footer}>
+        {banners}
+        {renderEmptyList()}
+      </Screen>
+    );
+  }
+
   return (
-    <Screen
-      header={
-        <Header title={t('domain:step.media')} subtitle={needsPhoto ? t('required') : summary} />
-      }
-      footer={footer}
-      isScrollable={false}
-    >
+    <Screen header={header} footer={footer} isScrollable={false}>
       <FlashList
         data={items}
         numColumns={COLUMN_COUNT}
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}
         contentContainerStyle={styles.grid}
-        ListHeaderComponent={
-          <View style={styles.banners}>
-            <PermissionBanner
-              name="camera"
-              message={t(needsPhoto ? 'permission.cameraRequired' : 'permission.cameraOptional')}
-            />
-            <PermissionBanner name="microphone" message={t('permission.microphoneOptional')} />
-          </View>
-        }
-        ListEmptyComponent={renderEmptyList()}
+        ListHeaderComponent={<View style={styles.banners}>{banners}</View>}
         renderItem={({ item, index }) => (
           <View style={styles.cell}>
             <MediaTile item={item} index={index} onPress={openViewer} />

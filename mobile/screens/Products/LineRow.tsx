@@ -27,7 +27,7 @@ export function LineRow({ name, trailing, details, stepper, onPress }: Props) {
         onPress={onPress}
         style={styles.titleRow}
       >
-        <Text variant="heading" numberOfLines={3} style={styles.fill}>
+        <Text variant="heading" numberOfLines={3} style={styles.name}>
           {name}
         </Text>
         {trailing}
@@ -42,7 +42,14 @@ export function LineRow({ name, trailing, details, stepper, onPress }: Props) {
 
 const styles = StyleSheet.create({
   line: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  titleRow: { flexDirection: 'row', gap: spacing.md },
+  // A large amount moves under the name.
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  name: { flexGrow: 1, flexBasis: 130 },
   detailsRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
 });

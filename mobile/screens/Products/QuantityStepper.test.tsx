@@ -24,6 +24,16 @@ test('minus on an uncounted product records it as out of stock', () => {
   expect(onChange).toHaveBeenCalledWith(0);
 });
 
+test('counts a second tap that precedes the next render', () => {
+  const onChange = renderStepper({ quantity: 2 });
+  const plusButton = screen.getByRole('button', { name: 'One more Tea' });
+
+  fireEvent.press(plusButton);
+  fireEvent.press(plusButton);
+
+  expect(onChange).toHaveBeenLastCalledWith(4);
+});
+
 test('plus is disabled at 99,999', () => {
   renderStepper({ quantity: 99_999 });
 

@@ -1,5 +1,5 @@
 import { MAX_QUANTITY } from '@shelfroute/core/records/fields';
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
@@ -31,16 +31,27 @@ export function QuantityStepper({
   const [isFocused, setIsFocused] = useState(false);
   // Shown instead of `quantity` while typing, because a saved quantity arrives one render late.
   const [typedText, setTypedText] = useState<string | null>(null);
+  // For the same reason, a step starts from the last reported quantity: taps can outpace renders.
+  const latestQuantityRef = useRef(quantity);
+  useLayoutEffect(() => {
+    latestQuantityRef.current = quantity;
+  }, [quantity]);
+
+  function reportQuantity(newQuantity: number | null) {
+    latestQuantityRef.current = newQuantity;
+    onChange(newQuantity);
+  }
 
   function handleChangeText(text: string) {
     if (!/^\d*$/.test(text)) return;
     setTypedText(text);
-    onChange(text === '' ? null : Number(text));
+    reportQuantity(text === '' ? null : Number(text));
   }
 
   function handleStep(step: number) {
     setTypedText(null);
-    onChange(Math.max(0, (quantity ?? 0) + step));
+    const steppedQuantity = (latestQuantityRef.current ?? 0) + step;
+    reportQuantity(Math.min(MAX_QUANTITY, Math.max(0, steppedQuantity)));
   }
 
   function handleBlur() {

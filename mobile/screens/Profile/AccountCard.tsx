@@ -30,7 +30,9 @@ export function AccountCard() {
         <Text variant="title" numberOfLines={3}>
           {user.full_name}
         </Text>
-        <Text color="muted">{user.email}</Text>
+        <Text color="muted" numberOfLines={1} ellipsizeMode="middle">
+          {user.email}
+        </Text>
         <View style={styles.labels}>
           <Label text={t(`role.${user.role}`)} tone="primary" />
           {user.region !== UNASSIGNED_REGION && <Label text={user.region ?? t('region.all')} />}

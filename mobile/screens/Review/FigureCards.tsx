@@ -14,8 +14,9 @@ import { useSession } from '../../hooks/useSession';
 function ChangeLabel({ change: { amount, unit, tone } }: { change: FigureChange }) {
   const { t } = useTranslation('review');
   const { formatNumber } = useFormatters();
+  if (amount === 0) return <Label text={t('change.none')} />;
   const text = t(`change.${unit}`, { amount: formatNumber(Math.abs(amount)) });
-  return <Label tone={tone} text={amount === 0 ? text : `${amount > 0 ? '↑' : '↓'} ${text}`} />;
+  return <Label tone={tone} text={`${amount > 0 ? '↑' : '↓'} ${text}`} />;
 }
 
 export function FigureCards({ current, previous }: { current: TaskTotals; previous: TaskTotals }) {

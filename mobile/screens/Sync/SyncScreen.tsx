@@ -35,8 +35,9 @@ function SyncHeader() {
   const { data: lastSyncAt } = useLastSyncTime();
   const isToday = useIsToday();
 
-  function getSubtitle(): string {
-    if (!lastSyncAt) return t('lastSync.never');
+  function getSubtitle() {
+    if (lastSyncAt === undefined) return undefined;
+    if (lastSyncAt === null) return t('lastSync.never');
     return isToday(lastSyncAt)
       ? t('lastSync.today', { time: formatTime(lastSyncAt) })
       : t('lastSync.earlier', { dateTime: formatDateTime(lastSyncAt) });

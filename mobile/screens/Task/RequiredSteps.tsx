@@ -14,14 +14,15 @@ export function RequiredSteps({ task }: { task: LocalTask }) {
   const { t } = useTranslation(['task', 'domain', 'visit']);
   const { formatMoney } = useFormatters();
   const catalogueProblems = useCatalogueProblems();
-  const { data: template } = useTemplate(task.template_id, task.template_version);
+  const { data: template, isPending } = useTemplate(task.template_id, task.template_version);
   const { data: lastCount } = useLastStockCount(task.outlet_id);
   const { data: lastOrder } = useLastOrder(task.outlet_id);
 
-  const subtitles: Record<TaskStep, string> = {
+  const missingTemplateText = isPending ? undefined : t('steps.templateMissing');
+  const subtitles: Record<TaskStep, string | undefined> = {
     questionnaire: template
       ? t('steps.template', { title: template.title, count: template.questions.length })
-      : t('steps.templateMissing'),
+      : missingTemplateText,
     media: t('steps.media'),
     stock: lastCount
       ? t('steps.lastCount', { count: lastCount.products.length })

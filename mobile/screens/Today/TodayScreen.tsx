@@ -16,10 +16,10 @@ import { usePermission } from '../../hooks/usePermission';
 import { useRefresh } from '../../hooks/useSync';
 import { useToday, useTodayTasks } from '../../hooks/useTasks';
 import { useOpenVisits } from '../../hooks/useVisits';
-import { ComingDaysLink } from './ComingDaysLink';
 import { DayProgress } from './DayProgress';
 import { NoTasks } from './NoTasks';
 import { OpenVisitCard } from './OpenVisitCard';
+import { OtherDaysLinks } from './OtherDaysLinks';
 import { filterTasks, StatusFilter, type StatusFilterValue } from './StatusFilter';
 import { SyncBadge } from './SyncBadge';
 import { TaskCard } from './TaskCard';
@@ -90,7 +90,7 @@ export function TodayScreen() {
         renderItem={({ item }) => <TaskCard task={item} day={today} position={position} />}
         ListHeaderComponent={overview}
         ListEmptyComponent={renderEmptyList()}
-        ListFooterComponent={<ComingDaysLink />}
+        ListFooterComponent={<OtherDaysLinks />}
         contentContainerStyle={styles.list}
         refreshControl={
           <RefreshControl

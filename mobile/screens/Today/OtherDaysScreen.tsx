@@ -11,23 +11,23 @@ import { EmptyState } from '../../components/base/States';
 import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
-import { useUpcomingTasks } from '../../hooks/useTasks';
+import { useTasksOfPeriod } from '../../hooks/useTasks';
+import type { ScreenProps } from '../../navigation/routes';
 import { TaskCard } from './TaskCard';
 
-export function ComingDaysScreen() {
+export function OtherDaysScreen({ route }: ScreenProps<'OtherDays'>) {
+  const { period } = route.params;
   const { t } = useTranslation('today');
   const { formatDay } = useFormatters();
   const timeZone = useSession().organisation.time_zone;
-  const title = t('comingDays.title');
+  const title = t(`${period}.title`);
 
   return (
-    <RecordScreen title={title} query={useUpcomingTasks()}>
+    <RecordScreen title={title} query={useTasksOfPeriod(period)}>
       {(tasks) => (
         <Screen
           isScrollable={false}
-          header={
-            <Header title={title} subtitle={t('comingDays.taskCount', { count: tasks.length })} />
-          }
+          header={<Header title={title} subtitle={t('taskCount', { count: tasks.length })} />}
         >
           <FlashList
             data={tasks}
@@ -45,7 +45,7 @@ export function ComingDaysScreen() {
             }}
             ItemSeparatorComponent={ListGap}
             ListEmptyComponent={
-              <EmptyState icon="calendar-month-outline" title={t('comingDays.empty')} />
+              <EmptyState icon="calendar-month-outline" title={t(`${period}.empty`)} />
             }
             contentContainerStyle={listContentStyle}
           />
