@@ -12,6 +12,9 @@ const CONNECTION_TEST_URL = /cleardot\.gif/;
 const LONGEST_TIMEOUT_MS = 60_000;
 /** What is logged when a page goes offline while it downloads a directory or the map's code. */
 const INTERRUPTED_DOWNLOAD_ERROR = /RPC_ERROR HTTP error has no status|assets\/MapCanvas/;
+/** Time for a page to replace one of its views with the skeleton of another. */
+const VIEW_CHANGE_DELAY_MS = 400;
+const SKELETON_SELECTOR = '.mantine-Skeleton-root';
 const RETRY_BUTTON_NAME = /^(Retry|Повторить)$/;
 
 /** Lets every request for data remain unanswered from now on. */
@@ -20,11 +23,12 @@ function stallDataRequests(page: Page) {
 }
 
 async function waitForSkeleton(page: Page) {
-  await page.getByRole('progressbar').first().waitFor();
+  await page.locator(SKELETON_SELECTOR).first().waitFor();
 }
 
 async function waitForContent(page: Page) {
-  await expect(page.locator('.mantine-Skeleton-root')).toHaveCount(0);
+  await page.waitForTimeout(VIEW_CHANGE_DELAY_MS);
+  await expect(page.locator(SKELETON_SELECTOR)).toHaveCount(0);
 }
 
 /** Advances the page's clock until its stalled requests time out. */

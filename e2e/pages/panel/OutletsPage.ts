@@ -44,6 +44,13 @@ export class OutletsPage {
     await this.submitDialog('Merge');
   }
 
+  /** Moves them to the organisation's first region. */
+  async moveUnassignedOutlets(): Promise<void> {
+    await this.page.getByRole('button', { name: 'Show', exact: true }).click();
+    await this.page.getByRole('button', { name: 'Move those listed' }).click();
+    await this.submitDialog('Move');
+  }
+
   private async submitDialog(buttonName: string): Promise<void> {
     await this.dialog.getByRole('button', { name: buttonName, exact: true }).click();
     await expect(this.dialog).toBeHidden();

@@ -74,7 +74,7 @@ export class TasksPage {
     await this.form.submitAndClose();
   }
 
-  /** Hands over the seven days from today. */
+  /** Hands over the two weeks from today. */
   async handOver(fromWorker: string, toWorker: string) {
     await this.page.getByRole('button', { name: 'Hand over' }).click();
     await this.form.chooseOption('From worker', fromWorker);

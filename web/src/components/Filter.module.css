@@ -1,10 +1,14 @@
-.input {
+.input,
+.search {
   border-color: var(--color-border);
-  font-weight: 500;
 
   &:focus {
     border-color: var(--mantine-color-primary-filled);
   }
+}
+
+.input {
+  font-weight: 500;
 
   /* The placeholder is the filter's "all" value until the user starts to search. */
   &:not(:focus)::placeholder {

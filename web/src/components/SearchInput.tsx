@@ -4,6 +4,7 @@ import { mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import classes from './Filter.module.css';
 import { Icon } from './Icon';
 
 const DEBOUNCE_MS = 200;
@@ -36,6 +37,7 @@ export function SearchInput({ label, value, onChange, width = 256 }: SearchInput
       aria-label={label}
       placeholder={label}
       w={width}
+      classNames={{ input: classes.search }}
       value={text}
       onChange={(event) => changeText(event.currentTarget.value)}
       leftSection={<Icon path={mdiMagnify} size={18} />}

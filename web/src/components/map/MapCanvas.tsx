@@ -22,7 +22,12 @@ setWorkerUrl(workerUrl);
 
 /** Draws nothing, so the frame's background shows. */
 const PLAIN_STYLE: StyleSpecification = { version: 8, sources: {}, layers: [] };
-const FIT_OPTIONS = { padding: 32, maxZoom: 16, animate: false };
+/** The side padding leaves room for the label of a marker. */
+const FIT_OPTIONS = {
+  padding: { top: 32, bottom: 32, left: 80, right: 80 },
+  maxZoom: 16,
+  animate: false,
+};
 
 export interface MapCanvasProps {
   /** The accessible name. */

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
 import { SectionCard } from '../../components/SectionCard';
+import { SkeletonRows } from '../../components/SkeletonRows';
 import { ToneLabel } from '../../components/ToneLabel';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useSession';
@@ -26,8 +27,10 @@ const STEPS = [
   { name: 'tasks', path: '/tasks?create=1', icon: mdiCalendarCheckOutline },
 ] as const;
 
-function useHasRecords<Record>(recordQuery: Query<Record>): boolean {
-  return Boolean(useLiveQuery(query(recordQuery, limit(1))).data?.length);
+/** Returns undefined while loading. A failed query counts as no records. */
+function useHasRecords<Record>(recordQuery: Query<Record>): boolean | undefined {
+  const { data, error } = useLiveQuery(query(recordQuery, limit(1)));
+  return error ? false : data && data.length > 0;
 }
 
 /** Replaces the statistics until the first task exists. */
@@ -44,6 +47,13 @@ export function SetupChecklist() {
   const doneCount = Object.values(isDone).filter(Boolean).length;
   const progress = t('setup.progress', { done: doneCount, total: STEPS.length });
   const isAdmin = session.user.role === 'admin';
+
+  if (Object.values(isDone).includes(undefined))
+    return (
+      <SectionCard title={t('setup.title')} isFlush>
+        <SkeletonRows rowCount={STEPS.length} />
+      </SectionCard>
+    );
 
   return (
     <SectionCard

@@ -72,7 +72,7 @@ export function VisitsByDay({
 
   if (!hasActivity(summary.totals))
     return (
-      <SectionCard title={t('byDay')} h="100%">
+      <SectionCard title={t('byDay')} isFlush h="100%">
         <EmptyState icon={mdiChartBar} tone="muted" message={t('noTasks')} />
       </SectionCard>
     );

@@ -31,37 +31,39 @@ export function ApiForm({ overview: { settings, has_api_token }, isVisible }: Ap
     form.setInitialValues({ api_url: api_url ?? '', api_token: '' });
     form.reset();
   });
-  const guard = form.isDirty() && <UnsavedChangesGuard />;
-  if (!isVisible) return guard;
 
   return (
-    <form
-      noValidate
-      onSubmit={form.onSubmit(({ api_url, api_token }) =>
-        switchTransport({ transport: 'json_api', api_url, api_token: api_token || undefined }),
+    <>
+      {form.isDirty() && <UnsavedChangesGuard />}
+      {isVisible && (
+        <form
+          noValidate
+          onSubmit={form.onSubmit(({ api_url, api_token }) =>
+            switchTransport({ transport: 'json_api', api_url, api_token: api_token || undefined }),
+          )}
+        >
+          <Stack>
+            <TextInput
+              label={t('api.address')}
+              placeholder="https://crm.example.com/shelfroute"
+              type="url"
+              required
+              {...form.getInputProps('api_url')}
+            />
+            <PasswordInput
+              label={t('api.token')}
+              description={t(has_api_token ? 'api.tokenStored' : 'api.tokenHint')}
+              autoComplete="new-password"
+              {...form.getInputProps('api_token')}
+            />
+            <Button type="submit" w="fit-content" loading={isPending}>
+              {settings.transport === 'json_api'
+                ? t('common:action.save')
+                : t('transport.json_api.activate')}
+            </Button>
+          </Stack>
+        </form>
       )}
-    >
-      {guard}
-      <Stack>
-        <TextInput
-          label={t('api.address')}
-          placeholder="https://crm.example.com/shelfroute"
-          type="url"
-          required
-          {...form.getInputProps('api_url')}
-        />
-        <PasswordInput
-          label={t('api.token')}
-          description={t(has_api_token ? 'api.tokenStored' : 'api.tokenHint')}
-          autoComplete="new-password"
-          {...form.getInputProps('api_token')}
-        />
-        <Button type="submit" w="fit-content" loading={isPending}>
-          {settings.transport === 'json_api'
-            ? t('common:action.save')
-            : t('transport.json_api.activate')}
-        </Button>
-      </Stack>
-    </form>
+    </>
   );
 }

@@ -19,12 +19,9 @@ export function usePlanColumns(onEdit: (plan: Plan) => void): Column<Plan>[] {
   const { formatWeekday, formatInterval } = usePlanText();
   const users = useUsers().data;
   const outlets = useOutlets().data;
-  const workerNames = useMemo(
-    () => new Map(users?.map((user) => [user.id, user.full_name])),
-    [users],
-  );
+  const usersById = useMemo(() => new Map(users?.map((user) => [user.id, user])), [users]);
   const outletNames = useMemo(() => new Map(outlets?.map(({ id, name }) => [id, name])), [outlets]);
-  const getWorkerName = (plan: Plan) => workerNames.get(plan.assignee_id) ?? '';
+  const getWorkerName = (plan: Plan) => usersById.get(plan.assignee_id)?.full_name ?? '';
 
   return [
     {
@@ -67,13 +64,16 @@ export function usePlanColumns(onEdit: (plan: Plan) => void): Column<Plan>[] {
     {
       key: 'status',
       header: t('tasks:column.status'),
-      width: 110,
+      width: 132,
       getSortValue: (plan) => Number(plan.is_paused),
-      render: ({ is_paused }) => (
-        <ToneLabel tone={is_paused ? 'muted' : 'success'}>
-          {t(is_paused ? 'paused' : 'active')}
-        </ToneLabel>
-      ),
+      render: ({ is_paused, assignee_id }) =>
+        usersById.get(assignee_id)?.active === false ? (
+          <ToneLabel tone="warning">{t('noWorker')}</ToneLabel>
+        ) : (
+          <ToneLabel tone={is_paused ? 'muted' : 'success'}>
+            {t(is_paused ? 'paused' : 'active')}
+          </ToneLabel>
+        ),
     },
     createActionsColumn((plan) => (
       <PlanMenu plan={plan} workerName={getWorkerName(plan)} onEdit={() => onEdit(plan)} />

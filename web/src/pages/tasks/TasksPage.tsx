@@ -1,6 +1,5 @@
 import { Button, Tabs } from '@mantine/core';
 import { mdiAccountSwitchOutline } from '@mdi/js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CreateButton } from '../../components/CreateButton';
@@ -21,7 +20,7 @@ const VIEWS = ['list', 'week', 'plans'] as const;
 export function TasksPage() {
   const { t } = useTranslation('tasks');
   const [parameters, setParameters] = useUrlParameters();
-  const [isHandingOver, setIsHandingOver] = useState(false);
+
   const view = VIEWS.find((name) => name === parameters.view) ?? 'list';
 
   const actions = (
@@ -29,7 +28,7 @@ export function TasksPage() {
       <Button
         variant="default"
         leftSection={<Icon path={mdiAccountSwitchOutline} size={18} />}
-        onClick={() => setIsHandingOver(true)}
+        onClick={() => setParameters({ handover: '1' })}
       >
         {t('handOver.action')}
       </Button>
@@ -70,8 +69,11 @@ export function TasksPage() {
           onClose={() => setParameters({ create: null })}
         />
       )}
-      {isHandingOver && (
-        <HandOverModal workerId={parameters.worker} onClose={() => setIsHandingOver(false)} />
+      {parameters.handover && (
+        <HandOverModal
+          workerId={parameters.worker}
+          onClose={() => setParameters({ handover: null })}
+        />
       )}
       {parameters.task && (
         <TaskDrawer taskId={parameters.task} onClose={() => setParameters({ task: null })} />

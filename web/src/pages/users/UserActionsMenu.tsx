@@ -1,7 +1,13 @@
-import { mdiAccountCheckOutline, mdiAccountOffOutline, mdiEmailFastOutline } from '@mdi/js';
+import {
+  mdiAccountCheckOutline,
+  mdiAccountOffOutline,
+  mdiAccountSwitchOutline,
+  mdiEmailFastOutline,
+} from '@mdi/js';
 import { resendInvitationContract, updateUserContract } from '@shelfroute/core/callables/users';
 import type { User } from '@shelfroute/core/records/user';
 import { useTranslation } from 'react-i18next';
+import { useNavigate } from 'react-router';
 
 import { RowMenu } from '../../components/RowMenu';
 import { useCallable } from '../../hooks/useCallable';
@@ -13,6 +19,7 @@ export function UserActionsMenu({ user }: { user: User }) {
   const { t } = useTranslation('users');
   const [, setParameters] = useUrlParameters();
 
+  const navigate = useNavigate();
   const resend = useCallable(resendInvitationContract, {
     successMessage: t('invite.sent', { email: user.email }),
   });
@@ -40,6 +47,11 @@ export function UserActionsMenu({ user }: { user: User }) {
           label: t('invite.resend'),
           icon: mdiEmailFastOutline,
           onClick: () => resend.mutate({ user_id: user.id }),
+        },
+        user.role === 'worker' && {
+          label: t('handOver'),
+          icon: mdiAccountSwitchOutline,
+          onClick: () => void navigate(`/tasks?worker=${user.id}&handover=1`),
         },
         toggleAction,
       ]}

@@ -85,7 +85,7 @@ export function VisitsPage() {
             onReviewed={selectNextToReview}
           />
         ) : (
-          visitsQuery.data && (
+          visitsQuery.data?.length === 0 && (
             <EmptyState
               icon={mdiClipboardCheckOutline}
               tone="muted"

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
 import { EmptyState } from '../../../components/EmptyState';
+import { NoMatchState } from '../../../components/NoMatchState';
 import { Pager } from '../../../components/Pager';
 import { QueryBoundary } from '../../../components/QueryBoundary';
 import { TeamFilters } from '../../../components/TeamFilters';
@@ -36,6 +37,23 @@ export function WeekBoard() {
   const pageWorkers = workers.slice(offset, offset + WORKERS_PER_PAGE);
   const showPage = (index: number) => () => setParameters({ page: String(index) });
 
+  function renderBoard() {
+    if (pageWorkers.length > 0) return <WeekGrid week={week} workers={pageWorkers} />;
+    if (region || workerId)
+      return <NoMatchState message={t('board.noMatch')} filterNames={['region', 'worker']} />;
+    return (
+      <EmptyState
+        icon={mdiAccountMultipleOutline}
+        message={t('board.noWorkers')}
+        action={
+          <Button component={Link} to="/users" variant="default">
+            {t('board.openUsers')}
+          </Button>
+        }
+      />
+    );
+  }
+
   return (
     <>
       <Group gap="sm">
@@ -43,23 +61,7 @@ export function WeekBoard() {
         <TeamFilters region={region} workerId={workerId} />
       </Group>
       <Paper withBorder className={classes.frame}>
-        <QueryBoundary query={usersQuery}>
-          {() =>
-            pageWorkers.length > 0 ? (
-              <WeekGrid week={week} workers={pageWorkers} />
-            ) : (
-              <EmptyState
-                icon={mdiAccountMultipleOutline}
-                message={t('board.noWorkers')}
-                action={
-                  <Button component={Link} to="/users" variant="default">
-                    {t('board.openUsers')}
-                  </Button>
-                }
-              />
-            )
-          }
-        </QueryBoundary>
+        <QueryBoundary query={usersQuery}>{renderBoard}</QueryBoundary>
       </Paper>
       {workers.length > WORKERS_PER_PAGE && (
         <Pager

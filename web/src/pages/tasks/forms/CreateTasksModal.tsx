@@ -87,13 +87,16 @@ export function CreateTasksModal({ workerId, outletId, day, onClose }: CreateTas
     });
   }
 
+  const createLabel =
+    outlet_ids.length > 1
+      ? t('create.submit', { count: outlet_ids.length })
+      : t('create.submitSingle');
+
   return (
     <FormModal
       title={t('create.action')}
       size={640}
-      submitLabel={
-        error ? t('common:action.retry') : t('create.submit', { count: outlet_ids.length || 1 })
-      }
+      submitLabel={error ? t('common:action.retry') : createLabel}
       isDirty={form.isDirty()}
       isPending={isPending}
       onSubmit={form.onSubmit(submitTasks)}

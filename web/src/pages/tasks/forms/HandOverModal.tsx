@@ -19,7 +19,7 @@ export function HandOverModal({ workerId, onClose }: { workerId?: string; onClos
       from_worker_id: workerId ?? null,
       to_worker_id: null as string | null,
       from_day: today,
-      to_day: addDays(today, 6),
+      to_day: addDays(today, PLAN_HORIZON_DAY_COUNT),
     },
     ({ from_worker_id, to_worker_id, from_day, to_day }) => ({
       from_worker_id: !from_worker_id && 'worker',

@@ -1,20 +1,26 @@
 import { Textarea } from '@mantine/core';
 import { isNotEmpty, useForm } from '@mantine/form';
+import { reviewVisitContract } from '@shelfroute/core/callables/visits';
 import { MAX_TEXT_LENGTH } from '@shelfroute/core/records/fields';
 import type { Visit } from '@shelfroute/core/records/visit';
 import { useTranslation } from 'react-i18next';
 
 import { FormModal } from '../../../components/FormModal';
+import { useCallable } from '../../../hooks/useCallable';
 
 interface ReturnModalProps {
   visit: Visit;
-  isPending: boolean;
-  onSubmit: (comment: string) => void;
+  onReturned: () => void;
   onClose: () => void;
 }
 
-export function ReturnModal({ visit, isPending, onSubmit, onClose }: ReturnModalProps) {
+export function ReturnModal({ visit, onReturned, onClose }: ReturnModalProps) {
   const { t } = useTranslation('visits');
+  const returnVisit = useCallable(reviewVisitContract, {
+    isErrorInline: true,
+    successMessage: t('review.returned', { outlet: visit.outlet_name }),
+    onSuccess: onReturned,
+  });
   const form = useForm({
     initialValues: { comment: '' },
     validate: { comment: isNotEmpty(t('return.required')) },
@@ -26,8 +32,11 @@ export function ReturnModal({ visit, isPending, onSubmit, onClose }: ReturnModal
       size={520}
       submitLabel={t('return.submit')}
       isDirty={form.isDirty()}
-      isPending={isPending}
-      onSubmit={form.onSubmit(({ comment }) => onSubmit(comment))}
+      isPending={returnVisit.isPending}
+      error={returnVisit.error}
+      onSubmit={form.onSubmit(({ comment }) =>
+        returnVisit.mutate({ visit_id: visit.id, decision: 'returned', comment }),
+      )}
       onClose={onClose}
     >
       <Textarea

@@ -3,6 +3,7 @@ import { mdiCheck } from '@mdi/js';
 import { reviewVisitContract } from '@shelfroute/core/callables/visits';
 import type { Task } from '@shelfroute/core/records/task';
 import type { Visit } from '@shelfroute/core/records/visit';
+import { getVisitInstant, hasReliableClock } from '@shelfroute/core/visitTime';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -11,7 +12,6 @@ import { Icon } from '../../../components/Icon';
 import { StatusLabel } from '../../../components/StatusLabel';
 import { useCallable } from '../../../hooks/useCallable';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { getVisitInstant, hasReliableClock } from '@shelfroute/core/visitTime';
 import { ReturnModal } from './ReturnModal';
 import classes from './Review.module.css';
 
@@ -31,18 +31,10 @@ export function ReviewHeader({ visit, task, onReviewed }: ReviewHeaderProps) {
   const { t } = useTranslation('visits');
   const { formatDate, formatTime } = useFormatters();
   const [isReturning, setIsReturning] = useState(false);
-  const reviewVisit = useCallable(reviewVisitContract, {
-    successMessage: (_response, { decision }) =>
-      t(`review.${decision}`, { outlet: visit.outlet_name }),
+  const approveVisit = useCallable(reviewVisitContract, {
+    successMessage: t('review.approved', { outlet: visit.outlet_name }),
   });
-
-  function returnVisit(comment: string) {
-    const onSuccess = () => {
-      setIsReturning(false);
-      onReviewed();
-    };
-    reviewVisit.mutate({ visit_id: visit.id, decision: 'returned', comment }, { onSuccess });
-  }
+  const isSubmitted = visit.review_status === 'submitted';
 
   const times = hasReliableClock(visit)
     ? `${formatTime(visit.started_at)} – ${formatTime(visit.finished_at)}`
@@ -71,21 +63,21 @@ export function ReviewHeader({ visit, task, onReviewed }: ReviewHeaderProps) {
           {timeliness && ` · ${t(`review.${timeliness}`)}`}
         </Text>
       </Box>
-      {visit.review_status === 'submitted' && (
+      {isSubmitted && (
         <Group gap="sm">
           <Button
             variant="default"
             c="primary"
-            disabled={reviewVisit.isPending}
+            disabled={approveVisit.isPending}
             onClick={() => setIsReturning(true)}
           >
             {t('review.return')}
           </Button>
           <Button
             leftSection={<Icon path={mdiCheck} size={16} />}
-            loading={reviewVisit.isPending && !isReturning}
+            loading={approveVisit.isPending}
             onClick={() =>
-              reviewVisit.mutate(
+              approveVisit.mutate(
                 { visit_id: visit.id, decision: 'approved' },
                 { onSuccess: onReviewed },
               )
@@ -95,13 +87,8 @@ export function ReviewHeader({ visit, task, onReviewed }: ReviewHeaderProps) {
           </Button>
         </Group>
       )}
-      {isReturning && (
-        <ReturnModal
-          visit={visit}
-          isPending={reviewVisit.isPending}
-          onSubmit={returnVisit}
-          onClose={() => setIsReturning(false)}
-        />
+      {isSubmitted && isReturning && (
+        <ReturnModal visit={visit} onReturned={onReviewed} onClose={() => setIsReturning(false)} />
       )}
     </Group>
   );
