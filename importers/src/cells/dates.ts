@@ -80,6 +80,12 @@ function parseTime([, hourText, minute, second = '00', meridiem]: RegExpExecArra
   return `${String(fullHour).padStart(2, '0')}:${minute}:${second}`;
 }
 
+/** Whether the cell is a local time with no date. `09:00-12:00` has an offset, so it is not. */
+export function isBareTime(cell: Cell): boolean {
+  const match = TIME.exec(String(cell));
+  return match?.index === 0 && match[5] === undefined;
+}
+
 /** `defaults` supplies the part that the cell omits. Without `defaults.day`, a date is required. */
 export function parseInstant(
   cell: Cell,

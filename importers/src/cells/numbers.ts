@@ -10,6 +10,8 @@ const AMOUNT_PATTERNS: Record<DecimalSeparator, RegExp> = {
   '.': /^(\d*|[1-9]\d{0,2}(?:[,\s'’]\d{3})+)(?:\.(\d+))?$/,
   ',': /^(\d*|[1-9]\d{0,2}(?:[.\s'’]\d{3})+)(?:,(\d+))?$/,
 };
+// Both fractions are required, or `55,7558` would be read as a pair.
+const COORDINATE_PAIR = /^([+−-]?\d+[.,]\d+)°?[\s,;]+([+−-]?\d+[.,]\d+)°?$/;
 
 /** Returns the amount as plain decimal text, or null if it is invalid with this separator. */
 function normaliseAmount(text: string, separator: DecimalSeparator): string | null {
@@ -49,4 +51,11 @@ export function parseDegrees(cell: Cell, maxDegrees: number): number {
   if (!/^[+-]?\d*\.?\d+$/.test(text) || Math.abs(Number(text)) > maxDegrees)
     throw new InputError('invalid_degrees', { max_degrees: maxDegrees });
   return Number(text);
+}
+
+/** Parses a latitude and a longitude in one cell, as a map copies them: `55.7558, 37.6173`. */
+export function parseCoordinates(cell: Cell): { lat: number; lon: number } {
+  const [, lat, lon] = COORDINATE_PAIR.exec(String(cell)) ?? [];
+  if (!lat || !lon) throw new InputError('invalid_coordinates');
+  return { lat: parseDegrees(lat, 90), lon: parseDegrees(lon, 180) };
 }

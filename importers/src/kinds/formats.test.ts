@@ -26,6 +26,24 @@ describe('products', () => {
     });
   });
 
+  test('reports a row with only a name among rows with codes as a group heading', async () => {
+    const file = encodeUtf8('Код;Наименование;Цена', ';СОКИ;', 'P-1;Яблочный;119', 'P-2;Томатный;');
+
+    const { errors } = await readImportFile(file, { kind: 'products', timeZone: 'UTC' });
+
+    expect(errors).toEqual([
+      { rowNumber: 2, code: 'group_heading', parameters: { value: 'СОКИ' } },
+    ]);
+  });
+
+  test('accepts a row with only a name when the other rows have no codes', async () => {
+    const file = encodeUtf8('code;name;price', ';Tea;', ';Coffee;5', ';Cocoa;4');
+
+    const { records } = await readImportFile(file, { kind: 'products', timeZone: 'UTC' });
+
+    expect(records).toHaveLength(3);
+  });
+
   test.each([
     ['missing_value', 'P-1;;5'],
     ['too_long', `P-1;${'x'.repeat(301)};5`],
@@ -47,6 +65,23 @@ describe('outlets', () => {
     });
   });
 
+  test.each(['56.838, 60.5975', '56.838,60.5975', '56,838 60,5975', '56.838° 60.5975°'])(
+    'reads the position %s from one column',
+    async (text) => {
+      expect(await readRow('outlets', 'Название;Координаты', `Берёзка;${text}`)).toEqual({
+        name: 'Берёзка',
+        lat: 56.838,
+        lon: 60.5975,
+      });
+    },
+  );
+
+  test('does not read one coordinate with a decimal comma as a pair', async () => {
+    expect(await readRow('outlets', 'Название;Координаты', 'Берёзка;56,83')).toBe(
+      'invalid_coordinates',
+    );
+  });
+
   test('treats zero coordinates as no position', async () => {
     expect(await readRow('outlets', HEADER, ';ул. Ленина, 5;;0;0')).toEqual({
       address: 'ул. Ленина, 5',
@@ -64,6 +99,7 @@ describe('outlets', () => {
 
 describe('tasks', () => {
   const HEADER = 'worker_email;outlet_code;template;steps;due_from;due_to';
+  const DATE_HEADER = 'E-mail;Код точки;Шаги;Дата;С;До';
 
   test('reads a date without times as the whole day', async () => {
     expect(
@@ -81,6 +117,24 @@ describe('tasks', () => {
     const task = await readRow('tasks', HEADER, 'a@example.com;O-1;;order;2027-03-25 09:00;18:00');
 
     expect(task.due_to).toBe(Date.parse('2027-03-25T18:00Z'));
+  });
+
+  test.each([
+    ['25.03.2027;9:00;12:00', '2027-03-25T09:00Z', '2027-03-25T12:00Z'],
+    ['25.03.2027;;', '2027-03-25T00:00Z', '2027-03-25T23:59Z'],
+    ['25.03.2027 10:00;;', '2027-03-25T10:00Z', '2027-03-25T23:59Z'],
+    ['any text;26.03.2027 9:00;', '2027-03-26T09:00Z', '2027-03-26T23:59Z'],
+  ])('reads the date, start and end %s', async (cells, dueFrom, dueTo) => {
+    expect(await readRow('tasks', DATE_HEADER, `a@example.com;O-1;заказ;${cells}`)).toMatchObject({
+      due_from: Date.parse(dueFrom),
+      due_to: Date.parse(dueTo),
+    });
+  });
+
+  test('does not read a range of times as a start with an offset', async () => {
+    const row = 'a@example.com;O-1;заказ;25.03.2027;09:00-12:00;';
+
+    expect(await readRow('tasks', DATE_HEADER, row)).toBe('invalid_date');
   });
 
   test('adds the questionnaire step of a template', async () => {

@@ -5,7 +5,7 @@ import {
 } from '@shelfroute/core/records/import';
 import type { OutletType } from '@shelfroute/core/records/outlet';
 
-import { parseDegrees } from '../cells/numbers';
+import { parseCoordinates, parseDegrees } from '../cells/numbers';
 import { createLookup, parseCode, parseLine } from '../cells/text';
 import { InputError } from '../errors';
 import type { RowReader } from './rowReader';
@@ -93,6 +93,7 @@ const headersByField = {
   },
   lat: { headers: ['latitude', 'широта'] },
   lon: { headers: ['longitude', 'lng', 'long', 'долгота'] },
+  coordinates: { headers: ['gps', 'координаты', 'геокоординаты'] },
   region: { headers: ['регион'], fallbackHeaders: ['territory', 'территория'] },
   contact_name: { headers: ['contact', 'contact person', 'контакт', 'контактное лицо'] },
   notes: {
@@ -124,13 +125,14 @@ const findOutletType = createLookup<OutletType>({
   other: [],
 });
 
-function readPosition(row: RowReader<OutletField>): Pick<OutletImportRecord, 'lat' | 'lon'> {
+function readPosition(row: RowReader<OutletField>) {
   const lat = row.read('lat', (cell) => parseDegrees(cell, 90));
   const lon = row.read('lon', (cell) => parseDegrees(cell, 180));
   if ((lat === undefined) !== (lon === undefined))
     throw new InputError('incomplete_position', { value: lat ?? lon ?? '' });
+  const position = lat === undefined ? row.read('coordinates', parseCoordinates) : { lat, lon };
   // Accounting systems export an unknown position as zeros.
-  return lat === 0 && lon === 0 ? {} : { lat, lon };
+  return position?.lat === 0 && position.lon === 0 ? undefined : position;
 }
 
 function parseRow(row: RowReader<OutletField>): OutletImportRecord {

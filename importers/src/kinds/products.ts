@@ -6,6 +6,9 @@ import {
 
 import { findDecimalSeparator, parsePriceCents } from '../cells/numbers';
 import { parseBarcode, parseBoolean, parseCode, parseLine } from '../cells/text';
+import { InputError } from '../errors';
+import type { Cell } from '../table/types';
+import { abbreviate } from './rowReader';
 import type { RecordFormat } from './types';
 
 const headersByField = {
@@ -83,6 +86,14 @@ const headersByField = {
 
 export type ProductField = keyof typeof headersByField;
 
+function isMostlyFilled(cells: Cell[]): boolean {
+  return cells.filter((cell) => cell !== '').length > cells.length / 2;
+}
+
+function hasOnlyName(record: ProductImportRecord): boolean {
+  return Object.keys(record).every((field) => field === 'name');
+}
+
 export const productFormat: RecordFormat<ProductField, ProductImportRecord> = {
   headersByField,
   // A file of codes and prices updates existing products.
@@ -90,12 +101,14 @@ export const productFormat: RecordFormat<ProductField, ProductImportRecord> = {
   getKey: getProductImportKey,
   createRowParser: ({ getColumnCells }) => {
     const decimalSeparator = findDecimalSeparator(getColumnCells('price'));
+    const hasIdentifiers =
+      isMostlyFilled(getColumnCells('external_code')) || isMostlyFilled(getColumnCells('sku'));
     return (row) => {
       const requiredField = (['name', 'external_code'] as const).find((field) =>
         row.hasColumn(field),
       );
       row.readRequired(requiredField ?? 'sku', parseLine);
-      return row.validate(productImportRecordSchema, {
+      const record = row.validate(productImportRecordSchema, {
         external_code: row.read('external_code', parseCode),
         name: row.read('name', parseLine),
         sku: row.read('sku', parseCode),
@@ -104,6 +117,9 @@ export const productFormat: RecordFormat<ProductField, ProductImportRecord> = {
         unit: row.read('unit', parseLine),
         active: row.read('active', parseBoolean),
       });
+      if (hasIdentifiers && hasOnlyName(record))
+        throw new InputError('group_heading', { value: abbreviate(record.name ?? '') });
+      return record;
     };
   },
 };

@@ -3,7 +3,7 @@ import { emailSchema, nameSchema, textSchema } from '@shelfroute/core/records/fi
 import { stepsSchema, TASK_STEPS, type TaskStep } from '@shelfroute/core/records/task';
 import { z } from 'zod';
 
-import { type DateOptions, parseInstant } from '../cells/dates';
+import { type DateOptions, isBareTime, parseInstant } from '../cells/dates';
 import { createLookup, parseCode, parseLine } from '../cells/text';
 import { InputError } from '../errors';
 import type { Cell } from '../table/types';
@@ -43,9 +43,10 @@ const headersByField = {
   },
   template: { headers: ['template name', 'questionnaire', 'шаблон', 'анкета', 'шаблон анкеты'] },
   steps: { headers: ['шаги', 'этапы'] },
+  date: { headers: ['visit date', 'дата визита'], fallbackHeaders: ['start date', 'дата'] },
   due_from: {
     headers: ['from', 'start', 'с', 'начало', 'срок с', 'дата начала'],
-    fallbackHeaders: ['date', 'start date', 'visit date', 'дата', 'дата визита'],
+    fallbackHeaders: ['start time', 'время начала', 'время с'],
   },
   due_to: {
     headers: [
@@ -59,7 +60,15 @@ const headersByField = {
       'срок по',
       'дата окончания',
     ],
-    fallbackHeaders: ['end date', 'end time', 'deadline', 'due', 'срок'],
+    fallbackHeaders: [
+      'end date',
+      'end time',
+      'deadline',
+      'due',
+      'срок',
+      'время окончания',
+      'время до',
+    ],
   },
   instructions: {
     headers: ['инструкции', 'инструкция', 'указания'],
@@ -118,10 +127,21 @@ function readSteps(row: RowReader<TaskField>, template: string | undefined): Tas
   return steps;
 }
 
+function readStart(row: RowReader<TaskField>, options: DateOptions): number {
+  const parseStart = (cell: Cell, day?: string) =>
+    parseInstant(cell, options, { day, time: START_OF_DAY });
+  if (!row.hasColumn('date')) return row.readRequired('due_from', parseStart);
+
+  const startCell = row.read('due_from', String);
+  if (startCell === undefined) return row.readRequired('date', parseStart);
+  const day = isBareTime(startCell)
+    ? getDay(row.readRequired('date', parseStart), options.timeZone)
+    : undefined;
+  return row.readRequired('due_from', (cell) => parseStart(cell, day));
+}
+
 function readWindow(row: RowReader<TaskField>, options: DateOptions) {
-  const dueFrom = row.readRequired('due_from', (cell) =>
-    parseInstant(cell, options, { time: START_OF_DAY }),
-  );
+  const dueFrom = readStart(row, options);
   const day = getDay(dueFrom, options.timeZone);
   const dueTo = row.read('due_to', (cell) => {
     const instant = parseInstant(cell, options, { day, time: END_OF_DAY });
@@ -133,7 +153,12 @@ function readWindow(row: RowReader<TaskField>, options: DateOptions) {
 
 export const taskFormat: RecordFormat<TaskField, TaskImportRecord> = {
   headersByField,
-  requiredFieldGroups: [['worker_email'], ['outlet_code'], ['due_from'], ['steps', 'template']],
+  requiredFieldGroups: [
+    ['worker_email'],
+    ['outlet_code'],
+    ['due_from', 'date'],
+    ['steps', 'template'],
+  ],
   getKey: (record) => JSON.stringify(record),
   createRowParser: (context) => (row) => {
     const template = row.read('template', parseLine);
