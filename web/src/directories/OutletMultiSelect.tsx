@@ -32,7 +32,7 @@ export function OutletMultiSelect(props: OutletMultiSelectProps) {
   const { formatNumber } = useFormatters();
   const [search, setSearch] = useState('');
   const combobox = useCombobox({ onDropdownClose: () => setSearch('') });
-  const { directory, matches } = useOutletOptions(search, isSelectable);
+  const { directory, matches, listCurrentMatches } = useOutletOptions(search, isSelectable);
   const namesById = useMemo(
     () => new Map(directory.data?.map((outlet) => [outlet.id, outlet.name])),
     [directory.data],
@@ -44,12 +44,8 @@ export function OutletMultiSelect(props: OutletMultiSelectProps) {
 
   function submitOption(option: string) {
     if (option !== ALL_MATCHES_OPTION) return onChange(xor(value, [option]));
-    onChange(
-      union(
-        value,
-        matches.map((outlet) => outlet.id),
-      ),
-    );
+    const matchIds = listCurrentMatches().map((outlet) => outlet.id);
+    onChange(union(value, matchIds));
     combobox.closeDropdown();
   }
 

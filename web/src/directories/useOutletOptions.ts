@@ -20,5 +20,7 @@ export function useOutletOptions(search: string, isSelectable = isActiveOutlet) 
     () => searchOutlets(directory.data ?? [], deferredSearch).filter(isSelectable),
     [directory.data, deferredSearch, isSelectable],
   );
-  return { directory, matches };
+  // `matches` can be those of an earlier search while a later one is rendered.
+  const listCurrentMatches = () => searchOutlets(directory.data ?? [], search).filter(isSelectable);
+  return { directory, matches, listCurrentMatches };
 }

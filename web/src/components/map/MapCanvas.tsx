@@ -32,7 +32,7 @@ const FIT_OPTIONS = {
 export interface MapCanvasProps {
   /** The accessible name. */
   label: string;
-  /** The view is fitted to these whenever their bounding box changes. */
+  /** The view is fitted to these whenever their bounding box or the map's size changes. */
   points: readonly Coordinates[];
   children?: ReactNode;
 }
@@ -75,7 +75,11 @@ export function MapCanvas({ label, points, children }: MapCanvasProps) {
 
   const { west, south, east, north } = getBoundingBox(points);
   useEffect(() => {
-    if (west <= east) map?.fitBounds(new LngLatBounds([west, south, east, north]), FIT_OPTIONS);
+    if (!map || west > east) return;
+    const fitPoints = () =>
+      map.fitBounds(new LngLatBounds([west, south, east, north]), FIT_OPTIONS);
+    fitPoints();
+    return map.on('resize', fitPoints).unsubscribe;
   }, [map, west, south, east, north]);
 
   return (
