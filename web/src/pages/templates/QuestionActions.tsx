@@ -1,21 +1,30 @@
 import { ActionIcon, Group } from '@mantine/core';
 import { mdiArrowDown, mdiArrowUp, mdiContentCopy, mdiTrashCanOutline } from '@mdi/js';
-import { MAX_QUESTION_COUNT } from '@shelfroute/core/records/template';
+import { MAX_QUESTION_COUNT, type Question } from '@shelfroute/core/records/template';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/Icon';
 import { useConfirm } from '../../hooks/useConfirm';
 import { duplicateQuestion, moveQuestion, removeQuestion } from './questionEdits';
-import type { QuestionEditProps } from './QuestionFields';
+import type { EditQuestions } from './useTemplateDraft';
 
-export function QuestionActions({ question, index, questions, onChange }: QuestionEditProps) {
+export interface QuestionActionsProps {
+  question: Question;
+  index: number;
+  questionCount: number;
+  /** Whether another question's condition refers to this one. */
+  hasDependents: boolean;
+  onEdit: EditQuestions;
+}
+
+export function QuestionActions(props: QuestionActionsProps) {
+  const { question, index, questionCount, hasDependents, onEdit } = props;
   const { t } = useTranslation('templates');
   const confirm = useConfirm();
 
   function requestRemoval() {
-    const applyRemoval = () => onChange(removeQuestion(questions, question.id));
+    const applyRemoval = () => onEdit((questions) => removeQuestion(questions, question.id));
     if (question.label.trim() === '') return applyRemoval();
-    const hasDependents = questions.some(({ condition }) => condition?.question_id === question.id);
     confirm({
       title: t('remove.title'),
       message: t(hasDependents ? 'remove.messageWithDependents' : 'remove.message', {
@@ -32,19 +41,19 @@ export function QuestionActions({ question, index, questions, onChange }: Questi
       name: 'moveUp',
       icon: mdiArrowUp,
       isDisabled: index === 0,
-      onClick: () => onChange(moveQuestion(questions, index, index - 1)),
+      onClick: () => onEdit((questions) => moveQuestion(questions, index, index - 1)),
     },
     {
       name: 'moveDown',
       icon: mdiArrowDown,
-      isDisabled: index === questions.length - 1,
-      onClick: () => onChange(moveQuestion(questions, index, index + 1)),
+      isDisabled: index === questionCount - 1,
+      onClick: () => onEdit((questions) => moveQuestion(questions, index, index + 1)),
     },
     {
       name: 'duplicate',
       icon: mdiContentCopy,
-      isDisabled: questions.length >= MAX_QUESTION_COUNT,
-      onClick: () => onChange(duplicateQuestion(questions, index)),
+      isDisabled: questionCount >= MAX_QUESTION_COUNT,
+      onClick: () => onEdit((questions) => duplicateQuestion(questions, index)),
     },
     { name: 'remove', icon: mdiTrashCanOutline, isDisabled: false, onClick: requestRemoval },
   ] as const;

@@ -122,10 +122,8 @@ export function TemplateEditor({ latest, initialContent }: TemplateEditorProps) 
                 questions={questions}
                 errors={draft.errors}
                 isExpanded={question.id === expandedId}
-                onToggle={() => setExpandedId(question.id === expandedId ? undefined : question.id)}
-                onChange={(changedQuestions) =>
-                  draft.updateContent({ questions: changedQuestions })
-                }
+                onExpand={setExpandedId}
+                onEdit={draft.editQuestions}
               />
             ))}
             <SectionCard

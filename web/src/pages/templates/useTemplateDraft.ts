@@ -1,13 +1,14 @@
 import { publishTemplateContract } from '@shelfroute/core/callables/templates';
-import type { Template } from '@shelfroute/core/records/template';
+import type { Question, Template } from '@shelfroute/core/records/template';
 import { getTemplateErrors } from '@shelfroute/core/templateValidation';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCallable } from '../../hooks/useCallable';
 import { trimQuestions } from './questionEdits';
 
 export type TemplateContent = Pick<Template, 'title' | 'questions'>;
+export type EditQuestions = (edit: (questions: Question[]) => Question[]) => void;
 
 /** Holds the unpublished next version of `latest`, or the first version of a new template. */
 export function useTemplateDraft(latest: Template | undefined, initialContent: TemplateContent) {
@@ -21,6 +22,10 @@ export function useTemplateDraft(latest: Template | undefined, initialContent: T
   const publication = useCallable(publishTemplateContract, {
     successMessage: (_, { title, version }) => t('published', { title, version }),
   });
+  const editQuestions: EditQuestions = useCallback(
+    (edit) => setContent((previous) => ({ ...previous, questions: edit(previous.questions) })),
+    [],
+  );
   const errors = getTemplateErrors(content);
 
   /** Publishes the draft if it is valid. Otherwise returns the form path of its first error. */
@@ -39,6 +44,7 @@ export function useTemplateDraft(latest: Template | undefined, initialContent: T
   return {
     content,
     updateContent: (changes: Partial<TemplateContent>) => setContent({ ...content, ...changes }),
+    editQuestions,
     errors: Object.fromEntries(visibleErrors.map(({ path, code }) => [path, t(`error.${code}`)])),
     isDirty: JSON.stringify(content) !== JSON.stringify(original),
     nextVersion: baseVersion + 1,
