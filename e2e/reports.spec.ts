@@ -71,3 +71,30 @@ test("a submitted visit appears in each of a regional manager's reports and in t
   await reports.getRows('Corner Market').click();
   await expect(panel).toHaveURL(new RegExp(`/visits\\?.*visit=${visitId}`));
 });
+
+test("a visit is reported under the template that it answered, not its task's present one", async ({
+  organisation,
+  panel,
+}) => {
+  const answeredTemplate = await organisation.addTemplate({ title: 'Promo check' });
+  const presentTemplate = await organisation.addTemplate({ title: 'Shelf audit' });
+  const task = await organisation.addTask({
+    template_id: presentTemplate.template_id,
+    template_version: 1,
+    steps: ['questionnaire'],
+  });
+  await organisation.addFinishedVisit(task, {
+    template_id: answeredTemplate.template_id,
+    answers: { 'question-1': true },
+  });
+  await expect
+    .poll(() => organisation.listRecords('tasks'))
+    .toMatchObject([{ status: 'submitted' }]);
+  await signIn(panel, organisation.manager);
+
+  await panel.goto(`/reports?template=${answeredTemplate.template_id}`);
+
+  await expect(
+    new ReportsPage(panel).getQuestionTotals('Is the promo display in place?'),
+  ).toContainText(/Yes\s*1\s*100%/);
+});

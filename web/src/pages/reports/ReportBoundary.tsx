@@ -1,5 +1,5 @@
 import { Button, Group, Paper, Progress, Stack, Text } from '@mantine/core';
-import { mdiFilterOutline, mdiStopCircleOutline } from '@mdi/js';
+import { mdiFilterOutline, mdiStopCircleOutline, mdiTimerSand } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { useFormatters } from '../../hooks/useFormatters';
-import { MAX_REPORT_VISIT_COUNT, ReportTooLargeError } from './fetchReportRows';
+import { MAX_REPORT_VISIT_COUNT, ReportTooLargeError, UnconfirmedReportError } from './reportSize';
 import type { ReportQuery } from './useReportQuery';
 
 interface ReportBoundaryProps<Data> {
@@ -16,7 +16,7 @@ interface ReportBoundaryProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders a loaded report, or else its progress, its error or the way to start it again. */
+/** Renders a loaded report, or else its progress, its error or the way to start it. */
 export function ReportBoundary<Data>({
   query,
   skeleton = <SkeletonRows />,
@@ -63,13 +63,18 @@ export function ReportBoundary<Data>({
         </div>
       );
     }
+    const loadButton = <Button onClick={query.confirm}>{t('loading.start')}</Button>;
+    if (error instanceof UnconfirmedReportError) {
+      const message = t('loading.large', { count: error.visitCount });
+      return <EmptyState icon={mdiTimerSand} message={message} action={loadButton} />;
+    }
     if (error) return <ErrorState error={error} onRetry={query.refetch} />;
     return (
       <EmptyState
         icon={mdiStopCircleOutline}
         tone="muted"
         message={t('loading.cancelled')}
-        action={<Button onClick={() => void query.refetch()}>{t('loading.restart')}</Button>}
+        action={loadButton}
       />
     );
   }

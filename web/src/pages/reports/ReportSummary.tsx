@@ -8,7 +8,7 @@ import type { ReportQuery } from './useReportQuery';
 
 interface ReportSummaryProps {
   figures: readonly { label: string; value: string }[];
-  query: Pick<ReportQuery<unknown>, 'dataUpdatedAt' | 'refetch'>;
+  query: Pick<ReportQuery<unknown>, 'dataUpdatedAt' | 'confirm'>;
 }
 
 /** The totals of a report and the time at which it was read. */
@@ -35,7 +35,7 @@ export function ReportSummary({ figures, query }: ReportSummaryProps) {
           variant="subtle"
           size="xs"
           leftSection={<Icon path={mdiRefresh} size={16} />}
-          onClick={() => void query.refetch()}
+          onClick={query.confirm}
         >
           {t('summary.refresh')}
         </Button>

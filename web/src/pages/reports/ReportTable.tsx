@@ -1,12 +1,11 @@
-import { Button, Text } from '@mantine/core';
-import { mdiMagnify } from '@mdi/js';
+import { Text } from '@mantine/core';
 import { getSearchTerms, matchesSearchTerms, toSearchText } from '@shelfroute/core/search';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 
 import { type Column, DataTable } from '../../components/DataTable';
-import { EmptyState } from '../../components/EmptyState';
+import { NoMatchState } from '../../components/NoMatchState';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUrlParameters } from '../../hooks/useUrlParameters';
 import { useUrlSort } from '../../hooks/useUrlSort';
@@ -43,10 +42,10 @@ export function ReportTable<Row extends { id: string; visit: ReportVisit }>({
   columns,
   defaultSortKey,
 }: ReportTableProps<Row>) {
-  const { t } = useTranslation(['reports', 'common']);
+  const { t } = useTranslation('reports');
   const navigate = useNavigate();
   const { formatMoney, formatNumber } = useFormatters();
-  const [{ search = '' }, setParameters] = useUrlParameters();
+  const [{ search = '' }] = useUrlParameters();
   const [sort, setSort] = useUrlSort({ key: defaultSortKey, direction: 'desc' });
   const matchingRows = useMemo(() => searchRows(rows, columns, search), [rows, columns, search]);
 
@@ -92,18 +91,7 @@ export function ReportTable<Row extends { id: string; visit: ReportVisit }>({
       sort={sort}
       onSortChange={setSort}
       onRowClick={({ visit }) => void navigate(getVisitLink(visit))}
-      emptyState={
-        <EmptyState
-          icon={mdiMagnify}
-          tone="muted"
-          message={t('noMatch')}
-          action={
-            <Button variant="default" onClick={() => setParameters({ search: null })}>
-              {t('common:action.clear')}
-            </Button>
-          }
-        />
-      }
+      emptyState={<NoMatchState message={t('noMatch')} filterNames={['search']} />}
     />
   );
 }

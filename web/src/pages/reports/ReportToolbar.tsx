@@ -2,8 +2,7 @@ import { Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SearchInput } from '../../components/SearchInput';
-import { useUrlParameters } from '../../hooks/useUrlParameters';
+import { SearchFilter } from '../../components/SearchFilter';
 
 interface ReportToolbarProps {
   hasSearch?: boolean;
@@ -14,18 +13,10 @@ interface ReportToolbarProps {
 
 export function ReportToolbar({ hasSearch, actions, children }: ReportToolbarProps) {
   const { t } = useTranslation();
-  const [{ search = '' }, setParameters] = useUrlParameters();
   return (
     <Group gap="sm" mih={40} flex="none">
       {children}
-      {hasSearch && (
-        <SearchInput
-          label={t('action.search')}
-          width={160}
-          value={search}
-          onChange={(text) => setParameters({ search: text })}
-        />
-      )}
+      {hasSearch && <SearchFilter label={t('action.search')} width={160} />}
       <Group gap="sm" ml="auto">
         {actions}
       </Group>

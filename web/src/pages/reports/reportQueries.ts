@@ -1,9 +1,6 @@
-import { fetchRecords, queryManaged, type ReadContext } from '@shelfroute/client/queries';
-import { MINUTE_MS } from '@shelfroute/core/days';
-import { MAX_IN_FILTER_SIZE } from '@shelfroute/core/records/collections';
-import type { CollectionName, CollectionRecords } from '@shelfroute/core/records/collections';
+import { fetchRecords } from '@shelfroute/client/queries';
+import type { CollectionRecords } from '@shelfroute/core/records/collections';
 import type { Task } from '@shelfroute/core/records/task';
-import { chunk } from 'es-toolkit';
 import {
   documentId,
   limit,
@@ -18,9 +15,8 @@ import type { PageCursor } from '../../hooks/pageCursor';
 import type { ScopeFilterValues } from '../../hooks/useScopeFilters';
 import type { Session } from '../../hooks/useSession';
 import { queryTasks } from '../tasks/taskQuery';
+import { type EqualityFilters, fetchRecordsById, PAGE_TIMEOUT_MS } from './fetchRecordsById';
 import { toReportVisits, type VisitRecord } from './reportVisit';
-
-const PAGE_TIMEOUT_MS = MINUTE_MS;
 
 /** Selects the tasks whose current visit the dashboard counts. */
 export function queryFinishedTasks(session: Session, filters: ScopeFilterValues): Query<Task> {
@@ -59,33 +55,22 @@ export async function* readTaskPages(
   } while (cursor);
 }
 
-export async function fetchRecordsById<Name extends CollectionName>(
-  context: ReadContext,
-  name: Name,
-  ids: readonly string[],
-): Promise<Map<string, CollectionRecords[Name]>> {
-  const batches = await Promise.all(
-    chunk(ids, MAX_IN_FILTER_SIZE).map((batchIds) =>
-      fetchRecords(queryManaged(context, name, where('id', 'in', batchIds)), PAGE_TIMEOUT_MS),
-    ),
-  );
-  return new Map(batches.flatMap((records) => records.map((record) => [record.id, record])));
-}
-
 /** The collections whose documents have the id of their visit. */
 export type VisitCollectionName = 'visits' | 'orders' | 'stockCounts';
 
 /** Reads the document of each task's current visit, in the order of `tasks`. */
 export async function fetchVisitRecords<Name extends VisitCollectionName>(
-  context: ReadContext,
+  session: Session,
   name: Name,
   tasks: readonly Task[],
+  filters?: EqualityFilters,
 ): Promise<VisitRecord<CollectionRecords[Name]>[]> {
   const visits = toReportVisits(tasks);
   const recordsById = await fetchRecordsById(
-    context,
+    session,
     name,
     visits.map(({ id }) => id),
+    filters,
   );
   return visits.flatMap((visit) => {
     const record = recordsById.get(visit.id);

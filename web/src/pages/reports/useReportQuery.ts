@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@shelfroute/core/days';
-import { type QueryKey, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { hashKey, type QueryKey, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
 
-import type { ProgressOptions, ReportProgress } from './fetchReportRows';
+import type { ReportOptions, ReportProgress } from './fetchReportRows';
 
 /** Coming back from a visit within this time does not read the whole report again. */
 const REPORT_REUSE_MS = 5 * MINUTE_MS;
@@ -12,16 +12,18 @@ export type ReportQuery<Data> = ReturnType<typeof useReportQuery<Data>>;
 /** Runs `fetchReport` until it ends, is cancelled, `key` changes or the report is closed. */
 export function useReportQuery<Data>(
   key: QueryKey,
-  fetchReport: (options: ProgressOptions) => Promise<Data>,
+  fetchReport: (options: ReportOptions) => Promise<Data>,
 ) {
   const queryClient = useQueryClient();
   const [progress, setProgress] = useState<ReportProgress | null>(null);
   const queryKey = ['report', ...key];
+  const confirmedKeyHash = useRef<string>(null);
   const { data, error, isFetching, dataUpdatedAt, refetch } = useQuery({
     queryKey,
     queryFn: ({ signal }) => {
       setProgress(null);
-      return fetchReport({ signal, onProgress: setProgress });
+      const isConfirmed = confirmedKeyHash.current === hashKey(queryKey);
+      return fetchReport({ isConfirmed, signal, onProgress: setProgress });
     },
     staleTime: REPORT_REUSE_MS,
     gcTime: REPORT_REUSE_MS,
@@ -29,5 +31,12 @@ export function useReportQuery<Data>(
     structuralSharing: false,
   });
   const cancel = () => void queryClient.cancelQueries({ queryKey });
-  return { data, error, isFetching, dataUpdatedAt, refetch, progress, cancel };
+
+  /** Reads the report even if it is large. Other filters need their own confirmation. */
+  function confirm() {
+    confirmedKeyHash.current = hashKey(queryKey);
+    void refetch();
+  }
+
+  return { data, error, isFetching, dataUpdatedAt, refetch, confirm, progress, cancel };
 }

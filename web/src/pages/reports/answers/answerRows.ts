@@ -35,6 +35,8 @@ export function createAnswerSource(templateId: string): ReportSource<'visits', A
   return {
     collectionName: 'visits',
     isRelevant: ({ result }) => result?.outcome === 'completed',
+    // Tasks are not filtered, because a task's template can change after its visit has started.
+    filters: { template_id: templateId },
     toRows: ({ visit, record: { template_id, template_version, answers } }) =>
       template_id === templateId && template_version !== null
         ? [{ id: visit.id, visit, version: template_version, answers }]

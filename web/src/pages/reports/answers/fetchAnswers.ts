@@ -1,9 +1,9 @@
 import { fetchRecords, queryOrganisation } from '@shelfroute/client/queries';
-import { query, where } from 'firebase/firestore';
+import { where } from 'firebase/firestore';
 
 import type { ScopeFilterValues } from '../../../hooks/useScopeFilters';
 import type { Session } from '../../../hooks/useSession';
-import { fetchReportRows, type ProgressOptions } from '../fetchReportRows';
+import { fetchReportRows, type ReportOptions } from '../fetchReportRows';
 import { queryFinishedTasks } from '../reportQueries';
 import {
   type AnswerRow,
@@ -24,13 +24,19 @@ export async function fetchAnswers(
   session: Session,
   filters: ScopeFilterValues,
   templateId: string,
-  options: ProgressOptions,
+  options: ReportOptions,
 ): Promise<TemplateAnswers> {
-  const hasTemplate = where('template_id', '==', templateId);
-  const taskQuery = query(queryFinishedTasks(session, filters), hasTemplate);
-  const rows = await fetchReportRows(session, taskQuery, createAnswerSource(templateId), options);
+  const source = createAnswerSource(templateId);
+  const rows = await fetchReportRows(
+    session,
+    queryFinishedTasks(session, filters),
+    source,
+    options,
+  );
   // Read after the visits, so that no visit has a version that is missing here.
-  const templates = await fetchRecords(queryOrganisation(session, 'templates', hasTemplate));
+  const templates = await fetchRecords(
+    queryOrganisation(session, 'templates', where('template_id', '==', templateId)),
+  );
   return {
     rows,
     totals: listReportQuestions(templates, rows).map((question) =>

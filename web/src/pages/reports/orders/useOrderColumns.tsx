@@ -67,7 +67,7 @@ export function useOrderColumns() {
         key: 'total',
         header: t('orders.total', { currency }),
         type: 'money',
-        width: 116,
+        width: 140,
         getValue: ({ order }) => order.total_cents,
       },
       id,

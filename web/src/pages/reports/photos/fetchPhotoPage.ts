@@ -1,9 +1,10 @@
-import type { ReadContext } from '@shelfroute/client/queries';
 import type { Task } from '@shelfroute/core/records/task';
 import type { Query } from 'firebase/firestore';
 
 import type { PageCursor } from '../../../hooks/pageCursor';
-import { fetchRecordsById, fetchVisitRecords, readTaskPages } from '../reportQueries';
+import type { Session } from '../../../hooks/useSession';
+import { fetchRecordsById } from '../fetchRecordsById';
+import { fetchVisitRecords, readTaskPages } from '../reportQueries';
 import type { ReportVisit } from '../reportVisit';
 
 const TASK_BATCH_SIZE = 15;
@@ -22,13 +23,13 @@ export interface PhotoPage {
   nextCursor: PageCursor | null;
 }
 
-async function fetchPhotos(context: ReadContext, tasks: readonly Task[]): Promise<Photo[]> {
-  const visitRecords = await fetchVisitRecords(context, 'visits', tasks);
+async function fetchPhotos(session: Session, tasks: readonly Task[]): Promise<Photo[]> {
+  const visitRecords = await fetchVisitRecords(session, 'visits', tasks);
   const files = visitRecords.flatMap(({ visit, record }) =>
     record.media_ids.map((id) => ({ id, visit })),
   );
   const itemsById = await fetchRecordsById(
-    context,
+    session,
     'mediaItems',
     files.map(({ id }) => id),
   );
@@ -40,7 +41,7 @@ async function fetchPhotos(context: ReadContext, tasks: readonly Task[]): Promis
 
 /** Reads the uploaded photos of the tasks after `cursor`, latest task first. */
 export async function fetchPhotoPage(
-  context: ReadContext,
+  session: Session,
   taskQuery: Query<Task>,
   cursor: PageCursor | null,
   signal: AbortSignal,
@@ -54,7 +55,7 @@ export async function fetchPhotoPage(
     signal,
   });
   for await (const { tasks, nextCursor } of batches) {
-    photos.push(...(await fetchPhotos(context, tasks)));
+    photos.push(...(await fetchPhotos(session, tasks)));
     taskCount += tasks.length;
     const isPageFull = photos.length >= MIN_PAGE_PHOTO_COUNT || taskCount >= MAX_PAGE_TASK_COUNT;
     if (isPageFull && nextCursor) {

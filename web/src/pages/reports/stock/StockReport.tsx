@@ -1,8 +1,6 @@
 import { mdiPackageVariantClosedCheck } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
-import { QueryBoundary } from '../../../components/QueryBoundary';
-import { useOutlets } from '../../../directories/useOutlets';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { ScopeFilterValues } from '../../../hooks/useScopeFilters';
 import { useSession } from '../../../hooks/useSession';
@@ -10,15 +8,13 @@ import { useUrlParameters } from '../../../hooks/useUrlParameters';
 import { DownloadButton } from '../download/DownloadButton';
 import { createSheet } from '../download/sheet';
 import { EmptyReport } from '../EmptyReport';
-import { fetchReportRows } from '../fetchReportRows';
 import { ReportBoundary } from '../ReportBoundary';
-import { queryFinishedTasks } from '../reportQueries';
 import { ReportSummary } from '../ReportSummary';
 import { ReportTable } from '../ReportTable';
 import { ReportToolbar } from '../ReportToolbar';
 import { useReportQuery } from '../useReportQuery';
 import { ViewChips } from '../ViewChips';
-import { stockSource } from './stockRows';
+import { fetchOutOfStockCases } from './fetchOutOfStockCases';
 import { useStockTables } from './useStockTables';
 
 const VIEWS = ['products', 'outlets', 'cases'] as const;
@@ -29,11 +25,10 @@ export function StockReport({ filters }: { filters: ScopeFilterValues }) {
   const session = useSession();
   const [parameters] = useUrlParameters();
   const view = VIEWS.find((name) => name === parameters.view) ?? 'products';
-  const outletsQuery = useOutlets();
   const query = useReportQuery(['stock', filters], (options) =>
-    fetchReportRows(session, queryFinishedTasks(session, filters), stockSource, options),
+    fetchOutOfStockCases(session, filters, options),
   );
-  const tables = useStockTables(query.data, outletsQuery.data);
+  const tables = useStockTables(query.data);
   const { products, outlets, cases } = tables;
   const isEmpty = cases.rows.length === 0;
 
@@ -64,7 +59,7 @@ export function StockReport({ filters }: { filters: ScopeFilterValues }) {
             title={t('stock.title')}
             range={filters.range}
             createSheets={createSheets}
-            isDisabled={query.isFetching || !outletsQuery.data || isEmpty}
+            isDisabled={query.isFetching || isEmpty}
           />
         }
       >
@@ -72,14 +67,10 @@ export function StockReport({ filters }: { filters: ScopeFilterValues }) {
       </ReportToolbar>
       <ReportBoundary query={query}>
         {() => (
-          <QueryBoundary query={outletsQuery}>
-            {() => (
-              <>
-                <ReportSummary figures={figures} query={query} />
-                {renderTable()}
-              </>
-            )}
-          </QueryBoundary>
+          <>
+            <ReportSummary figures={figures} query={query} />
+            {renderTable()}
+          </>
         )}
       </ReportBoundary>
     </>

@@ -1,4 +1,3 @@
-import type { Outlet } from '@shelfroute/core/records/outlet';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,19 +9,15 @@ import {
   groupByProduct,
   type OutOfStockCase,
   type OutOfStockGroup,
-  resolveMergedOutlets,
 } from './stockRows';
 
 /** Returns the name, rows and columns of the table of each view. */
-export function useStockTables(
-  storedCases: readonly OutOfStockCase[] | undefined,
-  outlets: readonly Outlet[] | undefined,
-) {
+export function useStockTables(loadedCases: readonly OutOfStockCase[] | undefined) {
   const { t } = useTranslation('reports');
   const visitColumns = useVisitColumns();
 
   return useMemo(() => {
-    const cases = resolveMergedOutlets(storedCases ?? [], outlets ?? []);
+    const cases = loadedCases ?? [];
     const { date, outlet, address, region, worker } = visitColumns;
     const productColumns: ReportColumn<OutOfStockCase>[] = [
       {
@@ -81,5 +76,5 @@ export function useStockTables(
         columns: [date, ...productColumns, outlet, address, region, worker],
       },
     };
-  }, [t, visitColumns, storedCases, outlets]);
+  }, [t, visitColumns, loadedCases]);
 }
