@@ -1,4 +1,6 @@
+import { createAccessScenario } from '@shelfroute/dev/testing/accessScenario';
 import { callAs } from '@shelfroute/dev/testing/functionHarness';
+import { pickBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 const deployedFunctions = Object.assign(
