@@ -2,6 +2,7 @@ import { AppError } from '@shelfroute/core/errors';
 import type {
   FileStore,
   MediaStore,
+  RemoteMediaFile,
   UploadOptions,
   UploadResult,
 } from '@shelfroute/mobile/types/files';
@@ -44,5 +45,9 @@ export class FakeMediaStore implements MediaStore {
 
   remove(path: string): Promise<void> {
     return this.fileStore.deleteFile(getFakeStoragePath(path));
+  }
+
+  getDownloadUrl(item: RemoteMediaFile): Promise<string | null> {
+    return this.fileStore.getUri(getFakeStoragePath(item.storage_path));
   }
 }

@@ -8,7 +8,9 @@ import { listenOnPort } from './network';
 export async function checkEmulatorPrerequisites(): Promise<void> {
   await Promise.all([
     execa('firebase', ['--version']).catch(() => {
-      throw new Error('The Firebase CLI is not on PATH: run "npm install -g firebase-tools".');
+      throw new Error(
+        'The Firebase CLI is not on PATH: run "npm install --global firebase-tools@14".',
+      );
     }),
     execa('java', ['-version']).catch(() => {
       throw new Error('Java is not on PATH: the Firestore emulator needs a Java runtime.');

@@ -3,6 +3,6 @@ import { getPortOffset } from '@shelfroute/dev/stack/environment';
 
 const ports = getPorts(getPortOffset());
 
-export const PANEL_URL = process.env.E2E_PANEL_URL ?? getLocalUrl(ports.panel);
-export const PHONE_URL = process.env.E2E_PHONE_URL ?? getLocalUrl(ports.phone);
+export const PANEL_URL = getLocalUrl(ports.panel);
+export const PHONE_URL = getLocalUrl(ports.phone);
 export const INBOX_URL = getLocalUrl(ports.inbox);

@@ -1,17 +1,24 @@
 import { callFunction } from '@shelfroute/client/callFunction';
 import {
+  createMediaDownloadUrlsContract,
   createMediaUploadUrlContract,
   deleteMediaFileContract,
 } from '@shelfroute/core/callables/media';
 import { AppError } from '@shelfroute/core/errors';
 import type { Functions } from 'firebase/functions';
 
-import type { MediaStore, UploadFile, UploadOptions, UploadResult } from '../types/files';
+import type {
+  MediaStore,
+  RemoteMediaFile,
+  UploadFile,
+  UploadOptions,
+  UploadResult,
+} from '../types/files';
 
 /** An upload may take any time in total, but not this long without progress. */
 export const UPLOAD_STALL_TIMEOUT_MS = 45_000;
 
-/** Uploads to S3-compatible storage, through short-lived URLs that the server signs. */
+/** Reaches S3-compatible storage, through short-lived URLs that the server signs. */
 export class SignedUrlMediaStore implements MediaStore {
   constructor(
     private readonly functions: Functions,
@@ -41,6 +48,13 @@ export class SignedUrlMediaStore implements MediaStore {
 
   async remove(path: string): Promise<void> {
     await callFunction(this.functions, deleteMediaFileContract, { storage_path: path });
+  }
+
+  async getDownloadUrl({ id }: RemoteMediaFile): Promise<string | null> {
+    const { urls } = await callFunction(this.functions, createMediaDownloadUrlsContract, {
+      media_ids: [id],
+    });
+    return urls[id] ?? null;
   }
 
   private async uploadUntilStalled(localUri: string, url: string, options: UploadOptions) {

@@ -1,5 +1,3 @@
-import { callFunction } from '@shelfroute/client/callFunction';
-import { createMediaDownloadUrlsContract } from '@shelfroute/core/callables/media';
 import { AppError } from '@shelfroute/core/errors';
 import {
   type DeviceMediaItem,
@@ -67,13 +65,11 @@ export async function deleteLocalFiles({ fileStore }: UserContext, files: readon
 }
 
 /** Returns the URI of the local file, or a signed URL when only the server has it. */
-export async function getMediaUri({ fileStore, firebase }: UserContext, file: MediaFile) {
+export async function getMediaUri({ fileStore, mediaStore, orgId }: UserContext, file: MediaFile) {
   const localUri = await fileStore.getUri(getLocalPath(file));
   if (localUri) return localUri;
-  const { urls } = await callFunction(firebase.functions, createMediaDownloadUrlsContract, {
-    media_ids: [file.id],
-  });
-  const url = urls[file.id];
+  const storagePath = getMediaStoragePath({ ...file, org_id: orgId });
+  const url = await mediaStore.getDownloadUrl({ id: file.id, storage_path: storagePath });
   if (!url) throw new AppError('file_missing', `media item ${file.id} has no file`);
   return url;
 }

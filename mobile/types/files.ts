@@ -1,5 +1,5 @@
 import type { AppError } from '@shelfroute/core/errors';
-import type { MediaContentType } from '@shelfroute/core/records/media';
+import type { DeviceMediaItem, MediaContentType } from '@shelfroute/core/records/media';
 
 /** Durable files. A `path` is relative to the documents directory, which an app update can move. */
 export interface FileStore {
@@ -30,8 +30,12 @@ export type UploadFile = (
 
 export type UploadResult = { status: 'done' } | { status: 'failed'; error: AppError };
 
+export type RemoteMediaFile = Pick<DeviceMediaItem, 'id' | 'storage_path'>;
+
 /** Remote storage for photos, video and audio. `path` is a media item's `storage_path`. */
 export interface MediaStore {
   put(localUri: string, path: string, options: UploadOptions): Promise<UploadResult>;
   remove(path: string): Promise<void>;
+  /** Returns a short-lived URL, or null when the store does not have the file. */
+  getDownloadUrl(item: RemoteMediaFile): Promise<string | null>;
 }

@@ -42,6 +42,9 @@ function createSwitchableMediaStore(realStore: MediaStore): MediaStore {
   return {
     put: (localUri, path, options) => getSelectedStore().put(localUri, path, options),
     remove: (path) => getSelectedStore().remove(path),
+    // The fake store holds only the files that were uploaded while it was selected.
+    getDownloadUrl: async (item) =>
+      (await fakeStore.getDownloadUrl(item)) ?? realStore.getDownloadUrl(item),
   };
 }
 
