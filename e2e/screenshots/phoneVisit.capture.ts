@@ -5,7 +5,7 @@ import { ProductsPage } from '../pages/phone/ProductsPage';
 import { QuestionnairePage } from '../pages/phone/QuestionnairePage';
 import { TodayPage } from '../pages/phone/TodayPage';
 import { VisitPage } from '../pages/phone/VisitPage';
-import { clickControl, test } from './fixtures';
+import { clickControl, test, waitForText } from './fixtures';
 import { PHONE_OFFLINE } from './networkStates';
 
 test('phone tasks and visit', async ({ phone, phoneScreens: screens }) => {
@@ -68,6 +68,7 @@ test('phone tasks and visit', async ({ phone, phoneScreens: screens }) => {
     await visit.closeStep();
     await screens.captureState('visit-offline', PHONE_OFFLINE);
     await visit.openStep('Order');
+    await waitForText(phone, 'Out of stock and not ordered');
     await screens.capture('order-suggestions');
     await products.repeatLastOrder();
     await screens.capture('order');
