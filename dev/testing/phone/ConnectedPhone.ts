@@ -16,6 +16,7 @@ import { getLocalUrl, getPorts, LOOPBACK_HOST } from '../../ports';
 import { createProjectClients, FIRESTORE_ADDRESS } from './emulatorProject';
 import { FaultProxy } from './FaultProxy';
 import { PhoneHardware } from './PhoneHardware';
+import { reopenCorruptStreams } from './reopenCorruptStreams';
 
 const ports = getPorts(Number(process.env.SHELFROUTE_PORT_OFFSET));
 
@@ -30,6 +31,8 @@ export class ConnectedPhone {
   readonly firebase = createProjectClients();
   manager = new SessionManager(this.hardware.getDependencies(this.firebase));
 
+  private readonly writtenParameters: string[] = [];
+
   private constructor(
     readonly network: FaultProxy,
     private readonly authNetwork: FaultProxy,
@@ -39,6 +42,7 @@ export class ConnectedPhone {
     connectFirestoreEmulator(firestore, LOOPBACK_HOST, ports.firestore);
     connectLiteFirestoreEmulator(liteFirestore, LOOPBACK_HOST, network.port);
     connectFunctionsEmulator(functions, LOOPBACK_HOST, ports.functions);
+    this.hardware.sqlDriver.onRun = (parameters) => this.writtenParameters.push(parameters.join());
   }
 
   /** Returns a running phone on which `user` is signed in. It is disposed of after the test. */
@@ -48,6 +52,7 @@ export class ConnectedPhone {
       await FaultProxy.start(`${LOOPBACK_HOST}:${ports.auth}`),
     );
     onTestFinished(() => phone.dispose());
+    reopenCorruptStreams(phone.firebase.firestore);
     phone.manager.start();
     await phone.signIn(user);
     return phone;
@@ -64,6 +69,10 @@ export class ConnectedPhone {
 
   read<Result>(work: (sql: SqlExecutor) => Promise<Result>): Promise<Result> {
     return this.context.database.read(work);
+  }
+
+  countSettingWrites(key: string): number {
+    return this.writtenParameters.filter((parameters) => parameters.includes(`"${key}"`)).length;
   }
 
   getBadgeCount(): Promise<number> {

@@ -1,10 +1,12 @@
-import type { SqlConnection, SqlDriver } from '@shelfroute/mobile/types/sql';
+import type { SqlConnection, SqlDriver, SqlValue } from '@shelfroute/mobile/types/sql';
 
 /** Wraps a driver so that a test can fail one statement, or end the process between two. */
 export class FaultySqlDriver implements SqlDriver {
   /** The number of statements other than queries so far, BEGIN and COMMIT included. */
   writeCount = 0;
   hasCrashed = false;
+  /** Receives the parameters of each statement that `run` has completed. */
+  onRun?: (parameters: SqlValue[]) => void;
 
   private readonly connections = new Set<SqlConnection>();
   private fault: { writeIndex: number; type: 'error' | 'crash' } | null = null;
@@ -34,7 +36,10 @@ export class FaultySqlDriver implements SqlDriver {
     this.connections.add(connection);
     this.hasCrashed = false;
     return {
-      run: (sql, parameters) => this.write(connection, () => connection.run(sql, parameters)),
+      run: async (sql, parameters = []) => {
+        await this.write(connection, () => connection.run(sql, parameters));
+        this.onRun?.(parameters);
+      },
       execute: (script) => this.write(connection, () => connection.execute(script)),
       getAll: (sql, parameters) => connection.getAll(sql, parameters),
       close: async () => {

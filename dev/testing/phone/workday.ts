@@ -4,7 +4,6 @@ import type { Task } from '@shelfroute/core/records/task';
 import type { DeviceVisit } from '@shelfroute/core/records/visit';
 import { fetchRecord } from '@shelfroute/functions/shared/collections';
 import { processVisitWrite } from '@shelfroute/functions/visits/onVisitWritten';
-import { getSetting } from '@shelfroute/mobile/database/settings';
 import { getTask } from '@shelfroute/mobile/services/tasks';
 import { finishVisit } from '@shelfroute/mobile/services/visits/finishVisit';
 import { startVisit } from '@shelfroute/mobile/services/visits/startVisit';
@@ -23,6 +22,13 @@ import { createTestOrganisation, saveRecords } from '../functionHarness';
 import { ConnectedPhone } from './ConnectedPhone';
 
 const POLL_OPTIONS = { timeout: 20_000, interval: 20 };
+/** A feed stores its cursor after a reload, after its backlog and at its listener's first answer. */
+const FIRST_SYNC_WRITE_COUNTS = {
+  products_cursor: 2,
+  own_outlets_cursor: 2,
+  region_outlets_cursor: 3,
+  last_visits_cursor: 3,
+};
 
 /** Asserts on a value that a listener or the sender produces in its own time. */
 export function expectPolled<Value>(getValue: () => Value | Promise<Value>) {
@@ -43,8 +49,8 @@ export async function processVisit(visitId: string): Promise<void> {
  * corrupt a listen stream when a write commits while a listener is being added to it.
  */
 async function waitForListeners(phone: ConnectedPhone): Promise<void> {
-  for (const key of ['products_cursor', 'region_outlets_cursor', 'own_outlets_cursor'] as const)
-    await expectPolled(() => phone.read((sql) => getSetting(sql, key))).not.toBeNull();
+  for (const [key, writeCount] of Object.entries(FIRST_SYNC_WRITE_COUNTS))
+    await expectPolled(() => phone.countSettingWrites(key)).toBeGreaterThanOrEqual(writeCount);
   // The stream answers in order, so this read follows the first answer of every listener.
   await getDocFromServer(doc(phone.firebase.firestore, 'visits', randomUUID()));
 }
