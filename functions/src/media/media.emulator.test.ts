@@ -47,6 +47,15 @@ describe('the media trigger', () => {
     });
   });
 
+  test('counts every file when their triggers run at once', async () => {
+    const media_ids = Array.from({ length: 10 }, () => randomUUID());
+    const visit = await scenario.sendVisit({ media_ids });
+
+    await Promise.all(media_ids.map((mediaId) => scenario.sendMedia({ id: mediaId })));
+
+    expect((await requireRecord('visits', visit.id)).received_media_count).toBe(10);
+  });
+
   test('counts a late file for a visit that reuses it', async () => {
     const first = await scenario.sendVisit({ media_ids: [id] });
     const second = await scenario.sendVisit({ media_ids: [id], previous_visit_id: first.id });

@@ -3,6 +3,7 @@ import type { DeviceMediaItem } from '@shelfroute/core/records/media';
 import type { Visit } from '@shelfroute/core/records/visit';
 import { getFlagFields, listMediaIds } from '@shelfroute/core/reviewFlags';
 import { chunk, maxBy, sumBy } from 'es-toolkit';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 
 import { ensureOutletComplete } from '../outlets/completeCensusOutlet';
@@ -11,7 +12,6 @@ import {
   getReference,
   queryOrganisation,
   requireRecord,
-  runTransaction,
 } from '../shared/collections';
 
 async function countUploadedMedia({ org_id, owner_id, media_ids }: Visit): Promise<number> {
@@ -26,14 +26,19 @@ async function countUploadedMedia({ org_id, owner_id, media_ids }: Visit): Promi
   return sumBy(results, (result) => result.data().count);
 }
 
-async function updateReceivedCount(visit: Visit): Promise<void> {
-  const receivedCount = await countUploadedMedia(visit);
-  await runTransaction(async (transaction) => {
-    const stored = await requireRecord('visits', visit.id, transaction);
-    // An upload is never undone, so the higher of two concurrent counts is the later one.
-    if (receivedCount <= stored.received_media_count) return;
-    transaction.update(getReference('visits', visit.id), getFlagFields(stored, receivedCount));
-  });
+/** Uses no transaction, whose lock would block the rules that read the visit for each of its files. */
+async function raiseReceivedCount(visitId: string, receivedCount: number): Promise<void> {
+  const snapshot = await getReference('visits', visitId).get();
+  const stored = snapshot.data() as Visit;
+  // An upload is never undone, so the higher of two concurrent counts is the later one.
+  if (receivedCount <= stored.received_media_count) return;
+  const precondition = { lastUpdateTime: snapshot.updateTime };
+  try {
+    await snapshot.ref.update(getFlagFields(stored, receivedCount), precondition);
+  } catch (error) {
+    if ((error as { code?: GrpcStatus }).code !== GrpcStatus.FAILED_PRECONDITION) throw error;
+    await raiseReceivedCount(visitId, receivedCount);
+  }
 }
 
 /** Updates each visit in review that uses the file, and returns the region of the latest one. */
@@ -45,7 +50,8 @@ async function updateVisits(item: DeviceMediaItem): Promise<string | undefined> 
   );
   // A visit that is not in review yet counts its files and sets their region when it gets there.
   const receivedVisits = visits.filter((visit) => 'received_at' in visit);
-  await Promise.all(receivedVisits.map(updateReceivedCount));
+  for (const visit of receivedVisits)
+    await raiseReceivedCount(visit.id, await countUploadedMedia(visit));
   return maxBy(receivedVisits, (visit) => visit.received_at)?.region;
 }
 
