@@ -15,8 +15,7 @@ import { awaitResponse } from './request';
 /** The cursor that precedes every document. */
 export const INITIAL_CURSOR: ChangeCursor = { seconds: 0, nanoseconds: 0, id: '' };
 
-/** The phone stores a batch in one transaction, and each commit rewrites most index pages. */
-const BATCH_PAGE_COUNT = 5;
+const PAGE_CONCURRENCY = 4;
 const PAGE_TIMEOUT_MS = 60_000;
 
 async function fetchCatalogueDocument<Data>(
@@ -34,33 +33,21 @@ async function fetchPage(liteFirestore: Firestore, manifest: CatalogueManifest, 
   const { org_id, generation } = manifest;
   const pageId = getCataloguePageId(org_id, generation, index);
   const page = await fetchCatalogueDocument<CataloguePage>(liteFirestore, pageId);
-  if (page) return unpackProducts(page);
+  if (page) return page;
   throw new AppError(
     'not_found',
     `catalogue generation ${generation} was replaced during the download`,
   );
 }
 
-async function fetchBatch(
-  liteFirestore: Firestore,
-  manifest: CatalogueManifest,
-  firstIndex: number,
-) {
-  const length = Math.min(BATCH_PAGE_COUNT, manifest.page_count - firstIndex);
-  const requests = Array.from({ length }, (_, offset) =>
-    fetchPage(liteFirestore, manifest, firstIndex + offset),
-  );
-  return (await Promise.all(requests)).flat();
-}
-
 /**
- * Passes the published catalogue to `onBatch`, one batch at a time, and returns the cursor
+ * Passes each page of the published catalogue to `onPage`, one at a time, and returns the cursor
  * from which `listenToChanges` continues. With nothing published, that is `INITIAL_CURSOR`.
  */
 export async function downloadCatalogue(
   liteFirestore: Firestore,
   orgId: string,
-  onBatch: (products: Product[], manifest: CatalogueManifest) => Promise<void> | void,
+  onPage: (products: Product[], manifest: CatalogueManifest) => Promise<void> | void,
 ): Promise<ChangeCursor> {
   const manifest = await fetchCatalogueDocument<CatalogueManifest>(
     liteFirestore,
@@ -68,14 +55,16 @@ export async function downloadCatalogue(
   );
   if (!manifest) return INITIAL_CURSOR;
 
-  let batch: Product[] | undefined;
-  for (let firstIndex = 0; firstIndex < manifest.page_count; firstIndex += BATCH_PAGE_COUNT) {
-    // This batch downloads while `onBatch` stores the previous one.
-    [batch] = await Promise.all([
-      fetchBatch(liteFirestore, manifest, firstIndex),
-      batch && onBatch(batch, manifest),
-    ]);
+  // Later pages download while `onPage` stores an earlier one.
+  const requests: Promise<CataloguePage>[] = [];
+  for (let index = 0; index < manifest.page_count; index += 1) {
+    const request = fetchPage(liteFirestore, manifest, index);
+    // A rejection is reported when its page is awaited, unless an earlier page has failed.
+    request.catch(() => undefined);
+    requests.push(request);
+    const oldestRequest = requests.length === PAGE_CONCURRENCY ? requests.shift() : undefined;
+    if (oldestRequest) await onPage(unpackProducts(await oldestRequest), manifest);
   }
-  if (batch) await onBatch(batch, manifest);
+  for (const request of requests) await onPage(unpackProducts(await request), manifest);
   return manifest.snapshot_at;
 }
