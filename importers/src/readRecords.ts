@@ -1,4 +1,5 @@
 import type { DateOptions } from './cells/dates';
+import { isAmount } from './cells/numbers';
 import { InputError, type ReadError, toReadError } from './errors';
 import { abbreviate, RowReader } from './kinds/rowReader';
 import type { RecordFormat } from './kinds/types';
@@ -16,12 +17,27 @@ export interface ReadResult<Record> {
   errors: ReadError[];
 }
 
-const TOTAL_LABEL = /^(?:(?:grand |sub)?totals?|sum|итого?|всего):?$/i;
+const TOTAL_LABEL =
+  /^(?:(?:grand |sub)?totals?|sum|итого?|всего|итого .*|всего (?:по|наименований|позиций) .*):?$/i;
+const MIN_NUMBERED_COLUMN_COUNT = 3;
+
+function isFigure(text: string): boolean {
+  return /^[\d\s.,-]+$/.test(text) || isAmount(text);
+}
 
 /** Whether the row is a total label followed by figures only. An outlet may be called Total. */
 function isTotalRow(row: TableRow): boolean {
   const [label, ...figures] = getFilledCells(row).map(String);
-  return TOTAL_LABEL.test(label ?? '') && figures.every((figure) => /^[\d\s.,-]+$/.test(figure));
+  return TOTAL_LABEL.test(label ?? '') && figures.every(isFigure);
+}
+
+/** Whether the row is `1 2 3 …`, which Russian forms print below their header. */
+function isColumnNumbersRow(row: TableRow): boolean {
+  const cells = getFilledCells(row);
+  return (
+    cells.length >= MIN_NUMBERED_COLUMN_COUNT &&
+    cells.every((cell, index) => String(cell) === String(index + 1))
+  );
 }
 
 function checkRowShape(row: TableRow, columnCount: number): void {
@@ -30,6 +46,7 @@ function checkRowShape(row: TableRow, columnCount: number): void {
   if (extraCell !== undefined)
     throw new InputError('too_many_cells', { value: abbreviate(extraCell) });
   if (isTotalRow(row)) throw new InputError('total_row');
+  if (isColumnNumbersRow(row)) throw new InputError('column_numbers_row');
 }
 
 /** Converts each row of `table` to a record or to an error that states its first fault. */

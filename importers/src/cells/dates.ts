@@ -18,7 +18,10 @@ type DateParts = [year: string, month: string, day: string];
 
 const TIME =
   /(?:^|T|,?\s(?:at\s|в\s)?)(\d{1,2}):(\d{2})(?::(\d{2})(?:[.,]\d+)?)?\s?([ap]m)?\s?(Z|UTC|GMT|[+-]\d{2}(?::?\d{2})?)?$/i;
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,?\s/i;
+/** `09:00-12:00`. A time with a negative offset differs from it by its seconds or its `T`. */
+const TIME_RANGE = /(?:^|\s)\d{1,2}:\d{2}\s?[-–—]\s?\d{1,2}(?::\d{2})?$/;
+const WEEKDAY =
+  /^(?:mon|tue|wed|thu|fri|sat|sun|пн|пон|вт|ср|чт|чет|пт|пят|сб|суб|вс|вос)\p{L}*[.,]*\s/iu;
 const MONTH_PATTERNS = [
   /^(?:jan|янв)/,
   /^(?:feb|фев)/,
@@ -80,7 +83,7 @@ function parseTime([, hourText, minute, second = '00', meridiem]: RegExpExecArra
   return `${String(fullHour).padStart(2, '0')}:${minute}:${second}`;
 }
 
-/** Whether the cell is a local time with no date. `09:00-12:00` has an offset, so it is not. */
+/** Whether the cell is a local time with no date and no offset. */
 export function isBareTime(cell: Cell): boolean {
   const match = TIME.exec(String(cell));
   return match?.index === 0 && match[5] === undefined;
@@ -93,6 +96,7 @@ export function parseInstant(
   defaults: { day?: string; time: string },
 ): number {
   const text = String(cell).replace(/\s+/g, ' ');
+  if (TIME_RANGE.test(text)) throw new InputError('time_range');
   const timeMatch = TIME.exec(text);
   const dateText = text.slice(0, timeMatch?.index);
   const day = dateText === '' && defaults.day ? defaults.day : parseDay(dateText, dateOrder);

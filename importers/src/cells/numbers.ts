@@ -20,6 +20,10 @@ function normaliseAmount(text: string, separator: DecimalSeparator): string | nu
   return `0${match[1]?.replace(/\D/g, '')}.${match[2] ?? ''}`;
 }
 
+export function isAmount(text: string): boolean {
+  return (normaliseAmount(text, '.') ?? normaliseAmount(text, ',')) !== null;
+}
+
 /** Returns the separator that all unambiguous amounts of a column use, or null. */
 export function findDecimalSeparator(cells: Cell[]): DecimalSeparator | null {
   const texts = cells.filter((cell) => typeof cell === 'string');

@@ -26,6 +26,13 @@ describe('products', () => {
     });
   });
 
+  test.each(['Цена (закупочная);Розничная цена', 'Price (cost);Retail price'])(
+    'takes the selling price of %s',
+    async (headers) => {
+      expect((await readRow('products', `name;${headers}`, 'Tea;4;5')).price_cents).toBe(500);
+    },
+  );
+
   test('reports a row with only a name among rows with codes as a group heading', async () => {
     const file = encodeUtf8('Код;Наименование;Цена', ';СОКИ;', 'P-1;Яблочный;119', 'P-2;Томатный;');
 
@@ -131,10 +138,28 @@ describe('tasks', () => {
     });
   });
 
-  test('does not read a range of times as a start with an offset', async () => {
-    const row = 'a@example.com;O-1;заказ;25.03.2027;09:00-12:00;';
+  test.each(['09:00-12:00;', ';09:00-12:00'])('reports the range of times in %s', async (cells) => {
+    const row = `a@example.com;O-1;заказ;25.03.2027;${cells}`;
 
-    expect(await readRow('tasks', DATE_HEADER, row)).toBe('invalid_date');
+    expect(await readRow('tasks', DATE_HEADER, row)).toBe('time_range');
+  });
+
+  test.each(['Дата начала;Время начала', 'Дата;Время', 'Start date;Time'])(
+    'joins the columns %s into the start',
+    async (headers) => {
+      const row = 'a@example.com;O-1;заказ;25.03.2027;9:00';
+
+      const task = await readRow('tasks', `E-mail;Код точки;Шаги;${headers}`, row);
+
+      expect(task.due_from).toBe(Date.parse('2027-03-25T09:00Z'));
+    },
+  );
+
+  test('does not ignore an end time that stands beside an end date', async () => {
+    const header = 'E-mail;Код точки;Шаги;Дата;Дата окончания;Время окончания';
+    const row = 'a@example.com;O-1;заказ;25.03.2027;25.03.2027;12:00';
+
+    expect(await readRow('tasks', header, row)).toBe('ambiguous_columns');
   });
 
   test('adds the questionnaire step of a template', async () => {
@@ -151,6 +176,7 @@ describe('tasks', () => {
     ['invalid_email', 'Anna;O-1;;order;2027-03-25;'],
     ['invalid_steps', 'a@example.com;O-1;;order, dance;2027-03-25;'],
     ['missing_template', 'a@example.com;O-1;;questionnaire;2027-03-25;'],
+    ['missing_value', 'a@example.com;O-1;;order;2027-03-25 23:59;'],
     ['end_before_start', 'a@example.com;O-1;;order;2027-03-25;2027-03-24'],
   ])('reports %s', async (code, row) => {
     expect(await readRow('tasks', HEADER, row)).toBe(code);

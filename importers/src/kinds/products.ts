@@ -69,6 +69,7 @@ const headersByField = {
       'цена с ндс',
       'стоимость',
     ],
+    excludedPattern: /cost|purchase|закуп|себест/i,
   },
   unit: {
     headers: [

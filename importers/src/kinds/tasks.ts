@@ -43,29 +43,23 @@ const headersByField = {
   },
   template: { headers: ['template name', 'questionnaire', 'шаблон', 'анкета', 'шаблон анкеты'] },
   steps: { headers: ['шаги', 'этапы'] },
-  date: { headers: ['visit date', 'дата визита'], fallbackHeaders: ['start date', 'дата'] },
+  date: {
+    headers: ['visit date', 'дата визита', 'дата начала'],
+    fallbackHeaders: ['start date', 'дата'],
+  },
   due_from: {
-    headers: ['from', 'start', 'с', 'начало', 'срок с', 'дата начала'],
-    fallbackHeaders: ['start time', 'время начала', 'время с'],
+    headers: ['from', 'start', 'с', 'начало', 'срок с'],
+    fallbackHeaders: ['start time', 'time', 'время начала', 'время с', 'время', 'время визита'],
   },
   due_to: {
-    headers: [
-      'to',
-      'end',
-      'по',
-      'до',
-      'конец',
-      'окончание',
-      'срок до',
-      'срок по',
-      'дата окончания',
-    ],
+    headers: ['to', 'end', 'по', 'до', 'конец', 'окончание', 'срок до', 'срок по'],
     fallbackHeaders: [
       'end date',
       'end time',
       'deadline',
       'due',
       'срок',
+      'дата окончания',
       'время окончания',
       'время до',
     ],
@@ -143,12 +137,17 @@ function readStart(row: RowReader<TaskField>, options: DateOptions): number {
 function readWindow(row: RowReader<TaskField>, options: DateOptions) {
   const dueFrom = readStart(row, options);
   const day = getDay(dueFrom, options.timeZone);
-  const dueTo = row.read('due_to', (cell) => {
+  const parseEnd = (cell: Cell) => {
     const instant = parseInstant(cell, options, { day, time: END_OF_DAY });
     if (instant <= dueFrom) throw new InputError('end_before_start');
     return instant;
-  });
-  return { due_from: dueFrom, due_to: dueTo ?? toInstant(day, END_OF_DAY, options.timeZone) };
+  };
+  const endOfDay = toInstant(day, END_OF_DAY, options.timeZone);
+  const dueTo =
+    dueFrom < endOfDay
+      ? (row.read('due_to', parseEnd) ?? endOfDay)
+      : row.readRequired('due_to', parseEnd);
+  return { due_from: dueFrom, due_to: dueTo };
 }
 
 export const taskFormat: RecordFormat<TaskField, TaskImportRecord> = {

@@ -24,10 +24,12 @@ function removeSuffix(header: Cell): string {
   return String(header).replace(/\s*(?:[([][^]*|,\s*[^\s,;|]{1,4}|\s(?:руб\.?|rub|usd|eur))$/i, '');
 }
 
-function findColumnIndexes(cells: Cell[], headers: string[] = []): number[] {
+function findColumnIndexes(cells: Cell[], headers: string[], excludedPattern?: RegExp): number[] {
   const keys = headers.map(toLookupKey);
   return cells.flatMap((cell, index) =>
-    keys.includes(toLookupKey(removeSuffix(cell))) ? [index] : [],
+    keys.includes(toLookupKey(removeSuffix(cell))) && !excludedPattern?.test(String(cell))
+      ? [index]
+      : [],
   );
 }
 
@@ -42,10 +44,12 @@ function matchHeader<Field extends string>(
     conflicts: [],
   };
   for (const field of Object.keys(headersByField) as Field[]) {
-    const { headers, fallbackHeaders } = headersByField[field];
-    const primaryIndexes = findColumnIndexes(row.cells, [field, ...headers]);
+    const { headers, fallbackHeaders = [], excludedPattern } = headersByField[field];
+    const primaryIndexes = findColumnIndexes(row.cells, [field, ...headers], excludedPattern);
     const indexes =
-      primaryIndexes.length > 0 ? primaryIndexes : findColumnIndexes(row.cells, fallbackHeaders);
+      primaryIndexes.length > 0
+        ? primaryIndexes
+        : findColumnIndexes(row.cells, fallbackHeaders, excludedPattern);
     if (indexes[0] === undefined) continue;
     header.fieldCount += 1;
     if (indexes.length === 1) header.mapping[indexes[0]] = field;

@@ -18,6 +18,8 @@ interface FieldHeaders {
   headers: string[];
   /** Used only when no column has one of `headers`. */
   fallbackHeaders?: string[];
+  /** Rules out a header by its remark, which matching otherwise ignores. */
+  excludedPattern?: RegExp;
 }
 
 export type HeadersByField<Field extends string = string> = Record<Field, FieldHeaders>;

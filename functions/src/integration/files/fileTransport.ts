@@ -52,7 +52,7 @@ export async function importChangedFiles(orgId: string, deadline: number): Promi
   for (const file of files.filter(({ id, etag }) => importedFiles.get(id)?.etag !== etag)) {
     if (Date.now() > deadline) return;
     const file_name = file.path.slice(prefix.length);
-    const subject = file_name.startsWith('outlets') ? 'outlets' : 'products';
+    const subject = file_name.toLowerCase().startsWith('outlets') ? 'outlets' : 'products';
     const run = await recordRun({ org_id: orgId, direction: 'import', subject, file_name }, () =>
       importFile(orgId, subject, [file]),
     );

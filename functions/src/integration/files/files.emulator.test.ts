@@ -49,6 +49,12 @@ test('imports a file once while it is unchanged', async () => {
   ]);
 });
 
+test('reads Outlets.csv as outlets, whatever the letter case of its name', async () => {
+  await importFiles({ 'Outlets.csv': 'code;name\nO1;Kiosk' });
+
+  expect(await scenario.listRecords('integrationRuns')).toMatchObject([{ subject: 'outlets' }]);
+});
+
 test('the hourly schedule queues a job for the organisation', async () => {
   await onIntegrationSchedule.run({});
 
