@@ -51,7 +51,7 @@ export async function fetchDashboard({ id, time_zone }: Pick<Organisation, 'id' 
   const markerQuery = queryOrganisation('statisticsMarkers', id);
   let markers = await fetchRecords(markerQuery);
   while (markers.length > 0) {
-    await Promise.all(markers.map((marker) => recomputeStatistics(marker.id)));
+    await Promise.all(markers.map((marker) => recomputeStatistics(marker)));
     markers = await fetchRecords(markerQuery);
   }
   const today = getDay(Date.now(), time_zone);

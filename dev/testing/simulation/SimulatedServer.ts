@@ -126,7 +126,8 @@ export class SimulatedServer {
   }
 
   private async recomputeStatistics(): Promise<void> {
-    for (const { id } of await this.listRecords('statisticsMarkers')) await recomputeStatistics(id);
+    for (const marker of await this.listRecords('statisticsMarkers'))
+      await recomputeStatistics(marker);
   }
 
   private editTask(task: Task, edit: 'cancel' | 'delete' | 'reassign') {

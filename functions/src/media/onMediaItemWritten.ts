@@ -3,7 +3,6 @@ import type { DeviceMediaItem } from '@shelfroute/core/records/media';
 import type { Visit } from '@shelfroute/core/records/visit';
 import { getFlagFields, listMediaIds } from '@shelfroute/core/reviewFlags';
 import { chunk, maxBy, sumBy } from 'es-toolkit';
-import { GrpcStatus } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 
 import { ensureOutletComplete } from '../outlets/completeCensusOutlet';
@@ -13,6 +12,7 @@ import {
   queryOrganisation,
   requireRecord,
 } from '../shared/collections';
+import { awaitConditionalWrite } from '../shared/precondition';
 
 async function countUploadedMedia({ org_id, owner_id, media_ids }: Visit): Promise<number> {
   const uploaded = queryOrganisation('mediaItems', org_id)
@@ -33,12 +33,10 @@ async function raiseReceivedCount(visitId: string, receivedCount: number): Promi
   // An upload is never undone, so the higher of two concurrent counts is the later one.
   if (receivedCount <= stored.received_media_count) return;
   const precondition = { lastUpdateTime: snapshot.updateTime };
-  try {
-    await snapshot.ref.update(getFlagFields(stored, receivedCount), precondition);
-  } catch (error) {
-    if ((error as { code?: GrpcStatus }).code !== GrpcStatus.FAILED_PRECONDITION) throw error;
-    await raiseReceivedCount(visitId, receivedCount);
-  }
+  const isWritten = await awaitConditionalWrite(
+    snapshot.ref.update(getFlagFields(stored, receivedCount), precondition),
+  );
+  if (!isWritten) await raiseReceivedCount(visitId, receivedCount);
 }
 
 /** Updates each visit in review that uses the file, and returns the region of the latest one. */

@@ -1,10 +1,11 @@
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 
+import type { StatisticsMarker } from '../shared/serverRecords';
 import { recomputeStatistics } from './recomputeStatistics';
 
 export const onStatisticsMarkerWritten = onDocumentWritten(
   { document: 'statisticsMarkers/{markerId}', retry: true },
-  async ({ data, params }) => {
-    if (data?.after.exists) await recomputeStatistics(params.markerId);
+  async ({ data }) => {
+    if (data?.after.exists) await recomputeStatistics(data.after.data() as StatisticsMarker);
   },
 );

@@ -47,10 +47,21 @@ test('loses no task that is written during a recomputation', async () => {
   const [marker] = await fetchRecords(queryOrganisation('statisticsMarkers', scenario.org_id));
 
   await Promise.all([
-    recomputeStatistics(marker.id),
-    recomputeStatistics(marker.id),
+    recomputeStatistics(marker),
+    recomputeStatistics(marker),
     scenario.addTask({ due_from: scenario.task.due_from }),
   ]);
 
   expect((await scenario.fetchTotals()).planned_count).toBe(2);
+});
+
+test('leaves a marker that changed after the event to the later event', async () => {
+  const scenario = await createVisitScenario();
+  const markers = queryOrganisation('statisticsMarkers', scenario.org_id);
+  const [outdatedMarker] = await fetchRecords(markers);
+  await scenario.addTask({ due_from: scenario.task.due_from });
+
+  await recomputeStatistics(outdatedMarker);
+
+  expect(await fetchRecords(markers)).toHaveLength(1);
 });

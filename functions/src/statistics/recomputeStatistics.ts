@@ -2,7 +2,7 @@ import { getDay, getInstantRange, getMonth } from '@shelfroute/core/days';
 import { parseDailyTotals } from '@shelfroute/core/records/workerStats';
 import { sumTaskTotals } from '@shelfroute/core/statistics';
 import { groupBy, uniq } from 'es-toolkit';
-import { getFirestore, GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
+import { getFirestore, type WriteBatch } from 'firebase-admin/firestore';
 
 import {
   fetchOrganisation,
@@ -12,6 +12,7 @@ import {
   queryOrganisation,
   requireRecord,
 } from '../shared/collections';
+import { awaitConditionalWrite } from '../shared/precondition';
 import type { StatisticsMarker } from '../shared/serverRecords';
 import { getStatsId, toWorkerStats } from './workerStats';
 
@@ -53,13 +54,13 @@ async function writeDays(
 }
 
 /**
- * Recomputes the days that a marker lists. It takes no lock, so it never delays a task write:
- * the result commits only if the marker is unchanged, and a changed marker has its own event.
+ * Recomputes the days that a marker lists. It takes no lock, so it never delays a task write: it
+ * proceeds only while the marker has the given `nonce`, and a changed marker has its own event.
  */
-export async function recomputeStatistics(markerId: string): Promise<void> {
-  const snapshot = await getReference('statisticsMarkers', markerId).get();
+export async function recomputeStatistics({ id, nonce }: StatisticsMarker): Promise<void> {
+  const snapshot = await getReference('statisticsMarkers', id).get();
   const marker = snapshot.data();
-  if (!marker) return;
+  if (marker?.nonce !== nonce) return;
 
   const { time_zone } = await fetchOrganisation(marker.org_id);
   const days = uniq(marker.instants.map((instant) => getDay(instant, time_zone))).slice(
@@ -73,10 +74,5 @@ export async function recomputeStatistics(markerId: string): Promise<void> {
   const precondition = { lastUpdateTime: snapshot.updateTime };
   if (instants.length === 0) batch.delete(snapshot.ref, precondition);
   else batch.update(snapshot.ref, { instants }, precondition);
-  try {
-    await batch.commit();
-  } catch (error) {
-    const { code } = error as { code?: GrpcStatus };
-    if (code !== GrpcStatus.FAILED_PRECONDITION && code !== GrpcStatus.NOT_FOUND) throw error;
-  }
+  await awaitConditionalWrite(batch.commit());
 }

@@ -1,3 +1,4 @@
+import { MAX_TASKS_PER_REQUEST } from '@shelfroute/core/callables/tasks';
 import type { Task } from '@shelfroute/core/records/task';
 import { sumTaskTotals } from '@shelfroute/core/statistics';
 import { chunk, compact, isEqual } from 'es-toolkit';
@@ -5,9 +6,6 @@ import type { Query, Transaction } from 'firebase-admin/firestore';
 
 import { fetchRecordsById, getReference, runTransaction } from '../shared/collections';
 import { markStaleDays, type StaleDays } from '../statistics/markers';
-
-/** A change is at most three writes (a task and two markers), so this is below MAX_BATCH_SIZE. */
-const MAX_TASK_CHANGE_COUNT = 150;
 
 interface TaskChange {
   /** The task as this transaction read it; undefined for a new task. */
@@ -40,7 +38,7 @@ export function writeTaskChanges(transaction: Transaction, changes: readonly Tas
 }
 
 /**
- * Stores the result of `getNextTask` for each id, in as many transactions as the count needs.
+ * Stores the result of `getNextTask` for each id, in transactions that each hold a full request.
  * A null result skips the task. Returns the number of tasks written.
  */
 export async function writeTasks(
@@ -48,7 +46,7 @@ export async function writeTasks(
   getNextTask: (stored: Task | undefined, id: string) => Task | null,
 ): Promise<number> {
   let writtenCount = 0;
-  for (const ids of chunk([...new Set(taskIds)], MAX_TASK_CHANGE_COUNT)) {
+  for (const ids of chunk([...new Set(taskIds)], MAX_TASKS_PER_REQUEST)) {
     writtenCount += await runTransaction(async (transaction) => {
       const tasksById = await fetchRecordsById('tasks', ids, transaction);
       const changes = ids.flatMap((id) => {
