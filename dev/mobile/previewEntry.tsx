@@ -8,6 +8,7 @@ import { FakeDeviceEvents } from '../fakes/FakeDeviceEvents';
 import { DevMenu } from './preview/DevMenu';
 import { createPreviewDependencies } from './preview/previewDependencies';
 import { emitBarcode, updatePreviewState } from './preview/previewState';
+import { setLocalLocale } from './preview/setLocalLocale';
 
 const deviceEvents = new FakeDeviceEvents();
 const dependencies = createPreviewDependencies(deviceEvents);
@@ -18,6 +19,7 @@ i18n.on('languageChanged', (language) => {
 window.previewControls = {
   updatePreviewState,
   emitBarcode,
+  setLocale: (locale) => setLocalLocale(dependencies, locale),
   enterForeground: () => deviceEvents.enterForeground(),
   deleteFiles: () => dependencies.fileStore.deleteDirectory('media'),
 };

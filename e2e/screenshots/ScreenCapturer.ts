@@ -4,7 +4,6 @@ import { getProjectPath } from '@shelfroute/dev/stack/paths';
 
 import { firestore } from '../support/backend';
 import { signIn } from '../support/signIn';
-import type { NetworkState } from './networkStates';
 
 const SKELETON_SELECTOR = '[role="progressbar"][aria-label="Loading"], .mantine-Skeleton-root';
 
@@ -14,7 +13,12 @@ export interface AppProfile {
   viewports: ViewportSize[];
   /** Time for transitions, charts and maps to be drawn after a change of size or language. */
   renderDelayMs: number;
+  setLocale(page: Page, userId: string, locale: Locale): Promise<unknown>;
   listAccessibilityFaults(page: Page): Promise<string[]>;
+}
+
+export function saveUserLocale(userId: string, locale: Locale): Promise<unknown> {
+  return firestore.collection('users').doc(userId).update({ locale });
 }
 
 /** Saves what a page shows at each size and in both languages, and leaves the page in English. */
@@ -28,7 +32,7 @@ export class ScreenCapturer {
 
   async signIn(user: { id: string; email: string }): Promise<void> {
     this.userId = user.id;
-    await this.saveLocale('en');
+    await saveUserLocale(user.id, 'en');
     await signIn(this.page, user);
   }
 
@@ -36,17 +40,16 @@ export class ScreenCapturer {
   async capture(name: string): Promise<void> {
     await this.waitForRender();
     await expect(this.page.locator(SKELETON_SELECTOR).filter({ visible: true })).toHaveCount(0);
-    await this.captureInBothLocales((locale) => this.captureLocale(name, locale));
+    await this.captureImmediately(name);
   }
 
-  /** Leaves `state` between the languages, because the language arrives from the server. */
-  async captureState(name: string, state: NetworkState): Promise<void> {
-    await this.captureInBothLocales(async (locale) => {
-      await state.enter(this.page);
-      await this.captureLocale(name, locale);
-      await state.leave(this.page);
-      await this.waitForRender();
-    });
+  /** Captures the page with any skeletons that it shows. */
+  async captureImmediately(name: string): Promise<void> {
+    await this.captureLocale(name, 'en');
+    await this.switchLocale('ru');
+    await this.captureLocale(name, 'ru');
+    await expect(this.page.locator('html'), `language of ${name}`).toHaveAttribute('lang', 'ru');
+    await this.switchLocale('en');
   }
 
   /** Captures the page in the language that it already has, which is `locale`. */
@@ -71,20 +74,9 @@ export class ScreenCapturer {
     );
   }
 
-  private async captureInBothLocales(capture: (locale: Locale) => Promise<void>): Promise<void> {
-    await capture('en');
-    await this.switchLocale('ru');
-    await capture('ru');
-    await this.switchLocale('en');
-  }
-
   private async switchLocale(locale: Locale): Promise<void> {
-    await this.saveLocale(locale);
-    await this.page.locator(`html[lang="${locale}"]`).waitFor({ state: 'attached' });
-  }
-
-  private async saveLocale(locale: Locale): Promise<void> {
     if (!this.userId) throw new Error(`signIn must be called before switching to locale ${locale}`);
-    await firestore.collection('users').doc(this.userId).update({ locale });
+    await this.app.setLocale(this.page, this.userId, locale);
+    await this.page.locator(`html[lang="${locale}"]`).waitFor({ state: 'attached' });
   }
 }

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { PreviewDevice } from '../pages/phone/PreviewDevice';
 import { test as base } from '../support/fixtures';
 import { listAxeViolations, listUnlabelledControls } from './accessibility';
-import { type AppProfile, ScreenCapturer } from './ScreenCapturer';
+import { type AppProfile, saveUserLocale, ScreenCapturer } from './ScreenCapturer';
 
 const PHONE: AppProfile = {
   directoryName: 'phone',
@@ -13,6 +14,7 @@ const PHONE: AppProfile = {
     { width: 390, height: 844 },
   ],
   renderDelayMs: 100,
+  setLocale: (page, _userId, locale) => new PreviewDevice(page).setLocale(locale),
   listAccessibilityFaults: listUnlabelledControls,
 };
 
@@ -23,6 +25,7 @@ const PANEL: AppProfile = {
     { width: 1440, height: 900 },
   ],
   renderDelayMs: 400,
+  setLocale: (_page, userId, locale) => saveUserLocale(userId, locale),
   listAccessibilityFaults: listAxeViolations,
 };
 

@@ -1,15 +1,16 @@
 import { MANAGER_LOGIN } from '@shelfroute/dev/testLogins';
 
+import { PreviewDevice } from '../pages/phone/PreviewDevice';
 import { ReviewPage } from '../pages/phone/ReviewPage';
-import { clickControl, test } from './fixtures';
+import { clickControl, test, waitForText } from './fixtures';
 import {
+  abortRequest,
   FAILED_REQUEST_ERROR,
-  LISTENERS_FAILING,
-  LISTENERS_STALLED,
-  PHONE_OFFLINE,
+  restartWithListenerRoute,
+  stallRequest,
 } from './networkStates';
 
-test('phone review mode', async ({ phone, phoneScreens: screens, expectedErrors }) => {
+test('phone review mode', async ({ phone, phoneScreens: screens }) => {
   await screens.signIn(MANAGER_LOGIN);
   await clickControl(phone, /^Flagged/, 'radio');
   await screens.capture('review-visits');
@@ -21,26 +22,28 @@ test('phone review mode', async ({ phone, phoneScreens: screens, expectedErrors 
   await screens.capture('statistics');
   await clickControl(phone, '30 days', 'radio');
   await screens.capture('statistics-month');
-  await screens.captureState('statistics-offline', PHONE_OFFLINE);
-
-  expectedErrors.push(FAILED_REQUEST_ERROR);
-  await screens.captureState('review-visits-loading', LISTENERS_STALLED);
-  await screens.captureState('review-visits-error', LISTENERS_FAILING);
+  await new PreviewDevice(phone).setOffline(true);
+  await screens.capture('statistics-offline');
 });
 
-test('phone review mode without data', async ({ phone, phoneScreens: screens, organisation }) => {
+test('phone review mode without data', async ({
+  phone,
+  phoneScreens: screens,
+  organisation,
+  expectedErrors,
+}) => {
   await screens.signIn(organisation.manager);
+  await waitForText(phone, 'Show all visits');
   await screens.capture('review-visits-empty');
   await new ReviewPage(phone).openStatistics();
   await screens.capture('statistics-empty');
-  await screens.captureState('review-visits-offline', {
-    // After a restart, the last queue has not been loaded.
-    async enter() {
-      await phone.reload();
-      await phone.getByRole('radio').last().waitFor();
-      await PHONE_OFFLINE.enter(phone);
-      await phone.getByRole('radio').last().click();
-    },
-    leave: PHONE_OFFLINE.leave,
-  });
+
+  expectedErrors.push(FAILED_REQUEST_ERROR);
+  await restartWithListenerRoute(phone, stallRequest);
+  await screens.captureImmediately('review-visits-loading');
+  await restartWithListenerRoute(phone, abortRequest);
+  await phone.getByRole('button', { name: 'Retry' }).waitFor();
+  await screens.capture('review-visits-error');
+  await new PreviewDevice(phone).setOffline(true);
+  await screens.capture('review-visits-offline');
 });

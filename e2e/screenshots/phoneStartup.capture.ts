@@ -25,7 +25,7 @@ async function submitSignIn(page: Page, email: string) {
   await codeField.fill(await fetchSignInCode(INBOX_URL, email));
 }
 
-// In these states the language cannot arrive from the server, so each language has its own run.
+// Until the account is loaded, the app follows the browser's language.
 for (const locale of LOCALES) {
   test.describe(locale, () => {
     test.use({ locale });

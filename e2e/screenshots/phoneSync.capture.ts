@@ -70,14 +70,7 @@ test('phone offline', async ({ phone, phoneScreens: screens, organisation }) => 
   await today.startVisit('Corner Market');
   await visit.addPhotos(2);
   await visit.finish();
-  await screens.captureLocale('today-offline', 'en');
+  await screens.capture('today-offline');
   await clickControl(phone, 'Sync', 'tab');
-  await screens.captureLocale('sync-offline', 'en');
-
-  await new ProfilePage(phone).open();
-  await clickControl(phone, 'Русский', 'radio');
-  await clickControl(phone, 'Сегодня', 'tab');
-  await screens.captureLocale('today-offline', 'ru');
-  await clickControl(phone, 'Обмен', 'tab');
-  await screens.captureLocale('sync-offline', 'ru');
+  await screens.capture('sync-offline');
 });

@@ -6,7 +6,6 @@ import { QuestionnairePage } from '../pages/phone/QuestionnairePage';
 import { TodayPage } from '../pages/phone/TodayPage';
 import { VisitPage } from '../pages/phone/VisitPage';
 import { clickControl, test, waitForText } from './fixtures';
-import { PHONE_OFFLINE } from './networkStates';
 
 test('phone tasks and visit', async ({ phone, phoneScreens: screens }) => {
   const device = new PreviewDevice(phone);
@@ -66,7 +65,6 @@ test('phone tasks and visit', async ({ phone, phoneScreens: screens }) => {
       .fill('6');
     await screens.capture('stock');
     await visit.closeStep();
-    await screens.captureState('visit-offline', PHONE_OFFLINE);
     await visit.openStep('Order');
     await waitForText(phone, 'Out of stock and not ordered');
     await screens.capture('order-suggestions');
@@ -85,6 +83,11 @@ test('phone tasks and visit', async ({ phone, phoneScreens: screens }) => {
     await today.continueVisit('Corner Market');
     await clickControl(phone, 'Started by mistake?');
     await screens.capture('visit-discard');
+    await clickControl(phone, 'Keep it');
+    await device.setOffline(true);
+    await screens.capture('visit-offline');
+    await device.setOffline(false);
+    await clickControl(phone, 'Started by mistake?');
     await clickControl(phone, 'Discard');
     await today.heading.waitFor();
   });

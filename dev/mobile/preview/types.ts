@@ -1,3 +1,4 @@
+import type { Locale } from '@shelfroute/core/records/fields';
 import type { PermissionName, PermissionState } from '@shelfroute/mobile/types/device';
 import type { PositionFix } from '@shelfroute/mobile/types/position';
 
@@ -27,6 +28,7 @@ declare global {
     previewControls: {
       updatePreviewState(changes: Partial<PreviewState>): void;
       emitBarcode(barcode: string): void;
+      setLocale(locale: Locale): Promise<void>;
       enterForeground(): void;
       deleteFiles(): Promise<void>;
     };

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Coordinates } from '@shelfroute/core/geo';
+import type { Locale } from '@shelfroute/core/records/fields';
 import type { PreviewState } from '@shelfroute/dev/mobile/preview/types';
 import { RESCAN_DELAY_MS } from '@shelfroute/core/ScanFilter';
 import type { PermissionName, PermissionState } from '@shelfroute/mobile/types/device';
@@ -27,6 +28,11 @@ export class PreviewDevice {
     await this.update({
       permissions: { location: 'granted', camera: 'granted', microphone: 'granted', [name]: state },
     });
+  }
+
+  /** Changes the language on any screen, without the server. */
+  async setLocale(locale: Locale): Promise<void> {
+    await this.page.evaluate((value) => window.previewControls.setLocale(value), locale);
   }
 
   /** Makes the app send its queue, without reopening its listeners as Retry now does. */
