@@ -7,7 +7,7 @@ import { timeZoneSchema } from '@shelfroute/core/records/organisation';
 import { DATE_ORDERS } from '@shelfroute/importers/cells/dates';
 import { combineFiles } from '@shelfroute/importers/commerceml/combineFiles';
 import { readCommerceMl } from '@shelfroute/importers/commerceml/readCommerceMl';
-import { startsWithXml } from '@shelfroute/importers/commerceml/streamElements';
+import { startsWithXml } from '@shelfroute/importers/commerceml/decodeChunks';
 import { formatReadError, type ReadError } from '@shelfroute/importers/errors';
 import {
   IMPORT_KINDS,

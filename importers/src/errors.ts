@@ -25,7 +25,16 @@ export class InputError extends Error {
   }
 }
 
-const importResources: Record<Locale, typeof en> = { en, ru };
+const MAX_QUOTED_VALUE_LENGTH = 60;
+const MESSAGES_BY_LOCALE: Record<Locale, typeof en> = { en, ru };
+
+/** Shortens `value` for quoting in a message. */
+export function truncateValue(value: string | number): string {
+  const text = String(value);
+  return text.length > MAX_QUOTED_VALUE_LENGTH
+    ? `${text.slice(0, MAX_QUOTED_VALUE_LENGTH)}…`
+    : text;
+}
 
 /** Converts an InputError to a ReadError. Rethrows any other error. */
 export function toReadError(error: unknown, rowNumber: number | null): ReadError {
@@ -33,17 +42,17 @@ export function toReadError(error: unknown, rowNumber: number | null): ReadError
   return { rowNumber, code: error.code, parameters: error.parameters };
 }
 
-function interpolate(message: string, parameters: ErrorParameters): string {
+function interpolateMessage(message: string, parameters: ErrorParameters): string {
   return message.replace(/{{(\w+)}}/g, (_, name: string) => String(parameters[name]));
 }
 
-/** Returns the cause and the fix, for a place that shows the row number separately. */
+/** Returns the cause and the fix, for a caller that shows the row number separately. */
 export function formatErrorCause({ code, parameters }: ReadError, locale: Locale): string {
-  return interpolate(importResources[locale].errors[code], parameters);
+  return interpolateMessage(MESSAGES_BY_LOCALE[locale].errors[code], parameters);
 }
 
 export function formatReadError(error: ReadError, locale: Locale): string {
   const cause = formatErrorCause(error, locale);
   if (error.rowNumber === null) return cause;
-  return interpolate(importResources[locale].rowError, { row: error.rowNumber, cause });
+  return interpolateMessage(MESSAGES_BY_LOCALE[locale].rowError, { row: error.rowNumber, cause });
 }

@@ -1,12 +1,11 @@
 import type { DateOptions } from './cells/dates';
-import { type ReadError, toReadError } from './errors';
+import { type ReadError, toReadError, truncateValue } from './errors';
 import {
   type ImportFields,
   type ImportKind,
   type ImportRecords,
   RECORD_FORMATS,
 } from './kinds/formats';
-import { abbreviate } from './kinds/rowReader';
 import { readRecords, type ReadResult } from './readRecords';
 import { readTable, type Table } from './table/readTable';
 import type { ColumnMapping } from './table/types';
@@ -35,7 +34,9 @@ function listColumns<Field extends string>(
 ): ImportColumn<Field>[] {
   return header.row.cells.map((cell, index) => ({
     header: String(cell),
-    example: abbreviate(rows.find(({ cells }) => (cells[index] ?? '') !== '')?.cells[index] ?? ''),
+    example: truncateValue(
+      rows.find(({ cells }) => (cells[index] ?? '') !== '')?.cells[index] ?? '',
+    ),
     field: mapping[index] ?? null,
   }));
 }

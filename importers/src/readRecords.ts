@@ -1,7 +1,7 @@
 import type { DateOptions } from './cells/dates';
 import { isAmount } from './cells/numbers';
-import { InputError, type ReadError, toReadError } from './errors';
-import { abbreviate, RowReader } from './kinds/rowReader';
+import { InputError, type ReadError, toReadError, truncateValue } from './errors';
+import { RowReader } from './kinds/rowReader';
 import type { RecordFormat } from './kinds/types';
 import type { Table } from './table/readTable';
 import { getFilledCells } from './table/rows';
@@ -44,7 +44,7 @@ function checkRowShape(row: TableRow, columnCount: number): void {
   // An unquoted delimiter shifts every later value into the wrong column.
   const extraCell = row.cells.slice(columnCount).find((cell) => cell !== '');
   if (extraCell !== undefined)
-    throw new InputError('too_many_cells', { value: abbreviate(extraCell) });
+    throw new InputError('too_many_cells', { value: truncateValue(extraCell) });
   if (isTotalRow(row)) throw new InputError('total_row');
   if (isColumnNumbersRow(row)) throw new InputError('column_numbers_row');
 }
@@ -72,7 +72,7 @@ export function readRecords<Field extends string, Record>(
       if (firstRowNumber)
         throw new InputError('duplicate_row', {
           first_row: firstRowNumber,
-          value: abbreviate(getFilledCells(row).slice(0, 2).join(', ')),
+          value: truncateValue(getFilledCells(row).slice(0, 2).join(', ')),
         });
       rowNumbersByKey.set(key, row.rowNumber);
       result.records.push({ rowNumber: row.rowNumber, record });

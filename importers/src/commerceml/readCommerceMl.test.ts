@@ -93,6 +93,14 @@ test('reports a bad record with its line and reads the rest', async () => {
   });
 });
 
+test('reports a value that is too long with its field and limit', async () => {
+  const { errors } = await readText(buildTea(`<Штрихкод>${'1'.repeat(81)}</Штрихкод>`));
+
+  expect(errors).toMatchObject([
+    { code: 'too_long', parameters: { column: 'barcode', max_length: 80 } },
+  ]);
+});
+
 test('reads characters that are split between chunks', async () => {
   const chunks = [...Buffer.from(buildTea())].map((byte) => Uint8Array.of(byte));
 

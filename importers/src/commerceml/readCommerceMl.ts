@@ -1,16 +1,11 @@
 import type { PriceType } from '@shelfroute/core/records/integration';
 
-import { InputError, type ReadError, toReadError } from '../errors';
-import { abbreviate } from '../kinds/rowReader';
+import { InputError, type ReadError, toReadError, truncateValue } from '../errors';
 import { MAX_ROW_COUNT } from '../limits';
-import { addItem, type CatalogueItem, isEmptyItem, readItem } from './catalogueItem';
-import {
-  type ByteChunks,
-  findChild,
-  getChildText,
-  streamElements,
-  type XmlElement,
-} from './streamElements';
+import { addItem, type CatalogueItem, isEmptyItem } from './catalogueItem';
+import type { ByteChunks } from './decodeChunks';
+import { readItem } from './readItem';
+import { findChild, getChildText, streamElements, type XmlElement } from './streamElements';
 
 export interface CommerceMlFile {
   items: CatalogueItem[];
@@ -42,7 +37,7 @@ async function readContent(chunks: ByteChunks): Promise<CommerceMlFile> {
     if (!id) return;
     file.priceTypes.push({
       id,
-      name: abbreviate(getChildText(element, 'Наименование') ?? id),
+      name: truncateValue(getChildText(element, 'Наименование') ?? id),
       currency: getChildText(element, 'Валюта') ?? null,
       includes_vat: getChildText(findChild(element, 'Налог'), 'УчтеноВСумме') !== 'false',
     });

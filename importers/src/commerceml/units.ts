@@ -11,6 +11,10 @@ const STANDARD_UNITS = [
   { code: '868', name: 'бут', fullName: 'бутылка' },
 ];
 
+export function isUnitCode(text: string): boolean {
+  return /^\d+$/.test(text);
+}
+
 export function findUnitName(code: string, namesByCode: Record<string, string>) {
   return namesByCode[code] ?? STANDARD_UNITS.find((unit) => unit.code === code)?.name;
 }

@@ -6,9 +6,8 @@ import {
 
 import { findDecimalSeparator, parsePriceCents } from '../cells/numbers';
 import { parseBarcode, parseBoolean, parseCode, parseLine } from '../cells/text';
-import { InputError } from '../errors';
+import { InputError, truncateValue } from '../errors';
 import type { Cell } from '../table/types';
-import { abbreviate } from './rowReader';
 import type { RecordFormat } from './types';
 
 const headersByField = {
@@ -119,7 +118,7 @@ export const productFormat: RecordFormat<ProductField, ProductImportRecord> = {
         active: row.read('active', parseBoolean),
       });
       if (hasIdentifiers && hasOnlyName(record))
-        throw new InputError('group_heading', { value: abbreviate(record.name ?? '') });
+        throw new InputError('group_heading', { value: truncateValue(record.name ?? '') });
       return record;
     };
   },

@@ -1,11 +1,11 @@
 import type { z } from 'zod';
 
-import { InputError } from '../errors';
+import { InputError, truncateValue } from '../errors';
 import type { Cell, ColumnMapping } from '../table/types';
+import { validateRecord } from '../validateRecord';
 
 const EMPTY_VALUE = /^(?:[-–—]*|n\/a|н\/д|null|nan|\\N)$/i;
 const FORMULA_ERROR = /^#(?:[A-ZА-Я/0]+[!?]|N\/A|Н\/Д|#+)$/;
-const MAX_QUOTED_VALUE_LENGTH = 60;
 
 /** Gives access to the cells of one row by field, and names the column and value in errors. */
 export class RowReader<Field extends string> {
@@ -37,17 +37,9 @@ export class RowReader<Field extends string> {
     return value;
   }
 
-  /** Checks `record`, whose keys are fields, against `schema` and drops its undefined values. */
+  /** The keys of `record` must be fields. */
   validate<Schema extends z.ZodType>(schema: Schema, record: z.input<Schema> & object) {
-    const entries = Object.entries(record).filter(([, value]) => value !== undefined);
-    const result = schema.safeParse(Object.fromEntries(entries));
-    if (result.success) return result.data;
-    const [issue] = result.error.issues;
-    const error =
-      issue?.code === 'too_big'
-        ? new InputError('too_long', { max_length: Number(issue.maximum) })
-        : new InputError('invalid_value');
-    throw this.addContext(issue?.path[0] as Field, error);
+    return validateRecord(schema, record, (field, error) => this.addContext(field as Field, error));
   }
 
   private getCell(field: Field): Cell {
@@ -56,13 +48,10 @@ export class RowReader<Field extends string> {
 
   private addContext(field: Field, { code, parameters }: InputError): InputError {
     const column = this.headerCells[this.mapping.indexOf(field)] || field;
-    return new InputError(code, { ...parameters, column, value: abbreviate(this.getCell(field)) });
+    return new InputError(code, {
+      ...parameters,
+      column,
+      value: truncateValue(this.getCell(field)),
+    });
   }
-}
-
-export function abbreviate(cell: Cell): string {
-  const text = String(cell);
-  return text.length > MAX_QUOTED_VALUE_LENGTH
-    ? `${text.slice(0, MAX_QUOTED_VALUE_LENGTH)}…`
-    : text;
 }

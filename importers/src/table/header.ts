@@ -1,4 +1,5 @@
 import { toSearchText } from '@shelfroute/core/search';
+import { maxBy } from 'es-toolkit';
 
 import { getFilledCells } from './rows';
 import type { Cell, ColumnMapping, HeadersByField, TableRow } from './types';
@@ -58,13 +59,7 @@ function matchHeader<Field extends string>(
   return header;
 }
 
-/** Returns the first of the items that have the highest score. */
-export function findBest<Item>(items: Item[], getScore: (item: Item) => number): Item | undefined {
-  const scores = items.map(getScore);
-  return items[scores.indexOf(Math.max(...scores))];
-}
-
-/** Returns the row that names the most fields, or the first widest row if none is convincing. */
+/** Returns the row that names the most fields, or the first widest row if none names enough. */
 export function findHeader<Field extends string>(
   rows: TableRow[],
   headersByField: HeadersByField<Field>,
@@ -73,11 +68,11 @@ export function findHeader<Field extends string>(
     .slice(0, HEADER_SEARCH_ROW_COUNT)
     .map((row) => matchHeader(row, headersByField));
   // One match among several cells may be a data value, such as the outlet type `Shop`.
-  const convincing = candidates.filter(
+  const matches = candidates.filter(
     ({ row, fieldCount }) => fieldCount >= Math.min(2, getFilledCells(row).length),
   );
   return (
-    findBest(convincing, ({ fieldCount }) => fieldCount) ??
-    findBest(candidates, ({ row }) => getFilledCells(row).length)
+    maxBy(matches, ({ fieldCount }) => fieldCount) ??
+    maxBy(candidates, ({ row }) => getFilledCells(row).length)
   );
 }

@@ -1,8 +1,9 @@
 import { CsvError, type Options, parse } from 'csv-parse/browser/esm/sync';
+import { maxBy } from 'es-toolkit';
 
 import { InputError } from '../errors';
 import { decodeText } from './decodeText';
-import { findBest, findHeader, HEADER_SEARCH_ROW_COUNT } from './header';
+import { findHeader, HEADER_SEARCH_ROW_COUNT } from './header';
 import { toTableRows } from './rows';
 import type { HeadersByField, Sheet } from './types';
 
@@ -41,7 +42,7 @@ function hasJoinedRows(cells: string[]): boolean {
 export function readCsv(bytes: Uint8Array, headersByField: HeadersByField): Sheet {
   const text = decodeText(bytes);
   const delimiter =
-    findBest(DELIMITERS, (candidate) => scoreDelimiter(text, candidate, headersByField)) ?? ',';
+    maxBy(DELIMITERS, (candidate) => scoreDelimiter(text, candidate, headersByField)) ?? ',';
   try {
     const rows = parseRows(text, { delimiter });
     const joinedIndex = rows.findIndex(hasJoinedRows);

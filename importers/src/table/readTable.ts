@@ -1,6 +1,8 @@
+import { maxBy } from 'es-toolkit';
+
 import { InputError } from '../errors';
 import { MAX_FILE_SIZE_BYTES, MAX_FILE_SIZE_MB, MAX_ROW_COUNT } from '../limits';
-import { findBest, findHeader, type Header } from './header';
+import { findHeader, type Header } from './header';
 import { readCsv } from './readCsv';
 import { readXlsx } from './readXlsx';
 import type { HeadersByField, TableRow } from './types';
@@ -35,7 +37,7 @@ export async function readTable<Field extends string>(
     );
     return bodyRows.length > 0 ? [{ sheetName: name, header, rows: bodyRows }] : [];
   });
-  const table = findBest(tables, ({ header }) => header.fieldCount);
+  const table = maxBy(tables, ({ header }) => header.fieldCount);
   if (!table) throw new InputError('no_rows');
   if (table.rows.length > MAX_ROW_COUNT)
     throw new InputError('too_many_rows', { max_row_count: MAX_ROW_COUNT });

@@ -4,7 +4,7 @@ import { AppError } from '@shelfroute/core/errors';
 import { MAX_XML_SIZE_BYTES, MAX_XML_SIZE_MB } from '@shelfroute/core/records/integration';
 import type { ImportSubject, RecordError } from '@shelfroute/core/records/integrationRun';
 import { readCommerceMl } from '@shelfroute/importers/commerceml/readCommerceMl';
-import { startsWithXml } from '@shelfroute/importers/commerceml/streamElements';
+import { startsWithXml } from '@shelfroute/importers/commerceml/decodeChunks';
 import type { ReadError } from '@shelfroute/importers/errors';
 import { MAX_FILE_SIZE_BYTES, MAX_FILE_SIZE_MB } from '@shelfroute/importers/limits';
 import { readImportFile } from '@shelfroute/importers/readImportFile';

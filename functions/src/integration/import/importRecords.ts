@@ -1,6 +1,6 @@
 import type { ImportReport, ProductImportRecord } from '@shelfroute/core/records/import';
 import type { ImportSubject, RecordError } from '@shelfroute/core/records/integrationRun';
-import { abbreviate } from '@shelfroute/importers/kinds/rowReader';
+import { truncateValue } from '@shelfroute/importers/errors';
 import { z } from 'zod';
 
 import { publishCatalogueIfStale } from '../../catalogue/publishCatalogue';
@@ -22,7 +22,7 @@ const labelSchema = z.object({
 
 function getLabel(record: unknown): string | null {
   const { data } = labelSchema.safeParse(record);
-  return abbreviate(data?.name || data?.external_code || '') || null;
+  return truncateValue(data?.name || data?.external_code || '') || null;
 }
 
 async function importProducts(

@@ -2,7 +2,7 @@ import { AppError } from '@shelfroute/core/errors';
 import { MAX_NAME_LENGTH } from '@shelfroute/core/records/fields';
 import { MAX_XML_SIZE_BYTES, MAX_XML_SIZE_MB } from '@shelfroute/core/records/integration';
 import { RUN_TIMEOUT_MS, type RunError } from '@shelfroute/core/records/integrationRun';
-import { isXml } from '@shelfroute/importers/commerceml/streamElements';
+import { isXml } from '@shelfroute/importers/commerceml/decodeChunks';
 import { delay } from 'es-toolkit';
 
 import { fetchRecord, getReference } from '../../shared/collections';
