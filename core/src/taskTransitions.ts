@@ -10,7 +10,7 @@ import { getTaskAssigneeFields, getTaskOutletFields, type TaskOutlet } from './t
 
 const UNPLANNED_WINDOW_MS = HOUR_MS;
 
-type VisitFigures = Pick<TaskResult, 'order_total_cents' | 'out_of_stock_count'>;
+export type VisitFigures = Pick<TaskResult, 'order_total_cents' | 'out_of_stock_count'>;
 
 /** An unplanned visit chooses its own `task_id`, which may name a task that is not its owner's. */
 export function isTaskOfVisit(task: Task, visit: DeviceVisit): boolean {

@@ -50,6 +50,12 @@ test('every worker has a planned task on a Sunday', () => {
   expect(uniqBy(tasks, (task) => task.assignee_id).length).toBe(WORKER_LOGINS.length);
 });
 
+test('a returned task has no result, as on the server', () => {
+  const tasks = records.tasks.filter((task) => task.status === 'returned');
+
+  expect(new Set(tasks.map((task) => task.result))).toEqual(new Set([null]));
+});
+
 test('every review flag appears on a visit that awaits review', () => {
   const visits = records.visits.filter((visit) => visit.review_status === 'submitted');
 

@@ -37,15 +37,15 @@ function buildTerritory(worker: User, workers: User[], outlets: Outlet[]): Terri
 
 /** Every fifth phone has unsent work and has not synced since yesterday. */
 function buildDevice(worker: User, index: number, now: number): Device {
-  const isBehind = index % 5 === 4;
+  const hasUnsentWork = index % 5 === 4;
   return {
     id: `${worker.id}_phone-${worker.id}`,
     org_id: worker.org_id,
     owner_id: worker.id,
     device_id: `phone-${worker.id}`,
     region: worker.region ?? '',
-    unsent_count: isBehind ? index : 0,
-    last_sync_at: now - (isBehind ? 26 * HOUR_MS : (index + 1) * 7 * MINUTE_MS),
+    unsent_count: hasUnsentWork ? index : 0,
+    last_sync_at: now - (hasUnsentWork ? 26 * HOUR_MS : (index + 1) * 7 * MINUTE_MS),
   };
 }
 

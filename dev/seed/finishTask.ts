@@ -3,7 +3,12 @@ import { getOrderTotalCents } from '@shelfroute/core/money';
 import { countOutOfStock } from '@shelfroute/core/records/stockCount';
 import type { Task } from '@shelfroute/core/records/task';
 import type { Visit } from '@shelfroute/core/records/visit';
-import { isOnTime } from '@shelfroute/core/statistics';
+import {
+  approveTask,
+  returnTask,
+  submitTask,
+  type VisitFigures,
+} from '@shelfroute/core/taskTransitions';
 
 import { buildOrder, buildStockCount } from '../testing/builders';
 import { buildEmptyVisit } from './emptyVisit';
@@ -23,8 +28,7 @@ function listMediaFileNames(random: Random, visit: Visit, options: VisitOptions)
   return options.hasRecordings ? [...photos, VIDEO, AUDIO] : photos;
 }
 
-/** Returns the answers and files of `visit`. */
-function buildEvidence(random: Random, visit: Visit, options: VisitOptions) {
+function buildAnswersAndMedia(random: Random, visit: Visit, options: VisitOptions) {
   const { id, org_id, owner_id, outlet_id, task_id, region } = visit;
   const buildFile = (fileName: string, mediaId: string, question_id: string | null) =>
     buildMediaFile(fileName, {
@@ -78,10 +82,20 @@ function buildAttachments({ random, products }: SeedContext, visit: Visit, optio
   };
 }
 
+/** Returns `task` as the receipt and the review of `visit` leave it. */
+function applyVisit(task: Task, visit: Visit, figures: VisitFigures): Task {
+  if (visit.review_flags.includes('task_changed')) return { ...task, status: 'cancelled' };
+  if (visit.review_status === 'approved') return approveTask(task, visit, figures);
+  const submittedTask = submitTask(task, visit, figures);
+  return visit.review_status === 'returned'
+    ? returnTask(submittedTask, visit, visit.review_comment ?? '')
+    : submittedTask;
+}
+
 /** Returns the records that the server holds after `task` is done as `options` describes. */
 export function finishTask(context: SeedContext, task: Task, options: VisitOptions): TaskRecords {
   const emptyVisit = buildEmptyVisit(context, task, options);
-  const { answers, mediaFiles } = buildEvidence(context.random, emptyVisit, options);
+  const { answers, mediaFiles } = buildAnswersAndMedia(context.random, emptyVisit, options);
   const { order, stockCount } = buildAttachments(context, emptyVisit, options);
   const pendingMediaIds = options.flag === 'media_pending' ? [`${emptyVisit.id}-media-unsent`] : [];
   const visit: Visit = {
@@ -90,29 +104,9 @@ export function finishTask(context: SeedContext, task: Task, options: VisitOptio
     media_ids: [...mediaFiles.map(({ item }) => item.id), ...pendingMediaIds],
     received_media_count: mediaFiles.length,
   };
-  const records = { visit, order, stockCount, mediaFiles };
-  if (options.flag === 'task_changed')
-    return { ...records, task: { ...task, status: 'cancelled' } };
-
-  const isClockWrong = options.flag === 'device_clock_wrong';
-  const startedTask = {
-    ...task,
-    first_started_at: isClockWrong ? visit.received_at : visit.started_at,
+  const figures = {
+    order_total_cents: order?.total_cents ?? 0,
+    out_of_stock_count: countOutOfStock(stockCount?.lines ?? []),
   };
-  return {
-    ...records,
-    task: {
-      ...startedTask,
-      status: visit.review_status,
-      manager_comment: visit.review_comment,
-      current_visit_id: visit.id,
-      result: {
-        outcome: visit.outcome,
-        is_late: !isOnTime(startedTask),
-        duration_s: isClockWrong ? null : (visit.finished_at - visit.started_at) / 1000,
-        order_total_cents: order?.total_cents ?? 0,
-        out_of_stock_count: countOutOfStock(stockCount?.lines ?? []),
-      },
-    },
-  };
+  return { task: applyVisit(task, visit, figures), visit, order, stockCount, mediaFiles };
 }

@@ -8,7 +8,7 @@ import type { SeedContext, TaskRecords } from './types';
 /** Managers have not yet reviewed the visits of this last period. */
 const REVIEW_DELAY_MS = 6 * HOUR_MS;
 
-/** Returns what became of a planned task by `context.now`. */
+/** Returns the records of a planned task at `context.now`. */
 export function simulateTask(context: SeedContext, task: Task): TaskRecords {
   const { random, now } = context;
   const startedAt = random.nextBoolean(8)

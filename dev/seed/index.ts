@@ -3,8 +3,9 @@ import '@shelfroute/functions/initialise';
 import { publishCatalogue } from '@shelfroute/functions/catalogue/publishCatalogue';
 import { fetchRecord, MAX_BATCH_SIZE } from '@shelfroute/functions/shared/collections';
 import { chunk } from 'es-toolkit';
-import { FieldValue, getFirestore } from 'firebase-admin/firestore';
+import { getFirestore } from 'firebase-admin/firestore';
 
+import { getChangeTimestamps } from '../changeTimestamps';
 import { openObjectDirectory } from '../stack/backend';
 import { getPortOffset } from '../stack/environment';
 import { getDataDirectory } from '../stack/paths';
@@ -17,13 +18,11 @@ const portOffset = getPortOffset();
 const dataDirectory = process.argv[2] ?? getDataDirectory(portOffset);
 
 async function writeRecords(collectionName: string, records: { id: string }[]): Promise<void> {
-  const hasChangeCursor = ['outlets', 'products'].includes(collectionName);
-  const serverFields = hasChangeCursor ? { updated_at: FieldValue.serverTimestamp() } : {};
   const collection = getFirestore().collection(collectionName);
   for (const batchRecords of chunk(records, MAX_BATCH_SIZE)) {
     const batch = getFirestore().batch();
     for (const record of batchRecords)
-      batch.set(collection.doc(record.id), { ...record, ...serverFields });
+      batch.set(collection.doc(record.id), { ...record, ...getChangeTimestamps(collectionName) });
     await batch.commit();
   }
 }

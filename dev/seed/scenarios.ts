@@ -42,8 +42,7 @@ function buildSingleTask(
   });
 }
 
-/** Returns an outlet that no recurring plan covers. */
-function getSpareOutlet({ outlets }: Territory, index: number): Outlet {
+function getOutletWithoutPlan({ outlets }: Territory, index: number): Outlet {
   return getCyclicItem(outlets.slice(PLANNED_OUTLET_COUNT), index);
 }
 
@@ -57,13 +56,13 @@ export function buildReviewCases(context: SeedContext, territories: Territory[])
   const reviewCases = REVIEW_CASES.map((options, index) => {
     const territory = getCyclicItem(territories, index);
     const dueFrom = yesterday - index * 15 * MINUTE_MS;
-    const task = buildSingleTask(territory.worker, getSpareOutlet(territory, 0), dueFrom);
+    const task = buildSingleTask(territory.worker, getOutletWithoutPlan(territory, 0), dueFrom);
     const startedAt = dueFrom + 4 * MINUTE_MS;
     return finishTask(context, task, { startedAt, reviewStatus: 'submitted', ...options });
   });
   const unplannedVisits = territories.map((territory, index) => {
     const startedAt = yesterday + 2 * HOUR_MS - index * DAY_MS;
-    const task = buildSingleTask(territory.worker, getSpareOutlet(territory, 1), startedAt, {
+    const task = buildSingleTask(territory.worker, getOutletWithoutPlan(territory, 1), startedAt, {
       origin: 'unplanned',
       instructions: '',
     });
@@ -79,12 +78,12 @@ export function buildReviewCases(context: SeedContext, territories: Territory[])
 export function buildWorkerDay(context: SeedContext, territory: Territory): TaskRecords[] {
   const { worker } = territory;
   const currentHour = Math.floor(context.now / HOUR_MS) * HOUR_MS;
-  const anchor = Math.min(currentHour, getTodayInstant(context, '20:00'));
-  const buildSpareTask = (outletIndex: number, hourOffset: number, fields?: Partial<Task>) =>
+  const baseInstant = Math.min(currentHour, getTodayInstant(context, '20:00'));
+  const buildTodayTask = (outletIndex: number, hourOffset: number, fields?: Partial<Task>) =>
     buildSingleTask(
       worker,
-      getSpareOutlet(territory, outletIndex),
-      anchor + hourOffset * HOUR_MS,
+      getOutletWithoutPlan(territory, outletIndex),
+      baseInstant + hourOffset * HOUR_MS,
       fields,
     );
   const finishOnTime = (task: Task, options: Omit<VisitOptions, 'startedAt'>) =>
@@ -95,13 +94,17 @@ export function buildWorkerDay(context: SeedContext, territory: Territory): Task
       buildSingleTask(worker, CORNER_MARKET, getTodayInstant(context, '10:00') - 7 * DAY_MS),
       { reviewStatus: 'approved', orderLineCount: 20 },
     ),
-    finishOnTime(buildSpareTask(2, -3), { reviewStatus: 'approved' }),
-    finishOnTime(buildSpareTask(3, -2), { reviewStatus: 'submitted', hasRecordings: true }),
-    finishOnTime(buildSpareTask(4, -1), {
+    finishOnTime(buildTodayTask(2, -3), { reviewStatus: 'approved' }),
+    finishOnTime(buildTodayTask(3, -2), { reviewStatus: 'submitted', hasRecordings: true }),
+    finishOnTime(buildTodayTask(4, -1), {
       reviewStatus: 'returned',
       reviewComment: RETURN_COMMENT,
     }),
-    { task: buildSingleTask(worker, CORNER_MARKET, anchor, { due_to: anchor + 3 * HOUR_MS }) },
-    { task: buildSpareTask(5, 1, { steps: ['questionnaire', 'media'] }) },
+    {
+      task: buildSingleTask(worker, CORNER_MARKET, baseInstant, {
+        due_to: baseInstant + 3 * HOUR_MS,
+      }),
+    },
+    { task: buildTodayTask(5, 1, { steps: ['questionnaire', 'media'] }) },
   ];
 }

@@ -1,7 +1,8 @@
 import type { CollectionName } from '@shelfroute/core/records/collections';
+import { getChangeTimestamps } from '@shelfroute/dev/changeTimestamps';
 import { getBackendVariables, getPortOffset } from '@shelfroute/dev/stack/environment';
 import { initializeApp } from 'firebase-admin/app';
-import { FieldValue, getFirestore } from 'firebase-admin/firestore';
+import { getFirestore } from 'firebase-admin/firestore';
 
 // From here on, firebase-admin and the functions' own code address the local stack.
 Object.assign(process.env, getBackendVariables(getPortOffset()));
@@ -12,14 +13,12 @@ export async function saveRecords(
   name: CollectionName,
   ...records: { id: string }[]
 ): Promise<void> {
-  const timestamp = FieldValue.serverTimestamp();
-  const serverFields = {
-    ...(name === 'products' && { updated_at: timestamp }),
-    ...(name === 'outlets' && { updated_at: timestamp, details_updated_at: timestamp }),
-  };
   const batch = firestore.batch();
   for (const record of records) {
-    batch.set(firestore.collection(name).doc(record.id), { ...record, ...serverFields });
+    batch.set(firestore.collection(name).doc(record.id), {
+      ...record,
+      ...getChangeTimestamps(name),
+    });
   }
   await batch.commit();
 }
