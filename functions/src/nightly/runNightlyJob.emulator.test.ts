@@ -48,11 +48,14 @@ test.each([
   },
 );
 
-test('submits a finished visit whose trigger event was lost', async () => {
+test.each([
+  ['that lacks is_awaiting_receipt', {}],
+  ['from a phone whose clock shows 1970', { is_awaiting_receipt: true, sent_at: 0 }],
+])('submits a finished visit %s after its trigger event was lost', async (_, overrides) => {
   const { organisation, org_id, worker, outlet, task, fetchTask } = await createVisitScenario();
   await runOrganisationJobIfDue(organisation);
   const fields = { org_id, owner_id: worker.id, task_id: task.id, outlet_id: outlet.id };
-  await saveRecords('visits', buildDeviceVisit({ id: randomUUID(), ...fields }));
+  await saveRecords('visits', buildDeviceVisit({ id: randomUUID(), ...fields, ...overrides }));
 
   await runOrganisationJobIfDue(organisation, Date.now() + 3 * DAY_MS);
 

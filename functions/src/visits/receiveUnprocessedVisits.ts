@@ -11,8 +11,10 @@ const CONCURRENT_VISIT_COUNT = 8;
 
 /**
  * Runs the trigger's handler for the finished visits that it has not processed. Cloud Functions
- * drops an event over 512 KB, and one that has failed for 24 hours. `is_awaiting_receipt` is
- * optional, so the visits sent since `sentAfter`, by their phone's clock, are checked too.
+ * drops an event over 512 KB, and one that has failed for 24 hours.
+ *
+ * Neither query finds every such visit: a stored visit can lack `is_awaiting_receipt`, and
+ * `sent_at` is before `sentAfter` when the phone's clock is slow.
  */
 export async function receiveUnprocessedVisits(orgId: string, sentAfter: number): Promise<void> {
   const query = queryOrganisation('visits', orgId).select(
