@@ -41,16 +41,16 @@ export function useProductScan(isPaused: boolean, onProduct: (product: LocalProd
     }
   }
 
-  function handleSighting(barcode: string) {
+  function handleDetection(barcode: string) {
     const hasDialog = isPaused || state.type === 'typing' || state.type === 'picking';
-    if (filter.acceptSighting(barcode, performance.now(), hasDialog || isLookingUpRef.current)) {
+    if (filter.acceptDetection(barcode, performance.now(), hasDialog || isLookingUpRef.current)) {
       void lookUpBarcode(barcode);
     }
   }
 
   return {
     state,
-    handleSighting,
+    handleDetection,
     lookUpBarcode,
     selectProduct,
     startTyping: () => setState({ type: 'typing' }),

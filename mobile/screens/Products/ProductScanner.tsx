@@ -54,7 +54,7 @@ export function ProductScanner({ title, subtitle, isPaused, onProduct, onClose, 
       footer={footer}
     >
       <PermissionGate name="camera" message={t('cameraPurpose')}>
-        <Viewfinder mode="photo" isTorchOn={isTorchOn} onBarcode={scan.handleSighting}>
+        <Viewfinder mode="photo" isTorchOn={isTorchOn} onBarcode={scan.handleDetection}>
           <ScanFrame hint={t('hint')} />
         </Viewfinder>
       </PermissionGate>
