@@ -49,17 +49,17 @@ test('field case 3: review shows 4 of 20 photos, then 20 of 20', async ({
   await expect(visits.photos).toHaveCount(20);
 });
 
-test("a regional manager sees none of another region's work, even by its address", async ({
+test("a regional manager sees none of another region's work, even by its URL", async ({
   organisation,
   panel,
 }) => {
   const southOutlet = await organisation.addOutlet({ name: 'Quay Deli', region: 'South' });
   const southTask = await organisation.addTask(getTaskOutletFields(southOutlet));
   const southVisit = await organisation.addFinishedVisit(southTask);
-  await organisation.addFinishedVisit(await organisation.addTask());
-  await expect
-    .poll(() => organisation.listRecords('tasks'))
-    .toMatchObject([{ status: 'submitted' }, { status: 'submitted' }]);
+  const northTask = await organisation.addTask();
+  await organisation.addFinishedVisit(northTask);
+  await organisation.waitUntilSubmitted(southTask);
+  await organisation.waitUntilSubmitted(northTask);
   await signIn(panel, await organisation.addUser({ role: 'manager', region: 'North' }));
 
   await panel.goto(`/tasks?region=South&task=${southTask.id}`);

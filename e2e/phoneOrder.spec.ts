@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { TaskStep } from '@shelfroute/core/records/task';
 
 import { PreviewDevice } from './pages/phone/PreviewDevice';
 import { ProductsPage } from './pages/phone/ProductsPage';
@@ -61,28 +62,46 @@ test('an order step explains an empty catalogue until a product arrives', async 
   await expect(phone.getByRole('button', { name: 'Start scanning' })).toBeVisible();
 });
 
-test("the last count prefills the stock check, and 4 taps repeat 20 lines at today's prices", async ({
-  organisation,
-  phone,
-}) => {
+/** Starts a visit with `steps` at an outlet whose last visit had "Tea 1" to "Tea `productCount`". */
+async function startRepeatVisit(
+  organisation: TestOrganisation,
+  phone: Page,
+  { steps, productCount }: { steps: TaskStep[]; productCount: number },
+) {
   const catalogue = await Promise.all(
-    Array.from({ length: 20 }, (_, index) =>
+    Array.from({ length: productCount }, (_, index) =>
       organisation.addProduct({ name: `Tea ${index + 1}`, price_cents: 150 }),
     ),
   );
   await addEarlierVisit(organisation, catalogue);
-  await organisation.addTask({ steps: ['stock', 'order'] });
+  await organisation.addTask({ steps });
   await signIn(phone, organisation.worker);
   await new TodayPage(phone).startVisit('Corner Market');
+}
+
+test('a product of the last count that is now out of stock is offered in the order', async ({
+  organisation,
+  phone,
+}) => {
   const visit = new VisitPage(phone);
-  const products = new ProductsPage(phone);
+  const quantityField = new ProductsPage(phone).getQuantityField('Tea 1');
+  await startRepeatVisit(organisation, phone, { steps: ['stock', 'order'], productCount: 1 });
   await visit.openStep('Stock check');
-  await expect(products.getQuantityField('Tea 1')).toHaveValue('');
-  await products.getQuantityField('Tea 1').fill('0');
+  await expect(quantityField).toHaveValue('');
+  await quantityField.fill('0');
   await visit.closeStep();
 
   await visit.openStep('Order');
+
   await expect(phone.getByRole('button', { name: 'Order Tea 1' })).toBeVisible();
+});
+
+test("4 taps repeat an order of 20 lines at today's prices", async ({ organisation, phone }) => {
+  const visit = new VisitPage(phone);
+  const products = new ProductsPage(phone);
+  await startRepeatVisit(organisation, phone, { steps: ['order'], productCount: 20 });
+
+  await visit.openStep('Order');
   await products.repeatLastOrder();
   await products.reviewOrder();
   await visit.closeStep();

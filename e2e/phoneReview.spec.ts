@@ -21,9 +21,7 @@ test.beforeEach(async ({ organisation, phone }) => {
     start_lon: start.lon,
     answers: { position: 'Eye level' },
   });
-  await expect
-    .poll(() => organisation.listRecords('tasks'))
-    .toMatchObject([{ status: 'submitted' }]);
+  await organisation.waitUntilSubmitted(task);
   await signIn(phone, organisation.manager);
   await new ReviewPage(phone).getRow('Corner Market').waitFor();
 });

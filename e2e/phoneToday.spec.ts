@@ -52,16 +52,28 @@ test('acceptance 3: with location denied, Start explains why and creates no visi
   expect(await organisation.listRecords('visits')).toEqual([]);
 });
 
-test('a task shows the distance to its outlet and opens directions to it', async ({
-  organisation,
-  phone,
-}) => {
+test('a task shows the distance to its outlet', async ({ organisation, phone }) => {
   await organisation.addTask();
   await signIn(phone, organisation.worker);
+
   await new PreviewDevice(phone).moveTo(offsetCoordinates(OUTLET_POSITION, 1800, 0));
-  const today = new TodayPage(phone);
-  await expect(today.getTask('Corner Market')).toContainText('1.8 km');
-  await today.openTask('Corner Market');
+
+  await expect(new TodayPage(phone).getTask('Corner Market')).toContainText('1.8 km');
+});
+
+test("a visit shows its task's instructions", async ({ organisation, phone }) => {
+  const { instructions } = await organisation.addTask({ instructions: 'Check the promo display.' });
+  await signIn(phone, organisation.worker);
+
+  await new TodayPage(phone).startVisit('Corner Market');
+
+  await expect(phone.getByText(instructions)).toBeVisible();
+});
+
+test('Directions opens the position of the outlet', async ({ organisation, phone }) => {
+  await organisation.addTask();
+  await signIn(phone, organisation.worker);
+  await new TodayPage(phone).openTask('Corner Market');
 
   const destination = await new TaskPage(phone).openDirections();
 

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildDeviceOrder, buildDeviceStockCount } from '@shelfroute/dev/testing/builders';
+import type { Page } from '@playwright/test';
 
 import { ReportsPage } from './pages/panel/ReportsPage';
-import { saveRecords } from './support/backend';
 import { expect, test } from './support/fixtures';
 import type { TestOrganisation } from './support/organisation';
 import { signIn } from './support/signIn';
@@ -16,45 +15,53 @@ async function submitVisit(organisation: TestOrganisation) {
     template_version: 1,
     steps: ['questionnaire', 'media', 'stock', 'order'],
   });
-  const [id, photoId] = [randomUUID(), randomUUID()];
-  const fields = { id, org_id: task.org_id, owner_id: task.assignee_id, outlet_id: task.outlet_id };
+  const photoId = randomUUID();
   const stockLine = { product_id: 'product-2', name: 'Green tea', sku: 'GT-25', quantity: 0 };
-  await saveRecords('orders', buildDeviceOrder(fields));
-  await saveRecords('stockCounts', buildDeviceStockCount({ ...fields, lines: [stockLine] }));
-  await organisation.addFinishedVisit(task, {
-    id,
-    answers: { 'question-1': true },
-    media_ids: [photoId],
-  });
+  const { id } = await organisation.addFinishedVisit(
+    task,
+    { answers: { 'question-1': true }, media_ids: [photoId] },
+    { order: {}, stockCount: { lines: [stockLine] } },
+  );
   await organisation.addPhoto({ id: photoId, task_id: task.id, visit_id: id });
-  await expect
-    .poll(() => organisation.listRecords('tasks'))
-    .toMatchObject([{ status: 'submitted' }]);
+  await organisation.waitUntilSubmitted(task);
   return id;
 }
 
-test("a submitted visit appears in each of a regional manager's reports and in the download", async ({
+async function openRegionalReports(organisation: TestOrganisation, panel: Page) {
+  await signIn(panel, await organisation.addUser({ role: 'manager', region: 'North' }));
+  const reports = new ReportsPage(panel);
+  await reports.open();
+  return reports;
+}
+
+test("a submitted visit appears in each of a regional manager's reports", async ({
   organisation,
   panel,
 }) => {
-  const visitId = await submitVisit(organisation);
-  await signIn(panel, await organisation.addUser({ role: 'manager', region: 'North' }));
-  const reports = new ReportsPage(panel);
+  await submitVisit(organisation);
 
-  await reports.open();
+  const reports = await openRegionalReports(organisation, panel);
+
   await expect(reports.getQuestionTotals('Is the promo display in place?')).toContainText(
     /Yes\s*1\s*100%/,
   );
-
   await reports.showReport('Out of stock');
   await expect(reports.getRows('Green tea')).toHaveCount(1);
-
   await reports.showReport('Photos');
   await expect(reports.getPhotos()).toHaveCount(1);
-
   await reports.showReport('Orders');
   await expect(reports.getRows('Corner Market')).toHaveText([/Awaiting approval.*182\.00/]);
-  expect((await reports.downloadSheets())['Order lines']).toEqual([
+});
+
+test('the download of the Orders report has every line', async ({ organisation, panel }) => {
+  const visitId = await submitVisit(organisation);
+  const reports = await openRegionalReports(organisation, panel);
+  await reports.showReport('Orders');
+  await reports.getRows('182.00').waitFor();
+
+  const sheets = await reports.downloadSheets();
+
+  expect(sheets['Order lines']).toEqual([
     [
       expect.any(Date),
       'Corner Market',
@@ -67,8 +74,15 @@ test("a submitted visit appears in each of a regional manager's reports and in t
       visitId,
     ],
   ]);
+});
 
-  await reports.getRows('Corner Market').click();
+test('a row of the Orders report opens its visit', async ({ organisation, panel }) => {
+  const visitId = await submitVisit(organisation);
+  const reports = await openRegionalReports(organisation, panel);
+  await reports.showReport('Orders');
+
+  await reports.getRows('182.00').click();
+
   await expect(panel).toHaveURL(new RegExp(`/visits\\?.*visit=${visitId}`));
 });
 
@@ -87,9 +101,7 @@ test("a visit is reported under the template that it answered, not its task's pr
     template_id: answeredTemplate.template_id,
     answers: { 'question-1': true },
   });
-  await expect
-    .poll(() => organisation.listRecords('tasks'))
-    .toMatchObject([{ status: 'submitted' }]);
+  await organisation.waitUntilSubmitted(task);
   await signIn(panel, organisation.manager);
 
   await panel.goto(`/reports?template=${answeredTemplate.template_id}`);

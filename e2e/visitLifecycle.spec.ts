@@ -1,5 +1,5 @@
-import { VisitsPage } from './pages/panel/VisitsPage';
 import { TasksPage } from './pages/panel/TasksPage';
+import { VisitsPage } from './pages/panel/VisitsPage';
 import { PreviewDevice } from './pages/phone/PreviewDevice';
 import { TodayPage } from './pages/phone/TodayPage';
 import { VisitPage } from './pages/phone/VisitPage';

@@ -1,7 +1,7 @@
-import { createEmptyTotals } from './statistics';
 import { expect, test } from 'vitest';
 
 import { getDayCounts } from './daySeries';
+import { createEmptyTotals } from './statistics';
 
 const TOTALS = { ...createEmptyTotals(), planned_count: 10, done_count: 6, not_possible_count: 1 };
 

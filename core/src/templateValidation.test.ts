@@ -17,11 +17,14 @@ test('accepts a bounded number that depends on an earlier choice', () => {
   );
 });
 
-test('requires a title and a question', () => {
-  expect(getTemplateErrors({ title: ' ', questions: [] })).toEqual([
+test('requires a title', () => {
+  expect(getTemplateErrors({ title: ' ', questions: [CHOICE] })).toEqual([
     { path: 'title', code: 'required' },
-    { path: 'questions', code: 'no_questions' },
   ]);
+});
+
+test('requires a question', () => {
+  expect(getErrors()).toEqual([{ path: 'questions', code: 'no_questions' }]);
 });
 
 test.each([

@@ -1,8 +1,6 @@
 import { DAY_MS } from '@shelfroute/core/days';
 import type { Product } from '@shelfroute/core/records/product';
-import { buildDeviceOrder, buildDeviceStockCount } from '@shelfroute/dev/testing/builders';
 
-import { saveRecords } from './backend';
 import type { TestOrganisation } from './organisation';
 
 /** Stores last week's visit, which counted 5 and ordered 2 of each of `products` at 1.00. */
@@ -13,13 +11,6 @@ export async function addEarlierVisit(organisation: TestOrganisation, products: 
     due_from: startedAt,
     due_to: startedAt + 1,
   });
-  const id = `${task.id}-visit`;
-  const ids = {
-    id,
-    org_id: organisation.id,
-    owner_id: task.assignee_id,
-    outlet_id: task.outlet_id,
-  };
   const references = products.map((product) => ({
     product_id: product.id,
     name: product.name,
@@ -31,14 +22,12 @@ export async function addEarlierVisit(organisation: TestOrganisation, products: 
     qty: 2,
     unit_price_cents: 100,
   }));
-  await saveRecords('stockCounts', buildDeviceStockCount({ ...ids, lines: stockLines }));
-  await saveRecords(
-    'orders',
-    buildDeviceOrder({ ...ids, lines: orderLines, total_cents: 200 * products.length }),
+  await organisation.addFinishedVisit(
+    task,
+    { started_at: startedAt, finished_at: startedAt + 1 },
+    {
+      stockCount: { lines: stockLines },
+      order: { lines: orderLines, total_cents: 200 * products.length },
+    },
   );
-  await organisation.addFinishedVisit(task, {
-    id,
-    started_at: startedAt,
-    finished_at: startedAt + 1,
-  });
 }

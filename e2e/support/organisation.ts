@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
+import { expect } from '@playwright/test';
 import { getDay, toInstant } from '@shelfroute/core/days';
 import type { CollectionName, CollectionRecords } from '@shelfroute/core/records/collections';
 import type { MediaItem } from '@shelfroute/core/records/media';
+import type { DeviceOrder } from '@shelfroute/core/records/order';
 import type { Outlet } from '@shelfroute/core/records/outlet';
 import type { Product } from '@shelfroute/core/records/product';
+import type { DeviceStockCount } from '@shelfroute/core/records/stockCount';
 import type { Task } from '@shelfroute/core/records/task';
 import type { Template } from '@shelfroute/core/records/template';
 import type { User } from '@shelfroute/core/records/user';
@@ -17,6 +20,11 @@ import { fetchRecords, queryOrganisation } from '@shelfroute/functions/shared/co
 import { getObjectStorage } from '@shelfroute/functions/shared/objectStorage';
 
 import { saveRecords } from './backend';
+
+interface Attachments {
+  order?: Partial<DeviceOrder>;
+  stockCount?: Partial<DeviceStockCount>;
+}
 
 async function saveRecord<Data extends { id: string }>(name: CollectionName, record: Data) {
   await saveRecords(name, record);
@@ -63,7 +71,11 @@ export async function createOrganisation() {
   }
 
   /** Writes a finished visit as a phone does. The real trigger then submits `task`. */
-  function addFinishedVisit(task: Task, fields: Partial<DeviceVisit> = {}) {
+  async function addFinishedVisit(
+    task: Task,
+    fields: Partial<DeviceVisit> = {},
+    { order, stockCount }: Attachments = {},
+  ) {
     const { outlet_id, steps, template_id, template_version } = task;
     const visit = builders.buildDeviceVisit({
       ...createIds(),
@@ -75,7 +87,17 @@ export async function createOrganisation() {
       task_id: task.id,
       ...fields,
     });
+    const ids = { id: visit.id, org_id, owner_id: visit.owner_id, outlet_id: visit.outlet_id };
+    if (order) await saveRecords('orders', builders.buildDeviceOrder({ ...ids, ...order }));
+    if (stockCount)
+      await saveRecords('stockCounts', builders.buildDeviceStockCount({ ...ids, ...stockCount }));
     return saveRecord('visits', visit);
+  }
+
+  async function waitUntilSubmitted({ id }: Task) {
+    await expect
+      .poll(() => listRecords('tasks'))
+      .toContainEqual(expect.objectContaining({ id, status: 'submitted' }));
   }
 
   /** Uploads a sample photo as a phone does, by default the worker's. The trigger sets its region. */
@@ -110,6 +132,7 @@ export async function createOrganisation() {
     addTemplate,
     addTask,
     addFinishedVisit,
+    waitUntilSubmitted,
     addPhoto,
     listRecords,
   };

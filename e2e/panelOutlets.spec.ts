@@ -41,3 +41,19 @@ test('a census outlet is merged into its possible duplicate', async ({ organisat
     }),
   );
 });
+
+test('the listed outlets without a region move to the chosen one', async ({
+  organisation,
+  panel,
+}) => {
+  await organisation.addOutlet({ name: 'Quay Deli', region: 'unassigned' });
+  await organisation.addOutlet({ name: 'Station Kiosk', region: 'unassigned' });
+  const outlets = new OutletsPage(panel);
+  await signIn(panel, organisation.manager);
+  await outlets.open();
+
+  await outlets.moveUnassignedOutlets();
+
+  const regions = (await organisation.listRecords('outlets')).map(({ region }) => region);
+  expect(regions).toEqual(['North', 'North', 'North']);
+});
