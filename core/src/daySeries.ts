@@ -7,10 +7,10 @@ export type DayCounts = { day: string } & Record<SeriesName, number>;
 
 export const SERIES_COLORS: Record<SeriesName, string> = {
   done: colors.primary,
-  not_possible: colors.warning,
+  not_possible: colors.chartNotPossible,
   not_done: colors.chartNotDone,
   to_do: colors.border,
-  unplanned: colors.navy,
+  unplanned: colors.chartUnplanned,
 };
 
 /** Splits each day's visits by result. A task of `today` or later that is not done is still to do. */

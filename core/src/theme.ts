@@ -19,8 +19,10 @@ export const colors = {
   border: '#E1E6ED',
   /** The outline of an unselected radio button, checkbox or empty tile. */
   outline: '#8894A3',
-  /** The "not done" series in charts. */
+  /** Series in charts. They are too light for text. */
   chartNotDone: '#E8A7A7',
+  chartNotPossible: '#E9A23B',
+  chartUnplanned: '#8DB9E2',
 } as const;
 
 export const fontSizes = { xs: 12, sm: 14, md: 16, lg: 20, panelTitle: 24, xl: 30 } as const;

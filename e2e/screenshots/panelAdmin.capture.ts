@@ -1,10 +1,13 @@
-import { ADMIN_LOGIN, REGIONAL_MANAGER_LOGIN } from '@shelfroute/dev/testLogins';
+import { ADMIN_LOGIN, REGIONAL_MANAGER_LOGIN, WORKER_LOGIN } from '@shelfroute/dev/testLogins';
 
 import { IntegrationPage } from '../pages/panel/IntegrationPage';
 import { PanelShell } from '../pages/panel/PanelShell';
 import { ReportsPage } from '../pages/panel/ReportsPage';
 import { clickControl, test } from './fixtures';
 import { openPath } from './panelPages';
+
+/** The emulator scans a collection for each visit that a report reads, so the filter is narrow. */
+const REPORTS_PATH = `/reports?worker=${WORKER_LOGIN.id}`;
 
 test('panel integration, reports, users and settings', async ({ panel, panelScreens: screens }) => {
   const shell = new PanelShell(panel);
@@ -28,7 +31,7 @@ test('panel integration, reports, users and settings', async ({ panel, panelScre
   await test.step('reports', async () => {
     const reports = new ReportsPage(panel);
     const totals = panel.getByLabel('Report totals');
-    await reports.open();
+    await openPath(panel, REPORTS_PATH);
     await totals.waitFor();
     await screens.capture('report-answers');
     await clickControl(panel, 'By visit');
@@ -36,6 +39,8 @@ test('panel integration, reports, users and settings', async ({ panel, panelScre
     await reports.showReport('Out of stock');
     await totals.waitFor();
     await screens.capture('report-stock');
+    await clickControl(panel, 'Every case');
+    await screens.capture('report-stock-cases');
     await reports.showReport('Orders');
     await totals.waitFor();
     await screens.capture('report-orders');

@@ -4,6 +4,7 @@ import { LOCALES } from '@shelfroute/core/records/fields';
 import { signIn } from '../support/signIn';
 import { test } from './fixtures';
 import { ALL_PAGES, DATA_PAGES, openPath } from './panelPages';
+import { waitForStatistics } from './panelRecords';
 
 const DATA_REQUEST_URL = /Firestore\/Listen\/channel|documents:run|getIntegration/;
 /** The Firestore SDK requests this public image when a listener fails, to test the connection. */
@@ -79,6 +80,7 @@ for (const locale of LOCALES) {
     await organisation.addProduct();
     await organisation.addTemplate();
     await organisation.addFinishedVisit(await organisation.addTask());
+    await waitForStatistics(organisation);
     await signIn(panel, await organisation.addUser({ role: 'admin', region: null, locale }));
     await panel.getByRole('heading', { level: 1 }).waitFor();
 

@@ -33,7 +33,7 @@ export const NO_MATCH_PAGES: PanelPage[] = [
   { name: 'outlets', path: '/outlets?search=Zebra' },
   { name: 'catalogue', path: '/catalogue?search=Zebra' },
   { name: 'templates', path: '/templates?search=Zebra' },
-  { name: 'reports', path: '/reports?report=orders&search=Zebra' },
+  { name: 'reports', path: '/reports?report=orders&region=South' },
   { name: 'users', path: '/users?search=Zebra' },
 ];
 

@@ -44,6 +44,11 @@ export async function addPlan(organisation: TestOrganisation, fields: Partial<Pl
   return plan;
 }
 
+/** Waits until the triggers have received and counted the organisation's first finished visit. */
+export async function waitForStatistics(organisation: TestOrganisation): Promise<void> {
+  await expect.poll(() => organisation.listRecords('workerStats')).not.toEqual([]);
+}
+
 /** Submits a visit with a long answer, `PHOTO_COUNT` photos, and lines of `MAX_QUANTITY`. */
 async function addLongVisit(organisation: TestOrganisation, task: Task): Promise<void> {
   const id = randomUUID();
@@ -61,14 +66,15 @@ async function addLongVisit(organisation: TestOrganisation, task: Task): Promise
     buildDeviceOrder({ ...fields, id, lines: orderLines, total_cents: MAX_QUANTITY * PRICE_CENTS }),
   );
   await saveRecords('stockCounts', buildDeviceStockCount({ ...fields, id, lines: stockLines }));
-  for (const photoId of photoIds)
-    await organisation.addPhoto({ ...fields, id: photoId, task_id: task.id, visit_id: id });
+  // With its region already set, a photo is not written again, which would run its trigger twice.
+  const photoFields = { ...fields, task_id: task.id, visit_id: id, region: task.region };
+  for (const photoId of photoIds) await organisation.addPhoto({ ...photoFields, id: photoId });
   await organisation.addFinishedVisit(task, {
     id,
     answers: { text: LONG_NAME, choice: LONG_NAME },
     media_ids: photoIds,
   });
-  await expect.poll(() => organisation.listRecords('workerStats')).not.toEqual([]);
+  await waitForStatistics(organisation);
 }
 
 /** Gives every page of the panel a record with long text and large numbers. */

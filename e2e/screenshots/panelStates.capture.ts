@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { unionBy } from 'es-toolkit';
 
 import { VisitsPage } from '../pages/panel/VisitsPage';
@@ -5,6 +6,15 @@ import { firestore } from '../support/backend';
 import { test } from './fixtures';
 import { ALL_PAGES, DATA_PAGES, NO_MATCH_PAGES, openPath } from './panelPages';
 import { addPanelLongContent, addPlan } from './panelRecords';
+
+/** Scrolls at the smallest size, where the page is longest, so that every size shows its end. */
+const SCROLLED_TO_END = {
+  async enter(page: Page) {
+    await page.setViewportSize({ width: 1024, height: 768 });
+    await page.getByRole('region').last().scrollIntoViewIfNeeded();
+  },
+  leave: () => Promise.resolve(),
+};
 
 test('panel pages with no records', async ({ panel, panelScreens: screens, organisation }) => {
   await firestore.doc(`outlets/${organisation.outlet.id}`).delete();
@@ -41,12 +51,11 @@ test('panel pages with long content', async ({ panel, panelScreens: screens, org
     await screens.capture(`${name}-long`);
   }
   await openPath(panel, '/');
-  await panel.getByRole('table', { name: 'By worker' }).scrollIntoViewIfNeeded();
-  await screens.capture('dashboard-workers-long');
+  await panel.getByText('By worker').waitFor();
+  await screens.captureState('dashboard-workers-long', SCROLLED_TO_END);
   await openPath(panel, '/visits');
   await new VisitsPage(panel).photos.last().waitFor();
-  await panel.getByRole('region', { name: 'Order' }).scrollIntoViewIfNeeded();
-  await screens.capture('visit-lines-long');
+  await screens.captureState('visit-lines-long', SCROLLED_TO_END);
 });
 
 test('panel pages with no match', async ({ panel, panelScreens: screens, organisation }) => {

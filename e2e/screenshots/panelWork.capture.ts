@@ -22,8 +22,11 @@ test('panel dashboard and tasks', async ({ panel, panelScreens: screens }) => {
     await screens.capture('task');
     await clickControl(panel, 'Close');
     await clickControl(panel, 'New task');
-    await clickControl(panel, /^Create/);
-    await screens.capture('task-form-error');
+    // A field's error keeps the language in which the form was submitted.
+    await screens.captureState('task-form-error', {
+      enter: () => tasks.form.submit(),
+      leave: () => Promise.resolve(),
+    });
     await clickControl(panel, 'Close');
     await clickControl(panel, 'Hand over');
     await screens.capture('hand-over');

@@ -3,7 +3,11 @@ import { defineConfig } from '@playwright/test';
 import baseConfig from '../../playwright.config';
 
 const PHONE_FILES = 'phone*.capture.ts';
-const launchOptions = baseConfig.use?.launchOptions;
+
+function addLaunchArgument(argument: string) {
+  const launchOptions = baseConfig.use?.launchOptions;
+  return { ...launchOptions, args: [...(launchOptions?.args ?? []), argument] };
+}
 
 export default defineConfig({
   outputDir: '../../test-results/screenshots',
@@ -18,13 +22,14 @@ export default defineConfig({
       name: 'preview',
       testMatch: PHONE_FILES,
       // The preview needs no WebGL, and an emulated GPU costs about as much CPU time as the page.
-      use: {
-        launchOptions: {
-          ...launchOptions,
-          args: [...(launchOptions?.args ?? []), '--disable-gpu'],
-        },
-      },
+      use: { launchOptions: addLaunchArgument('--disable-gpu') },
     },
-    { name: 'web', testMatch: '*.capture.ts', testIgnore: PHONE_FILES },
+    {
+      name: 'web',
+      testMatch: '*.capture.ts',
+      testIgnore: PHONE_FILES,
+      // Only the maps need the emulated GPU. Compositing the pages on it would double the run time.
+      use: { launchOptions: addLaunchArgument('--disable-gpu-compositing') },
+    },
   ],
 });

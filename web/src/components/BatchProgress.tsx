@@ -1,8 +1,10 @@
-import { Alert, Progress, Stack, Text } from '@mantine/core';
+import { Progress, Stack, Text } from '@mantine/core';
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../hooks/useFormatters';
 import { getErrorMessage } from '../locales/getErrorMessage';
+import { ErrorAlert } from './ErrorAlert';
 
 interface BatchProgressProps {
   savedCount: number;
@@ -19,13 +21,14 @@ export function BatchProgress({ savedCount, totalCount, isPending, error }: Batc
     total: formatNumber(totalCount),
   });
 
-  if (error)
-    return (
-      <Alert color="error">
-        {getErrorMessage(error)} {savedCount > 0 && `${progress}. `}
-        {t('progress.retryHint')}
-      </Alert>
-    );
+  if (error) {
+    const sentences = [
+      getErrorMessage(error),
+      savedCount > 0 && `${progress}.`,
+      t('progress.retryHint'),
+    ];
+    return <ErrorAlert message={compact(sentences).join(' ')} />;
+  }
   if (!isPending || totalCount === 1) return null;
   return (
     <Stack gap={6}>

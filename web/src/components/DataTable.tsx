@@ -1,4 +1,4 @@
-import { Checkbox, Paper, Table } from '@mantine/core';
+import { Checkbox, type MantineBreakpoint, Paper, Table } from '@mantine/core';
 import { useVirtualizer } from '@tanstack/react-virtual';
 import { type ReactNode, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { TableSort } from '../hooks/useUrlSort';
 import classes from './DataTable.module.css';
 import { DataTableHeaderCell } from './DataTableHeaderCell';
-import { type SortValue, sortRows } from './sortRows';
+import { sortRows, type SortValue } from './sortRows';
 
 const ESTIMATED_ROW_HEIGHT = 48;
 
@@ -17,6 +17,8 @@ export interface Column<Row> {
   /** Columns without a width share the remaining space equally. */
   width?: number | string;
   align?: 'left' | 'right';
+  /** Hides the column in a window narrower than this breakpoint. */
+  visibleFrom?: MantineBreakpoint;
   /** Makes the column sortable. */
   getSortValue?: (row: Row) => SortValue;
 }
@@ -102,10 +104,11 @@ export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>
             />
           </Table.Td>
         )}
-        {columns.map(({ key, align, render }) => (
+        {columns.map(({ key, align, visibleFrom, render }) => (
           <Table.Td
             key={key}
             ta={align}
+            visibleFrom={visibleFrom}
             data-align={align}
             className={align === 'right' ? 'tabular' : undefined}
           >

@@ -15,13 +15,19 @@ interface DataTableHeaderCellProps<Row> {
 }
 
 export function DataTableHeaderCell<Row>({
-  column: { key, header, width, align, getSortValue },
+  column: { key, header, width, align, visibleFrom, getSortValue },
   sort,
   onSortChange,
 }: DataTableHeaderCellProps<Row>) {
   const direction = sort?.key === key ? sort.direction : undefined;
   return (
-    <Table.Th w={width} ta={align} data-align={align} aria-sort={direction && ARIA_SORT[direction]}>
+    <Table.Th
+      w={width}
+      ta={align}
+      visibleFrom={visibleFrom}
+      data-align={align}
+      aria-sort={direction && ARIA_SORT[direction]}
+    >
       {getSortValue && onSortChange ? (
         <UnstyledButton
           className={classes.sortButton}

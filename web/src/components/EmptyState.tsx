@@ -14,9 +14,9 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, tone, message, action }: EmptyStateProps) {
   return (
-    <Stack align="center" justify="center" flex={1} px="lg" py={48}>
+    <Stack align="center" justify="center" flex={1} h="100%" px="lg" py={48}>
       <IconTile path={icon} tone={tone} size={56} />
-      <Text c="dimmed" ta="center" maw={420}>
+      <Text c="dimmed" ta="center" maw={420} style={{ textWrap: 'balance' }}>
         {message}
       </Text>
       {action}

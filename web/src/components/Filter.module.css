@@ -17,10 +17,11 @@
 }
 
 .chip {
-  height: 28px;
+  height: 32px;
   padding: 0 10px;
   border-radius: var(--mantine-radius-sm);
-  background: var(--mantine-color-muted-light);
+  background: var(--color-surface);
+  box-shadow: inset 0 0 0 1px var(--color-border);
   color: var(--mantine-color-dimmed);
   font-size: var(--mantine-font-size-xs);
   font-weight: 600;

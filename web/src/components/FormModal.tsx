@@ -15,6 +15,8 @@ interface FormModalProps {
   isPending: boolean;
   /** Why the last submission failed. */
   error?: unknown;
+  /** Shown above the buttons, where it stays in view while the form scrolls. */
+  progress?: ReactNode;
   onSubmit: ComponentProps<'form'>['onSubmit'];
   onClose: () => void;
   /** Offers "Stop" while the form is pending. */
@@ -44,6 +46,7 @@ export function FormModal(props: FormModalProps) {
             submitLabel={submitLabel}
             isPending={isPending}
             error={props.error}
+            progress={props.progress}
             onCancel={requestClose}
             onStop={props.onStop}
           />

@@ -18,7 +18,8 @@ export function SectionCard({ title, aside, isFlush, children, ...paperProps }: 
       aria-labelledby={title ? titleId : undefined}
       withBorder
       miw={0}
-      style={{ overflow: 'hidden' }}
+      display="flex"
+      style={{ flexDirection: 'column', overflow: 'hidden' }}
       {...paperProps}
     >
       {title && (
@@ -29,7 +30,7 @@ export function SectionCard({ title, aside, isFlush, children, ...paperProps }: 
           {aside}
         </Group>
       )}
-      <Box p={isFlush ? 0 : 'md'} pt={title && !isFlush ? 'sm' : undefined}>
+      <Box flex="1 1 auto" p={isFlush ? 0 : 'md'} pt={title && !isFlush ? 'sm' : undefined}>
         {children}
       </Box>
     </Paper>

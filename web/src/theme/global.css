@@ -15,6 +15,17 @@ body {
   }
 }
 
+/* An invalid field has a red border and message. A red placeholder would pass for its value. */
+.mantine-Input-wrapper[data-error] {
+  --input-color: var(--mantine-color-text);
+  --input-placeholder-color: var(--mantine-color-placeholder);
+  --input-section-color: var(--mantine-color-dimmed);
+}
+
+.mantine-DataList-item {
+  border-color: var(--color-border);
+}
+
 /* Replaces Mantine's two-way chevron with `chevron-down` of Material Community Icons. */
 .mantine-ComboboxChevron-chevron {
   background: currentColor;

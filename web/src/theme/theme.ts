@@ -114,7 +114,7 @@ export const theme = createTheme({
       styles: dialogStyles,
     },
     Drawer: {
-      defaultProps: { position: 'right', padding: 'lg', overlayProps },
+      defaultProps: { position: 'right', size: 600, padding: 'lg', overlayProps },
       styles: dialogStyles,
     },
   },

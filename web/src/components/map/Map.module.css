@@ -14,8 +14,9 @@
   }
 
   :global(.maplibregl-ctrl-scale) {
+    border-width: 0 0 2px;
     border-color: var(--mantine-color-dimmed);
-    background: var(--color-surface);
+    background: color-mix(in srgb, var(--color-surface) 85%, transparent);
     color: var(--mantine-color-text);
     font-size: var(--mantine-font-size-xs);
   }

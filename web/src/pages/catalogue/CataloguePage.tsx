@@ -58,7 +58,7 @@ export function CataloguePage() {
           getLabel={(value) => t(`filter.${value}`)}
           getCount={(value) => matchesByCategory[value].length}
         />
-        <SearchFilter label={t('search')} width={280} />
+        <SearchFilter label={t('search')} width={268} />
       </Group>
       <QueryBoundary query={productsQuery} isFramed>
         {(products) => (

@@ -35,9 +35,9 @@ export function useProductColumns(barcodeIndex: BarcodeIndex): Column<Product>[]
       {
         key: 'barcode',
         header: t('field.barcode'),
-        width: 212,
+        width: '20%',
         render: (product) => (
-          <Group gap="xs" wrap="nowrap">
+          <Group gap="xs" style={{ rowGap: 0 }}>
             <Text size="sm" className="tabular" truncate>
               {product.barcode}
             </Text>

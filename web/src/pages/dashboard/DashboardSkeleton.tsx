@@ -1,7 +1,8 @@
-import { Group, Skeleton, Stack } from '@mantine/core';
+import { Group, Stack } from '@mantine/core';
 import { FIGURE_NAMES } from '@shelfroute/core/figures';
 import { useTranslation } from 'react-i18next';
 
+import { SkeletonCard } from '../../components/SkeletonCard';
 import classes from './Dashboard.module.css';
 
 export function DashboardSkeleton() {
@@ -10,14 +11,14 @@ export function DashboardSkeleton() {
     <Stack role="progressbar" aria-label={t('loading')}>
       <Group>
         {FIGURE_NAMES.map((name) => (
-          <Skeleton key={name} className={classes.figure} h={120} radius="lg" />
+          <SkeletonCard key={name} className={classes.figure} h={120} />
         ))}
       </Group>
       <Group>
-        <Skeleton h={312} radius="lg" flex={2} />
-        <Skeleton h={312} radius="lg" flex={1} />
+        <SkeletonCard h={312} flex={2} />
+        <SkeletonCard h={312} flex={1} />
       </Group>
-      <Skeleton h={280} radius="lg" />
+      <SkeletonCard h={280} />
     </Stack>
   );
 }

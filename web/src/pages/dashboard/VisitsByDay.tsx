@@ -10,7 +10,7 @@ import {
 } from '@shelfroute/core/daySeries';
 import { hasActivity } from '@shelfroute/core/figures';
 import type { StatisticsSummary } from '@shelfroute/core/statistics';
-import { colors } from '@shelfroute/core/theme';
+import { colors, spacing } from '@shelfroute/core/theme';
 import { sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -92,7 +92,7 @@ export function VisitsByDay({
         tickLine="none"
         valueFormatter={formatNumber}
         xAxisProps={{ tickFormatter: formatTick }}
-        yAxisProps={{ allowDecimals: false, width: 44 }}
+        yAxisProps={{ allowDecimals: false, niceTicks: 'snap125', width: 44 }}
         tooltipProps={{
           content: ({ label, payload }) => (
             <ChartTooltip
@@ -103,7 +103,7 @@ export function VisitsByDay({
             />
           ),
         }}
-        barChartProps={{ title: t('byDay') }}
+        barChartProps={{ title: t('byDay'), margin: { top: spacing.sm } }}
       />
       <Group gap="md" mt="xs" style={{ rowGap: 0 }}>
         {SERIES_NAMES.map((name) => (

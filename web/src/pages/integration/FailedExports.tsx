@@ -58,11 +58,11 @@ export function FailedExports({
                   primary={t(`failed.${subject}`, { number: order_number, outlet: outlet_name })}
                   secondary={`${worker_name} · ${formatDateTime(failed_at)}`}
                 />
+                <Text size="sm" c="error" mt={2} style={{ overflowWrap: 'anywhere' }}>
+                  {getErrorText(error)}
+                </Text>
               </Box>
-              <Text size="sm" c="error" flex={1} style={{ overflowWrap: 'anywhere' }}>
-                {getErrorText(error)}
-              </Text>
-              <Button variant="default" {...getRetryProps(id)}>
+              <Button variant="default" flex="none" {...getRetryProps(id)}>
                 {t('common:action.retry')}
               </Button>
             </Group>

@@ -24,3 +24,19 @@
 .row + .row {
   border-top: 1px solid var(--color-border);
 }
+
+.errorTable {
+  overflow-wrap: anywhere;
+
+  th,
+  td {
+    padding: var(--mantine-spacing-xs) var(--mantine-spacing-md) var(--mantine-spacing-xs) 0;
+    vertical-align: top;
+  }
+
+  th {
+    color: var(--mantine-color-dimmed);
+    font-size: var(--mantine-font-size-xs);
+    font-weight: 500;
+  }
+}

@@ -1,12 +1,13 @@
-import { Alert, Grid, Skeleton, Stack } from '@mantine/core';
+import { Alert, Grid, Group, SimpleGrid, Stack } from '@mantine/core';
 import { mdiTagOutline } from '@mdi/js';
 import type { IntegrationOverview } from '@shelfroute/core/callables/integration';
-import { hasHeldPrices } from '@shelfroute/core/records/integration';
+import { hasHeldPrices, TRANSPORTS } from '@shelfroute/core/records/integration';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/Icon';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
+import { SkeletonCard } from '../../components/SkeletonCard';
 import { ConnectionCard } from './ConnectionCard';
 import { FailedExports } from './FailedExports';
 import { IntegrationActions } from './IntegrationActions';
@@ -19,9 +20,15 @@ function IntegrationSkeleton() {
   const { t } = useTranslation();
   return (
     <Stack role="progressbar" aria-label={t('loading')}>
-      {[96, 320, 200].map((height) => (
-        <Skeleton key={height} h={height} radius="lg" />
-      ))}
+      <SimpleGrid cols={{ base: 2, lg: 4 }}>
+        {TRANSPORTS.map((transport) => (
+          <SkeletonCard key={transport} h={92} />
+        ))}
+      </SimpleGrid>
+      <Group>
+        <SkeletonCard h={400} flex={7} />
+        <SkeletonCard h={400} flex={5} />
+      </Group>
     </Stack>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorAlert } from '../../components/ErrorAlert';
 import { joinDetails } from '../../components/joinDetails';
 import { useFormatters } from '../../hooks/useFormatters';
+import classes from './Integration.module.css';
 import { useRunErrorText } from './useRunErrorText';
 
 export function RunErrorsModal({ run, onClose }: { run: IntegrationRun; onClose: () => void }) {
@@ -20,10 +21,10 @@ export function RunErrorsModal({ run, onClose }: { run: IntegrationRun; onClose:
         </Text>
         {failure && <ErrorAlert message={getErrorText(failure)} />}
         {errors.length > 0 && (
-          <Table layout="fixed" verticalSpacing="xs" style={{ overflowWrap: 'anywhere' }}>
+          <Table layout="fixed" className={classes.errorTable}>
             <Table.Thead>
               <Table.Tr>
-                <Table.Th w="35%">{t('runs.record')}</Table.Th>
+                <Table.Th w="25%">{t('runs.record')}</Table.Th>
                 <Table.Th>{t('runs.cause')}</Table.Th>
               </Table.Tr>
             </Table.Thead>

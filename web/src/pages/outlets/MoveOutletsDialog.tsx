@@ -46,6 +46,14 @@ export function MoveOutletsDialog({ outlets, onClose }: MoveOutletsDialogProps) 
       submitLabel={t('move.submit')}
       isDirty={false}
       isPending={move.isPending}
+      progress={
+        <BatchProgress
+          savedCount={countOutlets(move.completedCount)}
+          totalCount={countOutlets()}
+          isPending={move.isPending}
+          error={move.error}
+        />
+      }
       onSubmit={(event) => {
         event.preventDefault();
         moveOutlets();
@@ -63,12 +71,6 @@ export function MoveOutletsDialog({ outlets, onClose }: MoveOutletsDialogProps) 
         allowDeselect={false}
         disabled={move.isPending}
         onChange={(value) => setRegion(value ?? region)}
-      />
-      <BatchProgress
-        savedCount={countOutlets(move.completedCount)}
-        totalCount={countOutlets()}
-        isPending={move.isPending}
-        error={move.error}
       />
     </FormModal>
   );

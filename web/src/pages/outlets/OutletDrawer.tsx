@@ -1,9 +1,10 @@
-import { Alert, Anchor, Drawer, Group, SimpleGrid, Stack, Table } from '@mantine/core';
+import { Alert, Anchor, Drawer, Group, SimpleGrid, Stack } from '@mantine/core';
 import { toCoordinates } from '@shelfroute/core/geo';
 import type { Outlet } from '@shelfroute/core/records/outlet';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
+import { DetailList } from '../../components/DetailList';
 import { BaseMap } from '../../components/map/BaseMap';
 import { MapMarker } from '../../components/map/MapMarker';
 import { MediaGrid } from '../../components/media/MediaGrid';
@@ -13,6 +14,7 @@ import type { PossibleDuplicate } from '../../directories/duplicateIndex';
 import { useDialogProps } from '../../hooks/useDialogProps';
 import { DuplicateList } from './DuplicateList';
 import { OutletActions } from './OutletActions';
+import { getOutletCategory } from './outletCategories';
 import { OutletPoints } from './OutletPoints';
 import { useOutletFacts } from './useOutletFacts';
 
@@ -24,18 +26,25 @@ interface OutletDrawerProps {
   onClose: () => void;
 }
 
+function OutletStatus({ outlet }: { outlet: Outlet }) {
+  const { t } = useTranslation('outlets');
+  const category = getOutletCategory(outlet);
+  if (category === 'approved') return <ToneLabel tone="success">{t('activeLabel')}</ToneLabel>;
+  if (category === 'archived') return <ToneLabel tone="muted">{t('archivedLabel')}</ToneLabel>;
+  return <StatusLabel status={category} />;
+}
+
 export function OutletDrawer({ outlet, survivor, duplicates, onClose }: OutletDrawerProps) {
   const { t } = useTranslation('outlets');
-  const facts = useOutletFacts().filter(({ getText }) => getText(outlet));
+  const facts = useOutletFacts();
   const position = toCoordinates(outlet.lat, outlet.lon);
   const dialogProps = useDialogProps();
 
   return (
-    <Drawer {...dialogProps} size={600} title={outlet.name} onClose={onClose}>
+    <Drawer {...dialogProps} title={outlet.name} onClose={onClose}>
       <Stack>
         <Group gap="xs">
-          <StatusLabel status={outlet.status} />
-          {outlet.is_archived && <ToneLabel tone="muted">{t('archivedLabel')}</ToneLabel>}
+          <OutletStatus outlet={outlet} />
           <Anchor
             component={Link}
             to={`/visits?queue=all&outlet=${outlet.id}`}
@@ -79,20 +88,9 @@ export function OutletDrawer({ outlet, survivor, duplicates, onClose }: OutletDr
             </BaseMap>
           )}
         </SimpleGrid>
-        <Table layout="fixed" horizontalSpacing={0} verticalSpacing="sm">
-          <Table.Tbody>
-            {facts.map(({ label, getText }) => (
-              <Table.Tr key={label}>
-                <Table.Th scope="row" w={180} c="dimmed" fw={400}>
-                  {label}
-                </Table.Th>
-                <Table.Td style={{ whiteSpace: 'pre-line', overflowWrap: 'anywhere' }}>
-                  {getText(outlet)}
-                </Table.Td>
-              </Table.Tr>
-            ))}
-          </Table.Tbody>
-        </Table>
+        <DetailList
+          details={facts.map(({ label, getText }) => ({ label, value: getText(outlet) }))}
+        />
       </Stack>
     </Drawer>
   );

@@ -63,7 +63,14 @@ export function PlanList() {
                 <EmptyState
                   icon={mdiCalendarSyncOutline}
                   message={t('empty')}
-                  action={<Button onClick={() => openEditor(null)}>{t('emptyAction')}</Button>}
+                  action={
+                    <Button
+                      leftSection={<Icon path={mdiPlus} size={18} />}
+                      onClick={() => openEditor(null)}
+                    >
+                      {t('emptyAction')}
+                    </Button>
+                  }
                 />
               )
             }

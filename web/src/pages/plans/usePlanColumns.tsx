@@ -59,6 +59,7 @@ export function usePlanColumns(onEdit: (plan: Plan) => void): Column<Plan>[] {
       key: 'steps',
       header: t('tasks:field.steps'),
       width: 120,
+      visibleFrom: 'lg',
       render: (plan) => <StepIcons steps={plan.steps} />,
     },
     {

@@ -48,6 +48,7 @@ export async function fetchReportRows<Name extends VisitCollectionName, Row>(
 
   const rowsByPage: Row[][] = [];
   let doneCount = 0;
+  onProgress({ doneCount, totalCount });
   const pages = readTaskPages(taskQuery, { direction: 'asc', pageSize: TASK_PAGE_SIZE, signal });
   for await (const { tasks } of pages) {
     const relevantTasks = tasks.filter(source.isRelevant);

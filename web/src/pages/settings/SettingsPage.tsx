@@ -39,7 +39,7 @@ export function SettingsPage() {
     <Page title={t('title')}>
       {form.isDirty() && <UnsavedChangesGuard />}
       <form onSubmit={form.onSubmit((values) => save.mutate(values))} noValidate>
-        <Stack maw={720}>
+        <Stack maw={740}>
           <SectionCard title={t('organisation')}>
             <Stack>
               <TextInput

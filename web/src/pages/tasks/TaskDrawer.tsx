@@ -71,7 +71,7 @@ export function TaskDrawer({ taskId, onClose }: { taskId: string; onClose: () =>
   return (
     <Drawer
       {...dialogProps}
-      size={480}
+
       title={taskQuery.data?.[0]?.outlet_name ?? t('details.title')}
       onClose={onClose}
     >

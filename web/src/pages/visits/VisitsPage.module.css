@@ -17,11 +17,16 @@
   flex: 1;
   flex-direction: column;
   overflow-y: auto;
-  border-block: 1px solid var(--color-border);
+  border-top: 1px solid var(--color-border);
 }
 
 .footer {
   padding: var(--mantine-spacing-sm) var(--mantine-spacing-md);
+  border-top: 1px solid var(--color-border);
+
+  &:empty {
+    display: none;
+  }
 }
 
 .row {

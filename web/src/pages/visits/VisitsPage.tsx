@@ -15,6 +15,7 @@ import { OutletHistoryNote } from './queue/OutletHistoryNote';
 import { QueueSkeleton } from './queue/QueueSkeleton';
 import { VisitFilterMenu } from './queue/VisitFilterMenu';
 import { VisitRow } from './queue/VisitRow';
+import { ReviewSkeleton } from './review/ReviewSkeleton';
 import { SelectedVisit } from './review/SelectedVisit';
 import { useVisitFilters } from './useVisitFilters';
 import { useVisitQueue } from './useVisitQueue';
@@ -30,6 +31,21 @@ export function VisitsPage() {
   const visits = visitsQuery.data ?? [];
   const { selectedId, selectVisit, selectNextToReview, handleListKey } = useVisitSelection(visits);
   const { paging } = visitsQuery;
+
+  function renderReview() {
+    if (selectedId)
+      return (
+        <SelectedVisit
+          visitId={selectedId}
+          listedVisit={visits.find(({ id }) => id === selectedId)}
+          onReviewed={selectNextToReview}
+        />
+      );
+    if (!visitsQuery.data && !visitsQuery.error) return <ReviewSkeleton />;
+    return (
+      <EmptyState icon={mdiClipboardCheckOutline} tone="muted" message={t('review.noSelection')} />
+    );
+  }
 
   return (
     <div className={classes.root}>
@@ -72,27 +88,16 @@ export function VisitsPage() {
         <Stack className={classes.footer} gap="xs">
           {filters.queue === 'review' && <BulkApproveButton visits={visits} />}
           {(paging.showPreviousPage ?? paging.showNextPage) && <Pager paging={paging} />}
-          <Text size="xs" c="dimmed" ta="center" visibleFrom="sm">
-            <Kbd size="xs">J</Kbd> {t('queue.next')} · <Kbd size="xs">K</Kbd> {t('queue.previous')}
-          </Text>
+          {visits.length > 1 && (
+            <Text size="xs" c="dimmed" ta="center" visibleFrom="sm">
+              <Kbd size="xs">J</Kbd> {t('queue.next')} · <Kbd size="xs">K</Kbd>{' '}
+              {t('queue.previous')}
+            </Text>
+          )}
         </Stack>
       </section>
       <section key={selectedId} className={classes.review} aria-label={t('review.label')}>
-        {selectedId ? (
-          <SelectedVisit
-            visitId={selectedId}
-            listedVisit={visits.find(({ id }) => id === selectedId)}
-            onReviewed={selectNextToReview}
-          />
-        ) : (
-          visitsQuery.data?.length === 0 && (
-            <EmptyState
-              icon={mdiClipboardCheckOutline}
-              tone="muted"
-              message={t('review.noSelection')}
-            />
-          )
-        )}
+        {renderReview()}
       </section>
     </div>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
 import { EmptyState } from '../../../components/EmptyState';
+import filterClasses from '../../../components/Filter.module.css';
 import { Icon } from '../../../components/Icon';
 import { QueryBoundary } from '../../../components/QueryBoundary';
 import { useTemplates } from '../../../directories/useTemplates';
@@ -43,6 +44,7 @@ export function AnswersReport({ filters }: { filters: ScopeFilterValues }) {
       <Select
         aria-label={t('answers.template')}
         w={200}
+        classNames={{ input: filterClasses.input }}
         leftSection={<Icon path={mdiFormatListChecks} size={18} />}
         data={templates.map(({ template_id, title, is_archived }) => ({
           value: template_id,
@@ -58,5 +60,9 @@ export function AnswersReport({ filters }: { filters: ScopeFilterValues }) {
     return <TemplateReport template={template} filters={filters} templateSelect={templateSelect} />;
   }
 
-  return <QueryBoundary query={templatesQuery}>{renderReport}</QueryBoundary>;
+  return (
+    <QueryBoundary query={templatesQuery} isFramed>
+      {renderReport}
+    </QueryBoundary>
+  );
 }

@@ -42,10 +42,10 @@ export function useStockTables(loadedCases: readonly OutOfStockCase[] | undefine
       key,
       header: t(`stock.${key}`),
       type: 'number',
-      width: 160,
+      width: 136,
       getValue: (group) => group[key],
     });
-    const latestDate = { ...date, header: t('stock.lastSeen'), width: 180 };
+    const latestDate = { ...date, header: t('stock.lastSeen'), width: 150 };
 
     return {
       products: {

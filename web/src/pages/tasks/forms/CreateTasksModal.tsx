@@ -99,6 +99,14 @@ export function CreateTasksModal({ workerId, outletId, day, onClose }: CreateTas
       submitLabel={error ? t('common:action.retry') : createLabel}
       isDirty={form.isDirty()}
       isPending={isPending}
+      progress={
+        <BatchProgress
+          savedCount={Math.min(completedCount * MAX_TASKS_PER_REQUEST, outlet_ids.length)}
+          totalCount={outlet_ids.length}
+          isPending={isPending}
+          error={error}
+        />
+      }
       onSubmit={form.onSubmit(submitTasks)}
       onClose={onClose}
     >
@@ -110,18 +118,12 @@ export function CreateTasksModal({ workerId, outletId, day, onClose }: CreateTas
         isSelectable={isSelectable}
         {...form.getInputProps('outlet_ids')}
       />
-      <Fieldset variant="unstyled" miw={0} disabled={isLocked || isPending}>
+      <Fieldset variant="unstyled" m={0} miw={0} disabled={isLocked || isPending}>
         <Stack>
           <DueWindowFields form={form} />
           <WorkFields form={form} />
         </Stack>
       </Fieldset>
-      <BatchProgress
-        savedCount={Math.min(completedCount * MAX_TASKS_PER_REQUEST, outlet_ids.length)}
-        totalCount={outlet_ids.length}
-        isPending={isPending}
-        error={error}
-      />
     </FormModal>
   );
 }

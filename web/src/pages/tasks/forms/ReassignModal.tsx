@@ -45,16 +45,18 @@ export function ReassignModal({ tasks, onDone, onClose }: ReassignModalProps) {
       submitLabel={t('reassign.submit')}
       isDirty={false}
       isPending={updateTasks.isPending}
+      progress={
+        <BatchProgress
+          savedCount={updateTasks.completedCount}
+          totalCount={tasks.length}
+          isPending={updateTasks.isPending}
+          error={updateTasks.error}
+        />
+      }
       onSubmit={reassignTasks}
       onClose={onClose}
     >
       <WorkerSelect {...form.getInputProps('assignee_id')} />
-      <BatchProgress
-        savedCount={updateTasks.completedCount}
-        totalCount={tasks.length}
-        isPending={updateTasks.isPending}
-        error={updateTasks.error}
-      />
     </FormModal>
   );
 }

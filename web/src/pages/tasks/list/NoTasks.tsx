@@ -1,17 +1,16 @@
-import { Button } from '@mantine/core';
 import { mdiCalendarBlankOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 
+import { CreateButton } from '../../../components/CreateButton';
 import { EmptyState } from '../../../components/EmptyState';
 import { NoMatchState } from '../../../components/NoMatchState';
-import { useUrlParameters } from '../../../hooks/useUrlParameters';
 import type { TaskFilters } from '../taskQuery';
 
 const FILTER_NAMES = ['search', 'region', 'worker', 'outlet', 'status', 'result'];
 
 export function NoTasks({ filters }: { filters: TaskFilters }) {
   const { t } = useTranslation('tasks');
-  const [, setParameters] = useUrlParameters();
+
   const { search, region, workerId, outletId, status, result } = filters;
 
   return [search, region, workerId, outletId, status, result].some(Boolean) ? (
@@ -20,7 +19,7 @@ export function NoTasks({ filters }: { filters: TaskFilters }) {
     <EmptyState
       icon={mdiCalendarBlankOutline}
       message={t('empty.noTasks')}
-      action={<Button onClick={() => setParameters({ create: '1' })}>{t('empty.action')}</Button>}
+      action={<CreateButton label={t('empty.action')} />}
     />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryBoundary } from '../../../components/QueryBoundary';
-import { PageSkeleton } from '../../../shell/PageSkeleton';
+import { ReviewSkeleton } from './ReviewSkeleton';
 import { useReceivedVisits } from './useReceivedVisits';
 import { VisitReview } from './VisitReview';
 
@@ -20,7 +20,7 @@ export function SelectedVisit({ visitId, listedVisit, onReviewed }: SelectedVisi
   const visitQuery = useReceivedVisits('id', visitId);
   const data = visitQuery.data ?? (listedVisit && [listedVisit]);
   return (
-    <QueryBoundary query={{ ...visitQuery, data }} skeleton={<PageSkeleton />}>
+    <QueryBoundary query={{ ...visitQuery, data }} skeleton={<ReviewSkeleton />}>
       {([visit]) =>
         visit ? (
           <VisitReview visit={visit} onReviewed={onReviewed} />
