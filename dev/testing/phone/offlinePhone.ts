@@ -54,4 +54,3 @@ export async function createOfflinePhone() {
     },
   };
 }
-export type OfflinePhone = Awaited<ReturnType<typeof createOfflinePhone>>;
