@@ -47,3 +47,8 @@ export async function clickControl(
 export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
   await page.getByText(text).filter({ visible: true }).first().waitFor();
 }
+
+/** Waits until the snackbar with the English `message` no longer covers the screen. */
+export async function waitForSnackbarToClose(page: Page, message: string): Promise<void> {
+  await page.getByText(message, { exact: true }).waitFor({ state: 'hidden' });
+}

@@ -1,7 +1,7 @@
 import { PreviewDevice } from '../pages/phone/PreviewDevice';
 import { TodayPage } from '../pages/phone/TodayPage';
 import { VisitPage } from '../pages/phone/VisitPage';
-import { clickControl, test, waitForText } from './fixtures';
+import { clickControl, test, waitForSnackbarToClose, waitForText } from './fixtures';
 
 const PHOTO_COUNT = 40;
 
@@ -78,6 +78,7 @@ test('phone media', async ({ phone, phoneScreens: screens, organisation }) => {
     await visit.finish();
     await clickControl(phone, 'Sync', 'tab');
     await waitForText(phone, /^\d+%$/);
+    await waitForSnackbarToClose(phone, 'Visit finished.');
     await screens.capture('sync-long');
   });
 });

@@ -45,6 +45,7 @@ test('phone outlets, census and profile', async ({
     await clickControl(phone, 'Added by me', 'radio');
     await screens.capture('census-own-empty');
     await census.newOutletButton.click();
+    await waitForText(phone, 'Position recorded');
     await screens.capture('new-outlet');
     await census.save();
     await screens.capture('new-outlet-error');

@@ -7,7 +7,7 @@ import { TodayPage } from '../pages/phone/TodayPage';
 import { VisitPage } from '../pages/phone/VisitPage';
 import { saveRecords } from '../support/backend';
 import { addEarlierVisit } from '../support/earlierVisit';
-import { clickControl, test, waitForText } from './fixtures';
+import { clickControl, test, waitForSnackbarToClose, waitForText } from './fixtures';
 import { LONG_NAME } from './longContent';
 
 const UNKNOWN_BARCODE = '4006381333931';
@@ -67,10 +67,15 @@ test('phone catalogue, search and scanner', async ({
     await products.enterQuantity(4);
     await screens.capture('scanner-quantity');
     await products.saveQuantity();
+    await screens.capture('scanner-saved');
     await device.scanBarcode(UNKNOWN_BARCODE);
     await screens.capture('scanner-no-match');
     await clickControl(phone, 'Type the code');
     await screens.capture('scanner-typing');
+    await phone.getByRole('textbox', { name: 'Barcode', exact: true }).fill(UNKNOWN_BARCODE);
+    await clickControl(phone, 'Find product');
+    await waitForText(phone, 'Product not in catalogue');
+    await screens.capture('scanner-typing-no-match');
   });
 });
 
@@ -118,5 +123,6 @@ test('phone long order', async ({ phone, phoneScreens: screens, organisation }) 
   await visit.finish();
   await clickControl(phone, /, Submitted,/);
   await clickControl(phone, 'View visit');
+  await waitForSnackbarToClose(phone, 'Visit finished.');
   await screens.capture('past-visit-long');
 });

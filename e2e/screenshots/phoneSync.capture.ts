@@ -2,7 +2,7 @@ import { PreviewDevice } from '../pages/phone/PreviewDevice';
 import { ProfilePage } from '../pages/phone/ProfilePage';
 import { TodayPage } from '../pages/phone/TodayPage';
 import { VisitPage } from '../pages/phone/VisitPage';
-import { clickControl, test, waitForText } from './fixtures';
+import { clickControl, test, waitForSnackbarToClose, waitForText } from './fixtures';
 
 test('phone sync faults', async ({
   phone,
@@ -28,6 +28,7 @@ test('phone sync faults', async ({
     await visit.finish();
     await clickControl(phone, 'Sync', 'tab');
     await waitForText(phone, 'Some work was refused');
+    await waitForSnackbarToClose(phone, 'Visit finished.');
     await screens.capture('sync-refused');
     await clickControl(phone, 'Set aside');
     await waitForText(phone, '3 items set aside');
@@ -70,6 +71,7 @@ test('phone offline', async ({ phone, phoneScreens: screens, organisation }) => 
   await today.startVisit('Corner Market');
   await visit.addPhotos(2);
   await visit.finish();
+  await waitForSnackbarToClose(phone, 'Visit finished.');
   await screens.capture('today-offline');
   await clickControl(phone, 'Sync', 'tab');
   await screens.capture('sync-offline');

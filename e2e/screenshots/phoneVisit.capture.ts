@@ -5,7 +5,7 @@ import { ProductsPage } from '../pages/phone/ProductsPage';
 import { QuestionnairePage } from '../pages/phone/QuestionnairePage';
 import { TodayPage } from '../pages/phone/TodayPage';
 import { VisitPage } from '../pages/phone/VisitPage';
-import { clickControl, test, waitForText } from './fixtures';
+import { clickControl, test, waitForSnackbarToClose, waitForText } from './fixtures';
 
 test('phone tasks and visit', async ({ phone, phoneScreens: screens }) => {
   const device = new PreviewDevice(phone);
@@ -100,6 +100,7 @@ test('phone tasks and visit', async ({ phone, phoneScreens: screens }) => {
       .getByRole('button', { name: /Stock check/ })
       .first()
       .scrollIntoViewIfNeeded();
+    await waitForSnackbarToClose(phone, 'Visit discarded.');
     await screens.capture('outlet-history');
   });
 });

@@ -16,6 +16,13 @@ function getPlaybackStatus({ error, playing, isBuffering }: AudioStatus): AudioP
   return isBuffering ? 'loading' : 'paused';
 }
 
+function isAtEnd({
+  currentTime,
+  duration,
+}: Pick<AudioStatus, 'currentTime' | 'duration'>): boolean {
+  return duration > 0 && currentTime >= duration - END_TOLERANCE_S;
+}
+
 export function useExpoAudioPlayback(uri: string): AudioPlayback {
   const player = useAudioPlayer(uri, { updateInterval: UPDATE_INTERVAL_MS });
   const status = useAudioPlayerStatus(player);
@@ -23,14 +30,14 @@ export function useExpoAudioPlayback(uri: string): AudioPlayback {
   async function startPlayback() {
     await setAudioModeAsync({ playsInSilentMode: true });
     // A player that has reached the end does not rewind by itself.
-    const isAtEnd = player.duration > 0 && player.currentTime >= player.duration - END_TOLERANCE_S;
-    if (isAtEnd) await player.seekTo(0);
+    if (isAtEnd(player)) await player.seekTo(0);
     player.play();
   }
 
   return {
     status: getPlaybackStatus(status),
     positionS: status.currentTime,
+    isAtEnd: isAtEnd(status),
     play: () => void startPlayback(),
     pause: () => player.pause(),
     seekTo: (positionS) => void player.seekTo(positionS),

@@ -7,7 +7,8 @@ import { useDependencies } from './useDependencies';
 import { useFindProductsByBarcode } from './useProducts';
 
 type ScanState =
-  | { type: 'scanning' | 'typing' }
+  | { type: 'scanning' }
+  | { type: 'typing'; unknownBarcode?: string }
   | { type: 'unknown'; barcode: string }
   | { type: 'picking'; barcode: string; products: LocalProduct[] };
 
@@ -25,13 +26,20 @@ export function useProductScan(isPaused: boolean, onProduct: (product: LocalProd
     onProduct(product);
   }
 
+  /** A typed barcode stays in its field, so that a wrong digit can be corrected. */
+  function reportUnknownBarcode(barcode: string) {
+    setState(({ type }) =>
+      type === 'typing' ? { type, unknownBarcode: barcode } : { type: 'unknown', barcode },
+    );
+  }
+
   async function lookUpBarcode(barcode: string) {
     isLookingUpRef.current = true;
     try {
       const products = await findProductsByBarcode(barcode);
       const [firstProduct] = products;
       haptics.notify(firstProduct ? 'success' : 'error');
-      if (!firstProduct) setState({ type: 'unknown', barcode });
+      if (!firstProduct) reportUnknownBarcode(barcode);
       else if (products.length === 1) selectProduct(firstProduct);
       else setState({ type: 'picking', barcode, products });
     } catch (error) {

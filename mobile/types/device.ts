@@ -46,6 +46,7 @@ export interface AudioRecorder {
 export interface AudioPlayback {
   status: 'loading' | 'paused' | 'playing' | 'failed';
   positionS: number;
+  isAtEnd: boolean;
   play(): void;
   pause(): void;
   seekTo(positionS: number): void;

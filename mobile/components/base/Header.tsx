@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
   },
   tabHeader: {
     minHeight: 84,
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },

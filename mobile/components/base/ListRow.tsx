@@ -14,6 +14,8 @@ interface Props {
   icon?: IconName;
   tone?: Tone;
   trailing?: ReactNode;
+  /** Rendered beside the title only, which leaves the full width to what is under it. */
+  titleTrailing?: ReactNode;
   /** Rendered under the subtitle. */
   children?: ReactNode;
   onPress?: () => void;
@@ -28,6 +30,7 @@ export function ListRow({
   icon,
   tone,
   trailing,
+  titleTrailing,
   children,
   onPress,
   label = [title, subtitle].filter(Boolean).join(', '),
@@ -36,9 +39,12 @@ export function ListRow({
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
-        <Text variant="heading" numberOfLines={2}>
-          {title}
-        </Text>
+        <View style={styles.titleRow}>
+          <Text variant="heading" numberOfLines={2} style={styles.text}>
+            {title}
+          </Text>
+          {titleTrailing}
+        </View>
         {Boolean(subtitle) && <Text color={subtitleColor}>{subtitle}</Text>}
         {children}
       </View>
@@ -64,4 +70,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

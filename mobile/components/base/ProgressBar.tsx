@@ -10,7 +10,7 @@ interface Props {
   label: string;
 }
 
-export function ProgressBar({ fraction, label }: Props) {
+export function ProgressBar({ fraction, label, isOnDark }: Props & { isOnDark?: boolean }) {
   const percent = Math.round(Math.min(1, fraction) * 100);
 
   return (
@@ -21,9 +21,9 @@ export function ProgressBar({ fraction, label }: Props) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}
+      style={[styles.track, isOnDark && styles.darkTrack]}
     >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+      <View style={[styles.fill, isOnDark && styles.darkFill, { width: `${percent}%` }]} />
     </View>
   );
 }
@@ -48,6 +48,8 @@ export function LabelledProgress({ fraction, label, detail }: Props & { detail?:
 const styles = StyleSheet.create({
   track: { height: 6, borderRadius: 3, backgroundColor: colors.border, overflow: 'hidden' },
   fill: { height: '100%', borderRadius: 3, backgroundColor: colors.primary },
+  darkTrack: { backgroundColor: colors.muted },
+  darkFill: { backgroundColor: colors.inverse },
   labelled: { gap: spacing.sm },
   captions: { flexDirection: 'row', gap: spacing.sm },
   label: { flex: 1 },

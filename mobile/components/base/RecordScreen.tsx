@@ -25,7 +25,7 @@ export function RecordScreen<Data>({ title, query, missingMessage, children }: P
 
   return (
     <Screen header={<Header title={title} />}>
-      {query.isPending && <Skeleton />}
+      {query.isPending && <Skeleton hasGaps />}
       {query.isError && <ErrorState error={query.error} onRetry={() => void query.refetch()} />}
       {query.isSuccess && (
         <EmptyState

@@ -3,15 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import { Card } from './Card';
+import { Card, ListCard } from './Card';
 
 const PULSE_DURATION_MS = 700;
 
-/** Cards in the shape of list rows. They pulse unless the user has reduced motion. */
-export function Skeleton({ rowCount = 4 }: { rowCount?: number }) {
+interface Props {
+  rowCount?: number;
+  /** Gives each row its own card. */
+  hasGaps?: boolean;
+}
+
+/** Placeholders in the shape of list rows. They pulse unless the user has reduced motion. */
+export function Skeleton({ rowCount = 4, hasGaps }: Props) {
   const { t } = useTranslation();
   const [opacity] = useState(() => new Animated.Value(1));
-
   const [allowsMotion, setAllowsMotion] = useState(false);
 
   useEffect(() => {
@@ -27,6 +32,17 @@ export function Skeleton({ rowCount = 4 }: { rowCount?: number }) {
     return () => pulse.stop();
   }, [allowsMotion, opacity]);
 
+  const Row = hasGaps ? Card : View;
+  const rows = Array.from({ length: rowCount }, (_, index) => (
+    <Row key={index} style={styles.row}>
+      <View style={styles.tile} />
+      <View style={styles.lines}>
+        <View style={[styles.line, styles.titleLine]} />
+        <View style={styles.line} />
+      </View>
+    </Row>
+  ));
+
   return (
     <Animated.View
       accessible
@@ -34,22 +50,14 @@ export function Skeleton({ rowCount = 4 }: { rowCount?: number }) {
       aria-label={t('loading')}
       style={[styles.list, { opacity }]}
     >
-      {Array.from({ length: rowCount }, (_, index) => (
-        <Card key={index} style={styles.row}>
-          <View style={styles.tile} />
-          <View style={styles.lines}>
-            <View style={[styles.line, styles.titleLine]} />
-            <View style={styles.line} />
-          </View>
-        </Card>
-      ))}
+      {hasGaps ? rows : <ListCard>{rows}</ListCard>}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
   tile: {
     width: sizes.iconTile,
     height: sizes.iconTile,

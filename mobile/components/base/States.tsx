@@ -18,19 +18,27 @@ interface EmptyStateProps {
   message?: string;
   tone?: Tone;
   action?: Action;
+  isOnDark?: boolean;
 }
 
-export function EmptyState({ icon, title, message, tone = 'primary', action }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone = 'primary',
+  action,
+  isOnDark,
+}: EmptyStateProps) {
   return (
     <View style={styles.state}>
       <View style={[styles.circle, { backgroundColor: tones[tone].tint }]}>
         <Icon name={icon} size="xl" color={tone} />
       </View>
-      <Text variant="heading" align="center">
+      <Text variant="heading" color={isOnDark ? 'inverse' : 'text'} align="center">
         {title}
       </Text>
       {Boolean(message) && (
-        <Text color="muted" align="center">
+        <Text color={isOnDark ? 'inverseMuted' : 'muted'} align="center">
           {message}
         </Text>
       )}
@@ -54,7 +62,10 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   );
 }
 
-interface PermissionStateProps extends Pick<EmptyStateProps, 'icon' | 'title' | 'message'> {
+interface PermissionStateProps extends Pick<
+  EmptyStateProps,
+  'icon' | 'title' | 'message' | 'isOnDark'
+> {
   onOpenSettings: () => void;
 }
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { CAPTURE_PERMISSION_ICONS, type CapturePermission } from '../../constants/icons';
-import { colors } from '../../constants/theme';
 import { usePermission } from '../../hooks/usePermission';
 import { PermissionState } from '../base/States';
 
@@ -11,11 +10,12 @@ interface Props {
   name: CapturePermission;
   /** Why the permission is needed. */
   message: string;
+  isOnDark?: boolean;
   children: ReactNode;
 }
 
 /** Asks for a permission on mount, and renders `children` only while it is granted. */
-export function PermissionGate({ name, message, children }: Props) {
+export function PermissionGate({ name, message, isOnDark, children }: Props) {
   const { t } = useTranslation('media');
   const { state, request, openSettings } = usePermission(name);
   // Android can show the prompt again after a denial.
@@ -28,11 +28,12 @@ export function PermissionGate({ name, message, children }: Props) {
   if (state === 'granted') return children;
   if (state !== 'denied') return null;
   return (
-    <ScrollView style={styles.notice} contentContainerStyle={styles.content}>
+    <ScrollView contentContainerStyle={styles.content}>
       <PermissionState
         icon={CAPTURE_PERMISSION_ICONS[name]}
         title={t(`permission.${name}`)}
         message={message}
+        isOnDark={isOnDark}
         onOpenSettings={openSettings}
       />
     </ScrollView>
@@ -40,6 +41,5 @@ export function PermissionGate({ name, message, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  notice: { backgroundColor: colors.background },
   content: { flexGrow: 1 },
 });

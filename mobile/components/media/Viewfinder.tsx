@@ -2,7 +2,6 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../../constants/theme';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import type { CameraProps } from '../../types/device';
@@ -30,15 +29,14 @@ export function Viewfinder({ isCapturing, onReadyChange, children, ...cameraProp
 
   if (hasFailed) {
     return (
-      <View style={styles.failure}>
-        <EmptyState
-          icon="camera-off-outline"
-          tone="error"
-          title={t('camera.failed')}
-          message={t('camera.failedHint')}
-          action={{ label: t('common:retry'), onPress: () => setHasFailed(false) }}
-        />
-      </View>
+      <EmptyState
+        icon="camera-off-outline"
+        tone="error"
+        title={t('camera.failed')}
+        message={t('camera.failedHint')}
+        action={{ label: t('common:retry'), onPress: () => setHasFailed(false) }}
+        isOnDark
+      />
     );
   }
   return (
@@ -57,5 +55,4 @@ export function Viewfinder({ isCapturing, onReadyChange, children, ...cameraProp
 
 const styles = StyleSheet.create({
   viewfinder: { flex: 1, overflow: 'hidden' },
-  failure: { flex: 1, backgroundColor: colors.background },
 });

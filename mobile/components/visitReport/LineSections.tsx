@@ -1,4 +1,4 @@
-import { getLineTotalCents, getOrderTotalCents } from '@shelfroute/core/money';
+import { getOrderTotalCents } from '@shelfroute/core/money';
 import type { OrderLine } from '@shelfroute/core/records/order';
 import { countOutOfStock, type StockLine } from '@shelfroute/core/records/stockCount';
 import { useTranslation } from 'react-i18next';
@@ -10,14 +10,7 @@ import { ListRow } from '../base/ListRow';
 import { SectionTitle } from '../base/SectionTitle';
 import { Label } from '../base/StatusLabel';
 import { Text } from '../base/Text';
-
-function Amount({ text }: { text: string }) {
-  return (
-    <Text variant="heading" isTabular>
-      {text}
-    </Text>
-  );
-}
+import { OrderLineRow } from '../OrderLineRow';
 
 /** Lists the products that are out of stock first. */
 export function StockSection({ lines }: { lines: StockLine[] }) {
@@ -45,7 +38,9 @@ export function StockSection({ lines }: { lines: StockLine[] }) {
               quantity === 0 ? (
                 <Label tone="error" text={t('report.outOfStock')} />
               ) : (
-                <Amount text={formatNumber(quantity)} />
+                <Text variant="heading" isTabular>
+                  {formatNumber(quantity)}
+                </Text>
               )
             }
           />
@@ -57,7 +52,7 @@ export function StockSection({ lines }: { lines: StockLine[] }) {
 
 export function OrderSection({ lines }: { lines: OrderLine[] }) {
   const { t } = useTranslation(['review', 'domain']);
-  const { formatMoney, formatNumber } = useFormatters();
+  const { formatMoney } = useFormatters();
   const { currency } = useSession().organisation;
 
   return (
@@ -65,14 +60,7 @@ export function OrderSection({ lines }: { lines: OrderLine[] }) {
       <SectionTitle>{t('domain:step.order')}</SectionTitle>
       <ExpandableCard
         items={lines}
-        renderRow={(line) => (
-          <ListRow
-            key={line.product_id}
-            title={line.name}
-            subtitle={`${formatNumber(line.qty)} × ${formatMoney(line.unit_price_cents)}`}
-            trailing={<Amount text={formatMoney(getLineTotalCents(line))} />}
-          />
-        )}
+        renderRow={(line) => <OrderLineRow key={line.product_id} line={line} />}
         footer={
           <ListRow
             title={t('report.total', { currency })}

@@ -45,7 +45,7 @@ export function CensusMap({ position, outlets }: Props) {
   const openOutlet = (outletId: string) => navigation.navigate('OutletHistory', { outletId });
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.map, hasMap && styles.frame]}>
       <OutletMap
         // An interactive map reads `center` only on mount.
         key={`${center.lat} ${center.lon}`}
@@ -81,7 +81,7 @@ export function CensusMap({ position, outlets }: Props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, borderTopColor: colors.border, borderTopWidth: 1 },
+  frame: { borderTopColor: colors.border, borderTopWidth: 1 },
   map: { flex: 1 },
   // The bottom offset leaves the map's attribution visible.
   card: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.xxl },

@@ -32,7 +32,7 @@ export function CensusScreen() {
   return (
     <Screen
       isScrollable={false}
-      header={<TabHeader title={t('common:tabs.Census')} />}
+      header={<TabHeader title={t('common:tabs.Census')} subtitle={t('subtitle')} />}
       footer={
         <Button
           label={t(hasDraft ? 'continueDraft' : 'newOutlet')}

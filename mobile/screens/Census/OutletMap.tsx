@@ -2,10 +2,11 @@ import { getDistanceM } from '@shelfroute/core/geo';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { ListCard } from '../../components/base/Card';
 import { ListRow } from '../../components/base/ListRow';
 import { EmptyState } from '../../components/base/States';
 import { Label } from '../../components/base/StatusLabel';
-import { colors } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { MapProps } from '../../types/device';
@@ -22,18 +23,20 @@ function NearestPinList({ center, pins, position, selectedPinId, onPinPress }: M
 
   if (pins.length === 0) return <EmptyState icon="map-marker-outline" title={t('map.empty')} />;
   return (
-    <ScrollView style={styles.list}>
-      {nearestPins.map(({ id, name, address, tone = 'primary', distanceM }) => (
-        <ListRow
-          key={id}
-          icon="map-marker-outline"
-          tone={id === selectedPinId ? 'warning' : tone}
-          title={name}
-          subtitle={address}
-          trailing={position && <Label text={formatDistance(distanceM)} />}
-          onPress={onPinPress && (() => onPinPress(id))}
-        />
-      ))}
+    <ScrollView contentContainerStyle={styles.list}>
+      <ListCard>
+        {nearestPins.map(({ id, name, address, tone = 'primary', distanceM }) => (
+          <ListRow
+            key={id}
+            icon="map-marker-outline"
+            tone={id === selectedPinId ? 'warning' : tone}
+            title={name}
+            subtitle={address}
+            trailing={position && <Label text={formatDistance(distanceM)} />}
+            onPress={onPinPress && (() => onPinPress(id))}
+          />
+        ))}
+      </ListCard>
     </ScrollView>
   );
 }
@@ -45,5 +48,5 @@ export function OutletMap({ style, ...props }: MapProps & { style?: StyleProp<Vi
 }
 
 const styles = StyleSheet.create({
-  list: { backgroundColor: colors.surface },
+  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

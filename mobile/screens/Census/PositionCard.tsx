@@ -62,13 +62,15 @@ export function PositionCard({ position, isLocating, onLocate }: Props) {
         icon="map-marker-outline"
         {...describePosition()}
         trailing={
-          <IconButton
-            icon="crosshairs-gps"
-            color="primary"
-            label={t('position.update')}
-            isDisabled={isLocating || state === 'denied'}
-            onPress={onLocate}
-          />
+          !isLocating && (
+            <IconButton
+              icon="crosshairs-gps"
+              color="primary"
+              label={t('position.update')}
+              isDisabled={state === 'denied'}
+              onPress={onLocate}
+            />
+          )
         }
       />
     </Card>

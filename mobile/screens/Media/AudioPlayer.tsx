@@ -1,5 +1,5 @@
 import { formatTimer } from '@shelfroute/core/formatters';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -19,12 +19,17 @@ interface Props {
   onError: () => void;
 }
 
+/** Starts playing on mount, as the video player does. */
 export function AudioPlayer({ uri, durationS, onError }: Props) {
   const { t } = useTranslation('media');
   const { useAudioPlayback } = useDependencies();
-  const { status, positionS, play, pause, seekTo } = useAudioPlayback(uri);
+  const { status, positionS, isAtEnd, play, pause, seekTo } = useAudioPlayback(uri);
   const isPlaying = status === 'playing';
+  // `durationS` is rounded, so the player's position can end short of it.
+  const elapsedS = isAtEnd ? durationS : positionS;
 
+  const startPlayback = useEffectEvent(play);
+  useEffect(() => startPlayback(), []);
   useEffect(() => {
     if (status === 'failed') onError();
   }, [onError, status]);
@@ -38,9 +43,13 @@ export function AudioPlayer({ uri, durationS, onError }: Props) {
           <LevelMeter level={1} />
         )}
       </View>
-      <ProgressBar fraction={positionS / Math.max(1, durationS)} label={t('preview.position')} />
+      <ProgressBar
+        fraction={elapsedS / Math.max(1, durationS)}
+        label={t('preview.position')}
+        isOnDark
+      />
       <Text color="inverseMuted" align="center" role="timer" isTabular>
-        {formatTimer(positionS)} / {formatTimer(durationS)}
+        {formatTimer(elapsedS)} / {formatTimer(durationS)}
       </Text>
       <View style={styles.centred}>
         <IconButton

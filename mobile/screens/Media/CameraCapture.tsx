@@ -86,11 +86,11 @@ export function CameraCapture({ mode, title, subtitle, thumbnail, onCapture }: P
       trailing={<TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
       footer={controls}
     >
-      <PermissionGate name="camera" message={t('permission.cameraPurpose')}>
+      <PermissionGate name="camera" message={t('permission.cameraPurpose')} isOnDark>
         {mode === 'photo' ? (
           viewfinder
         ) : (
-          <PermissionGate name="microphone" message={t('permission.microphonePurpose')}>
+          <PermissionGate name="microphone" message={t('permission.microphonePurpose')} isOnDark>
             {viewfinder}
           </PermissionGate>
         )}

@@ -11,12 +11,14 @@ import { EmptyState, ErrorState } from '../../components/base/States';
 import { OutletRow } from '../../components/OutletRow';
 import { spacing } from '../../constants/theme';
 import { useOutletSearch } from '../../hooks/useOutlets';
+import { useRegionName } from '../../hooks/useRegionName';
 import { SegmentedList } from '../../components/base/SegmentedList';
 import { NoOutlets } from './NoOutlets';
 
 export function OutletsScreen() {
   const { t } = useTranslation(['outlets', 'common']);
   const navigation = useNavigation();
+  const regionName = useRegionName();
   const [searchText, setSearchText] = useState('');
   const query = useOutletSearch(searchText);
 
@@ -36,7 +38,10 @@ export function OutletsScreen() {
   }
 
   return (
-    <Screen isScrollable={false} header={<TabHeader title={t('common:tabs.Outlets')} />}>
+    <Screen
+      isScrollable={false}
+      header={<TabHeader title={t('common:tabs.Outlets')} subtitle={regionName} />}
+    >
       <View style={styles.search}>
         <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
       </View>

@@ -8,7 +8,7 @@ import { ExpandableCard } from '../../components/base/ExpandableCard';
 import { ListRow } from '../../components/base/ListRow';
 import { SectionTitle } from '../../components/base/SectionTitle';
 import { Skeleton } from '../../components/base/Skeleton';
-import { EmptyState, ErrorState } from '../../components/base/States';
+import { ErrorState } from '../../components/base/States';
 import { StatusLabel } from '../../components/base/StatusLabel';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOutletHistory } from '../../hooks/useOutlets';
@@ -45,7 +45,7 @@ export function VisitHistory({ outletId }: { outletId: string }) {
     if (visits.length === 0) {
       return (
         <Card isFlush>
-          <EmptyState icon="history" tone="muted" title={t('history.empty')} />
+          <ListRow icon="history" title={t('history.empty')} subtitle={t('history.emptyHint')} />
         </Card>
       );
     }

@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function ProductPickerDialog({ barcode, products, onPick, onDismiss }: Props) {
-  const { t } = useTranslation(['scanner', 'common']);
+  const { t } = useTranslation(['scanner', 'common', 'visit']);
   const { formatMoney } = useFormatters();
 
   return (
@@ -33,7 +33,9 @@ export function ProductPickerDialog({ barcode, products, onPick, onDismiss }: Pr
             title={product.name}
             subtitle={[product.sku, product.unit].filter(Boolean).join(' · ')}
             trailing={
-              product.price_cents !== null && (
+              product.price_cents === null ? (
+                <Text color="muted">{t('visit:order.noPrice')}</Text>
+              ) : (
                 <Text variant="bodyStrong" isTabular>
                   {formatMoney(product.price_cents)}
                 </Text>

@@ -21,18 +21,28 @@ interface Props {
   subtitle?: string;
   /** Ignores barcodes, while the camera keeps running so that scanning resumes without a delay. */
   isPaused: boolean;
+  /** Shown over the picture while the scanner waits for a barcode. */
+  notice?: ReactNode;
   onProduct: (product: LocalProduct) => void;
   onClose: () => void;
   children?: ReactNode;
 }
 
 /** A full-screen scanner that reports one catalogue product per scan. */
-export function ProductScanner({ title, subtitle, isPaused, onProduct, onClose, children }: Props) {
+export function ProductScanner(props: Props) {
+  const { title, subtitle, isPaused, notice, onProduct, onClose, children } = props;
   const { t } = useTranslation(['scanner', 'common', 'visit']);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { hasCatalogue } = useLoadStatus();
   const { state, ...scan } = useProductScan(isPaused, onProduct);
 
+  const catalogueWarning = !hasCatalogue && (
+    <Banner
+      tone="warning"
+      icon="cloud-download-outline"
+      message={t('visit:products.catalogueIncomplete')}
+    />
+  );
   const footer = (
     <>
       <Button
@@ -53,25 +63,26 @@ export function ProductScanner({ title, subtitle, isPaused, onProduct, onClose, 
       trailing={<TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
       footer={footer}
     >
-      <PermissionGate name="camera" message={t('cameraPurpose')}>
+      <PermissionGate name="camera" message={t('cameraPurpose')} isOnDark>
         <Viewfinder mode="photo" isTorchOn={isTorchOn} onBarcode={scan.handleDetection}>
           <ScanFrame hint={t('hint')} />
         </Viewfinder>
       </PermissionGate>
+      {state.type === 'scanning' && !isPaused && <View style={styles.notice}>{notice}</View>}
       {state.type === 'unknown' && (
         <View role="alert" style={styles.notice}>
           <Banner tone="error" icon="barcode-off" title={t('notFound')} message={state.barcode} />
-          {!hasCatalogue && (
-            <Banner
-              tone="warning"
-              icon="cloud-download-outline"
-              message={t('visit:products.catalogueIncomplete')}
-            />
-          )}
+          {catalogueWarning}
         </View>
       )}
       {state.type === 'typing' && (
-        <BarcodeEntryDialog onSubmit={scan.lookUpBarcode} onDismiss={scan.resumeScanning} />
+        <BarcodeEntryDialog
+          unknownBarcode={state.unknownBarcode}
+          onSubmit={scan.lookUpBarcode}
+          onDismiss={scan.resumeScanning}
+        >
+          {catalogueWarning}
+        </BarcodeEntryDialog>
       )}
       {state.type === 'picking' && (
         <ProductPickerDialog

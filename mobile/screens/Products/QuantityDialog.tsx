@@ -80,14 +80,12 @@ function QuantityForm({ visit, step, product, onClose, onSaved }: Props) {
         onSubmitEditing={handleSave}
       />
       {unitPriceCents !== null && (
-        <View style={styles.row}>
-          <View style={styles.fill}>
-            <PriceDetails
-              unitPriceCents={unitPriceCents}
-              shelfQuantity={findQuantity(visit, 'stock', getProductId(product))}
-            />
-          </View>
-          <Text variant="title" isTabular>
+        <View style={styles.prices}>
+          <PriceDetails
+            unitPriceCents={unitPriceCents}
+            shelfQuantity={findQuantity(visit, 'stock', getProductId(product))}
+          />
+          <Text variant="title" isTabular style={styles.total}>
             {formatMoney(
               getLineTotalCents({ qty: quantity ?? 0, unit_price_cents: unitPriceCents }),
             )}
@@ -113,5 +111,7 @@ function QuantityForm({ visit, step, product, onClose, onSaved }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  prices: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  total: { marginLeft: 'auto' },
   fill: { flex: 1 },
 });

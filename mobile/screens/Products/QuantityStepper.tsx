@@ -83,12 +83,14 @@ export function QuantityStepper({
         enterKeyHint="done"
         maxLength={MAX_QUANTITY_LENGTH}
         maxFontSizeMultiplier={1.15}
+        placeholder={isWide ? undefined : t('products.quantityPlaceholder')}
+        placeholderTextColor={colors.muted}
         selectTextOnFocus
         value={typedText ?? String(quantity ?? '')}
         onChangeText={handleChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
-        style={[styles.input, isWide && styles.wideInput]}
+        style={[styles.input, quantity === null && styles.emptyInput, isWide && styles.wideInput]}
         {...inputProps}
       />
       <IconButton
@@ -125,5 +127,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  emptyInput: { fontFamily: fontFamilies.regular },
   wideInput: { flexGrow: 1, minHeight: sizes.button, fontSize: fontSizes.xl },
 });

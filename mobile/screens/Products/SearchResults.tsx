@@ -30,6 +30,7 @@ export function SearchResults({ visit, step, searchText, onSelect }: Props) {
 
   function renderRow(product: LocalProduct) {
     const quantity = findQuantity(visit, step, product.id);
+    const canAdd = step === 'stock' || product.price_cents !== null;
     const price =
       product.price_cents === null ? t('order.noPrice') : formatMoney(product.price_cents);
     return (
@@ -38,7 +39,7 @@ export function SearchResults({ visit, step, searchText, onSelect }: Props) {
         subtitle={[product.sku, step === 'order' && price].filter(Boolean).join(' · ')}
         trailing={
           quantity === null ? (
-            <Icon name="plus" color="primary" />
+            canAdd && <Icon name="plus" color="primary" />
           ) : (
             <Label tone="primary" text={formatNumber(quantity)} />
           )

@@ -40,10 +40,11 @@ function StockList({ visit }: { visit: LocalVisit }) {
   const { data: lastCount, isPending } = useLastStockCount(visit.outlet_id);
   const lines = visit.stock_lines;
   const rows = isPending ? [] : getStockRows(lines, lastCount?.products ?? []);
+  const outOfStockCount = countOutOfStock(lines);
 
   const footer = (
     <TotalFooter
-      caption={t('stock.caption', { outOfStockCount: countOutOfStock(lines) })}
+      caption={outOfStockCount > 0 ? t('stock.caption', { outOfStockCount }) : t('stock.counted')}
       total={t('stock.progress', { countedCount: lines.length, productCount: rows.length })}
       action={{ label: t('common:done'), onPress: () => navigation.goBack() }}
     />

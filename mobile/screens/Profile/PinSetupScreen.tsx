@@ -44,7 +44,11 @@ export function PinSetupScreen({ navigation, route }: ScreenProps<'PinSetup'>) {
       {isVerified ? (
         <PinEntry
           title={t(firstPin === null ? 'lock.choosePin' : 'lock.repeatPin')}
-          hint={t('lock.choosePinHint', { attemptCount: MAX_PIN_ATTEMPT_COUNT })}
+          hint={
+            firstPin === null
+              ? t('lock.choosePinHint', { attemptCount: MAX_PIN_ATTEMPT_COUNT })
+              : undefined
+          }
           error={hasMismatch ? t('lock.mismatch') : undefined}
           isBusy={savePin.isPending}
           onSubmit={submitNewPin}

@@ -8,12 +8,12 @@ import { TabHeader } from '../../components/base/Header';
 import { Screen } from '../../components/base/Screen';
 import { EmptyState } from '../../components/base/States';
 import { spacing } from '../../constants/theme';
+import { useRegionName } from '../../hooks/useRegionName';
 import { useVisitQueue } from '../../hooks/useReview';
 import { SegmentedList } from '../../components/base/SegmentedList';
 import { RefetchError } from './RefetchError';
 import { ServerState } from './ServerState';
 import { useRefreshControl } from './useRefreshControl';
-import { useRegionName } from './useRegionName';
 import { VisitRow } from './VisitRow';
 
 export function ReviewVisitsScreen() {

@@ -9,11 +9,11 @@ import { Banner } from '../../components/base/Banner';
 import { Chips } from '../../components/base/Chips';
 import { TabHeader } from '../../components/base/Header';
 import { EmptyState } from '../../components/base/States';
+import { useRegionName } from '../../hooks/useRegionName';
 import { useStatistics } from '../../hooks/useReview';
 import { useToday } from '../../hooks/useTasks';
 import { FigureCards } from './FigureCards';
 import { ServerScreen } from './ServerScreen';
-import { useRegionName } from './useRegionName';
 import { VisitsByDay } from './VisitsByDay';
 import { VisitsByWorker } from './VisitsByWorker';
 

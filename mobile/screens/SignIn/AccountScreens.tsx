@@ -13,7 +13,7 @@ export function AccountLoadingScreen() {
 
   return (
     <Screen header={<TabHeader title={t('appName')} />}>
-      <Skeleton />
+      <Skeleton hasGaps />
     </Screen>
   );
 }
@@ -28,14 +28,17 @@ export function AccountErrorScreen() {
     <SignInLayout
       title={t('failed.title')}
       message={t(`errors:${errorCode ?? 'unexpected'}`, { replace: {} })}
-      footer={<Button label={t('common:retry')} onPress={retry} />}
-    >
-      <Button
-        variant="secondary"
-        label={t('failed.signOut')}
-        isLoading={signOut.isPending}
-        onPress={() => signOut.mutate(undefined, { onError: showError })}
-      />
-    </SignInLayout>
+      footer={
+        <>
+          <Button label={t('common:retry')} onPress={retry} />
+          <Button
+            variant="text"
+            label={t('failed.signOut')}
+            isLoading={signOut.isPending}
+            onPress={() => signOut.mutate(undefined, { onError: showError })}
+          />
+        </>
+      }
+    />
   );
 }

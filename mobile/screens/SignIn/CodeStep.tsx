@@ -74,13 +74,14 @@ export function CodeStep({ email, resendAt, onCodeSent, onChangeEmail }: Props) 
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
+        placeholder={'–'.repeat(SIGN_IN_CODE_LENGTH)}
         value={code}
         error={verifyCode.error ? getErrorMessage(verifyCode.error) : undefined}
         onChangeText={handleChangeText}
         style={styles.code}
       />
       <Button
-        variant="secondary"
+        variant="text"
         label={
           resendDelayS > 0
             ? t('code.resendIn', { time: formatTimer(resendDelayS) })

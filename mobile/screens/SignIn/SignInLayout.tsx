@@ -13,7 +13,7 @@ interface Props {
   title: string;
   message: string;
   footer: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function SignInLayout({ title, message, footer, children }: Props) {

@@ -9,6 +9,7 @@ import { Text } from '../../components/base/Text';
 import { spacing, type Tone } from '../../constants/theme';
 import type { SyncEntry } from '../../database/syncGroups';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useIsOnline } from '../../hooks/useSync';
 import { useAppSelector } from '../../store/hooks';
 import { RetryCountdown } from './RetryCountdown';
@@ -75,6 +76,7 @@ function getDisplayState({ state, is_dismissed }: SyncEntry, isInFlight: boolean
 export function SyncEntryRow({ entry, outletName }: { entry: SyncEntry; outletName: string }) {
   const { t } = useTranslation(['sync', 'domain']);
   const { formatFileSize } = useFormatters();
+  const isNarrow = useIsNarrow();
   const fraction = useAppSelector((state) => state.transfer.progressByItemId[entry.id]);
   const state = getDisplayState(entry, fraction !== undefined);
   const uploadFraction = state === 'sending' && entry.entity === 'media' ? fraction : undefined;
@@ -88,12 +90,14 @@ export function SyncEntryRow({ entry, outletName }: { entry: SyncEntry; outletNa
 
   const stateText =
     uploadFraction === undefined ? t(`state.${state}`) : `${Math.round(uploadFraction * 100)}%`;
+  const label = <Label text={stateText} tone={TONES[state]} />;
   return (
     <ListRow
       title={getTitle()}
       icon={ICONS[entry.media_kind ?? entry.entity]}
       tone={TONES[state]}
-      trailing={<Label text={stateText} tone={TONES[state]} />}
+      trailing={!isNarrow && label}
+      titleTrailing={isNarrow && label}
     >
       {uploadFraction === undefined ? (
         <EntryDetail entry={entry} state={state} />

@@ -20,7 +20,7 @@ export function NoTasks({ onRefresh }: { onRefresh: () => void }) {
       />
     );
   }
-  if (isOnline && !errorCode) return <Skeleton />;
+  if (isOnline && !errorCode) return <Skeleton hasGaps />;
   return (
     <EmptyState
       icon="cloud-download-outline"

@@ -14,6 +14,7 @@ import { Touchable } from '../../components/base/Touchable';
 import { STEP_ICONS } from '../../constants/icons';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useSession } from '../../hooks/useSession';
 import type { LocalTask } from '../../types/records';
 
@@ -27,6 +28,7 @@ interface Props {
 export function TaskCard({ task, day, position }: Props) {
   const { t } = useTranslation(['task', 'domain']);
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const timeZone = useSession().organisation.time_zone;
   const { formatTime, formatDate, formatDistance } = useFormatters();
   const formatDue = (instant: number) =>
@@ -37,6 +39,7 @@ export function TaskCard({ task, day, position }: Props) {
   const location = [task.outlet_address, distanceM !== null && formatDistance(distanceM)]
     .filter(Boolean)
     .join(' · ');
+  const steps = isTaskDone(task) ? [] : TASK_STEPS.filter((step) => task.steps.includes(step));
   const comment = task.status === 'returned' ? task.manager_comment : null;
   const notice = task.change ? t(`change.${task.change}`) : comment;
   const status = t(`domain:status.${task.status}`);
@@ -63,14 +66,15 @@ export function TaskCard({ task, day, position }: Props) {
               <Text variant="heading" numberOfLines={2} style={styles.name}>
                 {task.outlet_name}
               </Text>
-              <StatusLabel status={task.status} />
+              {!isNarrow && <StatusLabel status={task.status} />}
             </View>
             <Text color="muted" numberOfLines={2}>
               {location}
             </Text>
-            {!isTaskDone(task) && (
-              <View style={styles.steps}>
-                {TASK_STEPS.filter((step) => task.steps.includes(step)).map((step) => (
+            {(isNarrow || steps.length > 0) && (
+              <View style={[styles.steps, isNarrow && styles.narrowSteps]}>
+                {isNarrow && <StatusLabel status={task.status} />}
+                {steps.map((step) => (
                   <Icon key={step} name={STEP_ICONS[step]} size="md" />
                 ))}
               </View>
@@ -94,16 +98,16 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: spacing.md },
   times: { minWidth: 44, paddingTop: 2 },
   details: { flex: 1, gap: 2 },
-  titleRow: {
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  name: { flex: 1, paddingTop: 1 },
+  steps: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: 2,
   },
-  name: { flexGrow: 1, flexBasis: 120, paddingTop: 1 },
-  steps: { flexDirection: 'row', gap: spacing.sm, marginTop: 2 },
+  narrowSteps: { gap: spacing.xs, marginTop: spacing.xs },
   notice: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

@@ -61,7 +61,7 @@ export function TodayScreen() {
   );
 
   function renderEmptyList() {
-    if (tasksQuery.isPending) return <Skeleton />;
+    if (tasksQuery.isPending) return <Skeleton hasGaps />;
     if (tasksQuery.isError)
       return <ErrorState error={tasksQuery.error} onRetry={() => void tasksQuery.refetch()} />;
     if (tasks.length === 0) return <NoTasks onRefresh={handleRefresh} />;
