@@ -1,5 +1,5 @@
 import { expect, type Page, type ViewportSize } from '@playwright/test';
-import type { Locale } from '@shelfroute/core/records/fields';
+import { type Locale, LOCALES } from '@shelfroute/core/records/fields';
 import { getProjectPath } from '@shelfroute/dev/stack/paths';
 
 import { firestore } from '../support/backend';
@@ -15,6 +15,11 @@ export interface AppProfile {
   renderDelayMs: number;
   setLocale(page: Page, userId: string, locale: Locale): Promise<unknown>;
   listAccessibilityFaults(page: Page): Promise<string[]>;
+}
+
+interface PageState {
+  enter(page: Page): Promise<void>;
+  leave?(page: Page): Promise<void>;
 }
 
 export function saveUserLocale(userId: string, locale: Locale): Promise<unknown> {
@@ -49,6 +54,17 @@ export class ScreenCapturer {
     await this.switchLocale('ru');
     await this.captureLocale(name, 'ru');
     await expect(this.page.locator('html'), `language of ${name}`).toHaveAttribute('lang', 'ru');
+    await this.switchLocale('en');
+  }
+
+  /** Enters `state` once in each language, for a state that a change of language would spoil. */
+  async captureState(name: string, state: PageState): Promise<void> {
+    for (const locale of LOCALES) {
+      await this.switchLocale(locale);
+      await state.enter(this.page);
+      await this.captureLocale(name, locale);
+      await state.leave?.(this.page);
+    }
     await this.switchLocale('en');
   }
 

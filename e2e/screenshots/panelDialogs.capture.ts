@@ -32,8 +32,12 @@ test('panel dialogs that fail or are in progress', async ({
     await tasks.form.submit();
     await tasks.form.dialog.getByRole('alert').waitFor();
     await screens.capture('task-form-failure');
-    await clickControl(panel, 'Close');
-    await screens.capture('discard-confirmation');
+    // A confirmation keeps the language in which it was opened.
+    await screens.captureState('discard-confirmation', {
+      enter: () => clickControl(panel, /^(Cancel|Отмена)$/),
+      leave: () => clickControl(panel, /^(Keep editing|Продолжить)$/),
+    });
+    await clickControl(panel, 'Cancel');
     await clickControl(panel, 'Discard');
   });
 

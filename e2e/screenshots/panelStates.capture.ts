@@ -13,7 +13,6 @@ const SCROLLED_TO_END = {
     await page.setViewportSize({ width: 1024, height: 768 });
     await page.getByRole('region').last().scrollIntoViewIfNeeded();
   },
-  leave: () => Promise.resolve(),
 };
 
 test('panel pages with no records', async ({ panel, panelScreens: screens, organisation }) => {

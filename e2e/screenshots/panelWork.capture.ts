@@ -25,7 +25,6 @@ test('panel dashboard and tasks', async ({ panel, panelScreens: screens }) => {
     // A field's error keeps the language in which the form was submitted.
     await screens.captureState('task-form-error', {
       enter: () => tasks.form.submit(),
-      leave: () => Promise.resolve(),
     });
     await clickControl(panel, 'Close');
     await clickControl(panel, 'Hand over');

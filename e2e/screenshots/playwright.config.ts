@@ -28,7 +28,7 @@ export default defineConfig({
       name: 'web',
       testMatch: '*.capture.ts',
       testIgnore: PHONE_FILES,
-      // Only the maps need the emulated GPU. Compositing the pages on it would double the run time.
+      // Only the maps need the emulated GPU. Compositing whole pages on it costs CPU time.
       use: { launchOptions: addLaunchArgument('--disable-gpu-compositing') },
     },
   ],

@@ -20,12 +20,14 @@ function createMatcherFactory<Record extends object>(
   };
 }
 
-const createOutletMatcher = createMatcherFactory<Outlet>((outlet) => [
-  outlet.name,
-  outlet.address,
-  outlet.external_code,
-  outlet.legal_name,
-  outlet.tax_number,
+function listOutletFields({ name, address, external_code, legal_name, tax_number }: Outlet) {
+  return [name, address, external_code, legal_name, tax_number];
+}
+
+const createOutletMatcher = createMatcherFactory(listOutletFields);
+const createOutletOptionMatcher = createMatcherFactory<Outlet>((outlet) => [
+  ...listOutletFields(outlet),
+  outlet.region,
 ]);
 const createProductMatcher = createMatcherFactory<Product>((product) => [
   product.name,
@@ -37,6 +39,11 @@ const createUserMatcher = createMatcherFactory<User>((user) => [user.full_name, 
 
 export function searchOutlets(outlets: readonly Outlet[], query: string): Outlet[] {
   return outlets.filter(createOutletMatcher(query));
+}
+
+/** Also matches the region, because an outlet picker has no region filter. */
+export function searchOutletOptions(outlets: readonly Outlet[], query: string): Outlet[] {
+  return outlets.filter(createOutletOptionMatcher(query));
 }
 
 /** Also matches a barcode that differs from `query` only in leading zeros. */

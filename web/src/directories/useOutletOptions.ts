@@ -1,7 +1,7 @@
 import type { Outlet } from '@shelfroute/core/records/outlet';
 import { type ReactNode, useDeferredValue, useMemo } from 'react';
 
-import { searchOutlets } from './searchRecords';
+import { searchOutletOptions } from './searchRecords';
 import { isActiveOutlet, useOutlets } from './useOutlets';
 
 export interface OutletPickerProps {
@@ -17,10 +17,11 @@ export function useOutletOptions(search: string, isSelectable = isActiveOutlet) 
   const directory = useOutlets();
   const deferredSearch = useDeferredValue(search);
   const matches = useMemo(
-    () => searchOutlets(directory.data ?? [], deferredSearch).filter(isSelectable),
+    () => searchOutletOptions(directory.data ?? [], deferredSearch).filter(isSelectable),
     [directory.data, deferredSearch, isSelectable],
   );
   // `matches` can be those of an earlier search while a later one is rendered.
-  const listCurrentMatches = () => searchOutlets(directory.data ?? [], search).filter(isSelectable);
+  const listCurrentMatches = () =>
+    searchOutletOptions(directory.data ?? [], search).filter(isSelectable);
   return { directory, matches, listCurrentMatches };
 }

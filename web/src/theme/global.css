@@ -22,6 +22,12 @@ body {
   --input-section-color: var(--mantine-color-dimmed);
 }
 
+/* A locked form still has to show what it is saving. */
+.mantine-Input-input:is(:disabled, [data-disabled]) {
+  background: var(--color-background);
+  opacity: 1;
+}
+
 .mantine-DataList-item {
   border-color: var(--color-border);
 }

@@ -98,7 +98,7 @@ export const theme = createTheme({
     Button: { styles: { root: { '--button-height-sm': CONTROL_HEIGHT, fontWeight: 600 } } },
     Input: {
       styles: {
-        wrapper: { '--input-height-sm': CONTROL_HEIGHT },
+        wrapper: { '--input-height-sm': CONTROL_HEIGHT, '--input-padding-y-sm': rem(7.5) },
         input: { textOverflow: 'ellipsis' },
       },
     },
@@ -108,6 +108,8 @@ export const theme = createTheme({
     },
     Checkbox: { defaultProps: { radius: 'xs' } },
     Paper: { defaultProps: { radius: 'lg' } },
+    // A list that floats over a form has the form's colours, so only a shadow sets it apart.
+    Popover: { defaultProps: { shadow: 'lg', offset: spacing.xs } },
     Menu: { defaultProps: { radius: 'md' } },
     Modal: {
       defaultProps: { radius: 'lg', padding: 'lg', overlayProps },

@@ -7,8 +7,11 @@ import {
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { ErrorAlert } from '../../components/ErrorAlert';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { useSchemaValidator } from '../../hooks/useSchemaValidator';
+import { getErrorMessage } from '../../locales/getErrorMessage';
+import { useConnectionTest } from './useConnectionTest';
 import { useSwitchTransport } from './useSwitchTransport';
 
 const formSchema = updateIntegrationContract.request.extend({
@@ -27,9 +30,11 @@ export function ApiForm({ overview: { settings, has_api_token }, isVisible }: Ap
     initialValues: { api_url: settings.api_url, api_token: '' },
     validate: useSchemaValidator(formSchema),
   });
+  const test = useConnectionTest('json_api', { isErrorInline: true });
   const { switchTransport, isPending } = useSwitchTransport(settings.transport, ({ api_url }) => {
     form.setInitialValues({ api_url: api_url ?? '', api_token: '' });
     form.reset();
+    test.mutate({});
   });
 
   return (
@@ -56,7 +61,8 @@ export function ApiForm({ overview: { settings, has_api_token }, isVisible }: Ap
               autoComplete="new-password"
               {...form.getInputProps('api_token')}
             />
-            <Button type="submit" w="fit-content" loading={isPending}>
+            {test.isError && <ErrorAlert message={getErrorMessage(test.error)} />}
+            <Button type="submit" w="fit-content" loading={isPending || test.isPending}>
               {settings.transport === 'json_api'
                 ? t('common:action.save')
                 : t('transport.json_api.activate')}

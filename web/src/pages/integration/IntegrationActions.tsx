@@ -3,7 +3,6 @@ import { mdiLanConnect, mdiPlayOutline, mdiTrayArrowUp } from '@mdi/js';
 import {
   type IntegrationOverview,
   runIntegrationContract,
-  testIntegrationContract,
 } from '@shelfroute/core/callables/integration';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,20 +10,15 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { useCallable } from '../../hooks/useCallable';
 import { UploadModal } from './UploadModal';
+import { useConnectionTest } from './useConnectionTest';
 import { useRefreshOverview } from './useOverview';
-
-const TEST_TIMEOUT_MS = 120_000;
 
 export function IntegrationActions({ overview }: { overview: IntegrationOverview }) {
   const { t } = useTranslation('integration');
   const [isUploading, setIsUploading] = useState(false);
   const refreshOverview = useRefreshOverview();
   const { transport } = overview.settings;
-  const test = useCallable(testIntegrationContract, {
-    successMessage: transport === 'none' ? undefined : t(`tested.${transport}`),
-    onSuccess: refreshOverview,
-    timeoutMs: TEST_TIMEOUT_MS,
-  });
+  const test = useConnectionTest(transport);
   const run = useCallable(runIntegrationContract, {
     successMessage: t('runStarted'),
     onSuccess: refreshOverview,

@@ -19,6 +19,8 @@ interface ReportTableProps<Row> {
   columns: readonly ReportColumn<Row>[];
   /** The column that sorts the table, descending, until the user picks another. */
   defaultSortKey: string;
+  /** By default a row opens its visit. */
+  onRowClick?: (row: Row) => void;
 }
 
 function searchRows<Row>(
@@ -35,12 +37,13 @@ function searchRows<Row>(
   });
 }
 
-/** A sortable table, narrowed by the `search` URL parameter, whose rows open their visit. */
+/** A sortable table, narrowed by the `search` URL parameter. */
 export function ReportTable<Row extends { id: string; visit: ReportVisit }>({
   name,
   rows,
   columns,
   defaultSortKey,
+  onRowClick,
 }: ReportTableProps<Row>) {
   const { t } = useTranslation('reports');
   const navigate = useNavigate();
@@ -90,7 +93,7 @@ export function ReportTable<Row extends { id: string; visit: ReportVisit }>({
       columns={tableColumns}
       sort={sort}
       onSortChange={setSort}
-      onRowClick={({ visit }) => void navigate(getVisitLink(visit))}
+      onRowClick={onRowClick ?? (({ visit }) => void navigate(getVisitLink(visit)))}
       emptyState={<NoMatchState message={t('noMatch')} filterNames={['search']} />}
     />
   );

@@ -16,7 +16,7 @@ export function ReportToolbar({ hasSearch, actions, children }: ReportToolbarPro
   return (
     <Group gap="sm" mih={40} flex="none">
       {children}
-      {hasSearch && <SearchFilter label={t('action.search')} width={160} />}
+      {hasSearch && <SearchFilter label={t('action.search')} width="18vw" />}
       <Group gap="sm" ml="auto">
         {actions}
       </Group>

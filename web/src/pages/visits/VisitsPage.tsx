@@ -29,7 +29,8 @@ export function VisitsPage() {
   const filters = useVisitFilters();
   const { visitsQuery, outlet, counts } = useVisitQueue(filters);
   const visits = visitsQuery.data ?? [];
-  const { selectedId, selectVisit, selectNextToReview, handleListKey } = useVisitSelection(visits);
+  const { selectedId, selectVisit, selectNextToReview, selectOtherVisit, handleListKey } =
+    useVisitSelection(visits);
   const { paging } = visitsQuery;
 
   function renderReview() {
@@ -86,7 +87,9 @@ export function VisitsPage() {
           </QueryBoundary>
         </div>
         <Stack className={classes.footer} gap="xs">
-          {filters.queue === 'review' && <BulkApproveButton visits={visits} />}
+          {filters.queue === 'review' && (
+            <BulkApproveButton visits={visits} onApprove={selectOtherVisit} />
+          )}
           {(paging.showPreviousPage ?? paging.showNextPage) && <Pager paging={paging} />}
           {visits.length > 1 && (
             <Text size="xs" c="dimmed" ta="center" visibleFrom="sm">

@@ -48,5 +48,11 @@ export function useVisitSelection(visits: readonly Visit[]) {
     if (nextVisit) selectVisit(nextVisit.id);
   }
 
-  return { selectedId, selectVisit, selectNextToReview, handleListKey };
+  /** If the open visit is one of `visitIds`, opens the first listed visit that is not. */
+  function selectOtherVisit(visitIds: readonly string[]) {
+    const otherVisit = visits.find(({ id }) => !visitIds.includes(id));
+    if (selectedId && visitIds.includes(selectedId) && otherVisit) selectVisit(otherVisit.id);
+  }
+
+  return { selectedId, selectVisit, selectNextToReview, selectOtherVisit, handleListKey };
 }

@@ -1,12 +1,32 @@
-import { Group, Progress, SimpleGrid, Stack, Text } from '@mantine/core';
+import { Anchor, Group, Progress, SimpleGrid, Stack, Text } from '@mantine/core';
 import { round } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { SectionCard } from '../../../components/SectionCard';
 import { ToneLabel } from '../../../components/ToneLabel';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useUrlParameters } from '../../../hooks/useUrlParameters';
 import { useAnswerLabel } from '../../templates/useAnswerLabel';
 import type { QuestionTotals } from './answerRows';
+
+/** The URL parameters of the view that shows the answers which have no totals. */
+const PARAMETERS_BY_TYPE = { text: { view: 'visits' }, photo: { report: 'photos' } };
+
+function AnswersLink({ type }: { type: keyof typeof PARAMETERS_BY_TYPE }) {
+  const { t } = useTranslation('reports');
+  const [, setParameters] = useUrlParameters();
+  return (
+    <Anchor
+      component="button"
+      size="sm"
+      fw={500}
+      w="fit-content"
+      onClick={() => setParameters(PARAMETERS_BY_TYPE[type])}
+    >
+      {t(`answers.open.${type}`)}
+    </Anchor>
+  );
+}
 
 interface QuestionTotalsCardProps {
   totals: QuestionTotals;
@@ -40,7 +60,7 @@ export function QuestionTotalsCard({ totals, versionCount }: QuestionTotalsCardP
               <Text size="sm" fw={600} className="tabular">
                 {formatNumber(count)}
               </Text>
-              <Text size="xs" c="dimmed" w={36} ta="right" className="tabular">
+              <Text size="xs" c="dimmed" w={40} ta="right" className="tabular">
                 {Math.round(share * 100)}%
               </Text>
             </Group>
@@ -62,9 +82,7 @@ export function QuestionTotalsCard({ totals, versionCount }: QuestionTotalsCardP
           </SimpleGrid>
         )}
         {answeredCount > 0 && (question.type === 'text' || question.type === 'photo') && (
-          <Text size="sm" c="dimmed">
-            {t(`answers.hint.${question.type}`)}
-          </Text>
+          <AnswersLink type={question.type} />
         )}
       </Stack>
     </SectionCard>

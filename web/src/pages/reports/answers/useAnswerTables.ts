@@ -43,10 +43,10 @@ export function useAnswerTables(templateAnswers: TemplateAnswers | undefined) {
     const { date, outlet, address, region, worker } = visitColumns;
     return [
       date,
-      { ...outlet, width: 220 },
+      { ...outlet, width: 190 },
       address,
       region,
-      { ...worker, width: 150 },
+      { ...worker, width: 140 },
       {
         key: 'version',
         header: t('answers.version'),
@@ -59,7 +59,7 @@ export function useAnswerTables(templateAnswers: TemplateAnswers | undefined) {
         key: question.key,
         header: getHeader(question),
         type: question.type === 'number' || question.type === 'photo' ? 'number' : 'text',
-        width: question.type === 'text' || question.type === 'multi_choice' ? 240 : 180,
+        width: question.type === 'text' || question.type === 'multi_choice' ? 220 : 150,
         getValue: (row) => getValue(row, question),
       })),
     ];

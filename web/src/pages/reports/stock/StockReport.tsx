@@ -15,6 +15,7 @@ import { ReportToolbar } from '../ReportToolbar';
 import { useReportQuery } from '../useReportQuery';
 import { ViewChips } from '../ViewChips';
 import { fetchOutOfStockCases } from './fetchOutOfStockCases';
+import type { OutOfStockGroup } from './stockRows';
 import { useStockTables } from './useStockTables';
 
 const VIEWS = ['products', 'outlets', 'cases'] as const;
@@ -23,7 +24,7 @@ export function StockReport({ filters }: { filters: ScopeFilterValues }) {
   const { t } = useTranslation('reports');
   const { formatNumber } = useFormatters();
   const session = useSession();
-  const [parameters] = useUrlParameters();
+  const [parameters, setParameters] = useUrlParameters();
   const view = VIEWS.find((name) => name === parameters.view) ?? 'products';
   const query = useReportQuery(['stock', filters], (options) =>
     fetchOutOfStockCases(session, filters, options),
@@ -43,11 +44,19 @@ export function StockReport({ filters }: { filters: ScopeFilterValues }) {
     { label: t('stock.outletCount'), value: formatNumber(outlets.rows.length) },
   ];
 
+  function showCases({ line, visit }: OutOfStockGroup) {
+    const words =
+      view === 'products' ? [line.name, line.sku] : [visit.outletName, visit.outletAddress];
+    setParameters({ view: 'cases', search: words.join(' ').trim(), sort: null, direction: null });
+  }
+
   function renderTable() {
     if (isEmpty)
       return <EmptyReport icon={mdiPackageVariantClosedCheck} message={t('stock.empty')} />;
     if (view === 'cases') return <ReportTable {...cases} defaultSortKey="date" />;
-    return <ReportTable key={view} {...tables[view]} defaultSortKey="caseCount" />;
+    return (
+      <ReportTable key={view} {...tables[view]} defaultSortKey="caseCount" onRowClick={showCases} />
+    );
   }
 
   return (

@@ -42,7 +42,7 @@ export function useStockTables(loadedCases: readonly OutOfStockCase[] | undefine
       key,
       header: t(`stock.${key}`),
       type: 'number',
-      width: 136,
+      width: key === 'caseCount' ? 160 : 100,
       getValue: (group) => group[key],
     });
     const latestDate = { ...date, header: t('stock.lastSeen'), width: 150 };

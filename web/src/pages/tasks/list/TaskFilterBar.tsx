@@ -27,7 +27,7 @@ export function TaskFilterBar({ filters }: { filters: TaskFilters }) {
           onChange={(outlet) => setParameters({ outlet, page: null })}
         />
       ) : (
-        <SearchFilter label={t('search')} />
+        <SearchFilter label={t('search')} width={212} />
       )}
       <ScopeFilters filters={filters} />
 

@@ -1,4 +1,4 @@
-import { Button } from '@mantine/core';
+import { Button, Loader } from '@mantine/core';
 import { mdiCheckAll } from '@mdi/js';
 import { approveVisitsContract, MAX_VISITS_PER_APPROVAL } from '@shelfroute/core/callables/visits';
 import type { Visit } from '@shelfroute/core/records/visit';
@@ -10,8 +10,14 @@ import { useBatchCallable } from '../../../hooks/useBatchCallable';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { notifyError, notifySuccess } from '../../../notifications';
 
+interface BulkApproveButtonProps {
+  visits: readonly Visit[];
+  /** Called when the approval starts. */
+  onApprove: (visitIds: string[]) => void;
+}
+
 /** Approves those of the listed `visits` that were completed and have no flag. */
-export function BulkApproveButton({ visits }: { visits: readonly Visit[] }) {
+export function BulkApproveButton({ visits, onApprove }: BulkApproveButtonProps) {
   const { t } = useTranslation('visits');
   const confirm = useConfirm();
   const approveVisits = useBatchCallable(approveVisitsContract);
@@ -21,6 +27,7 @@ export function BulkApproveButton({ visits }: { visits: readonly Visit[] }) {
   if (visitIds.length < 2 && !approveVisits.isPending) return null;
 
   function approveListedVisits() {
+    onApprove(visitIds);
     const requests = chunk(visitIds, MAX_VISITS_PER_APPROVAL).map((visit_ids) => ({ visit_ids }));
     approveVisits.mutateAsync(requests).then((responses) => {
       const message = t('bulk.success', {
@@ -33,11 +40,17 @@ export function BulkApproveButton({ visits }: { visits: readonly Visit[] }) {
     }, notifyError);
   }
 
+  if (approveVisits.isPending)
+    return (
+      <Button variant="light" leftSection={<Loader size="xs" color="muted" />} disabled>
+        {t('bulk.pending')}
+      </Button>
+    );
   return (
     <Button
       variant="light"
       leftSection={<Icon path={mdiCheckAll} size={18} />}
-      loading={approveVisits.isPending}
+
       onClick={() =>
         confirm({
           title: t('bulk.title', { count: visitIds.length }),
