@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from './base/Card';
 import { IconButton } from './base/IconButton';
+import { preventLineBreaks } from './base/preventLineBreaks';
 import { useSnackbar } from './base/Snackbar';
 import { Text } from './base/Text';
 import { OutletLocationMap } from './OutletLocationMap';
@@ -32,7 +33,8 @@ export function OutletCard({ outlet }: { outlet: OutletFields }) {
   const { outlet_id: id, outlet_name: name, outlet_address: address } = outlet;
   const details = [
     address,
-    distanceM !== null && t('distanceAway', { distance: formatDistance(distanceM) }),
+    distanceM !== null &&
+      preventLineBreaks(t('distanceAway', { distance: formatDistance(distanceM) })),
     !coordinates && t('noCoordinates'),
   ];
 

@@ -20,6 +20,7 @@ function useSummary(unsentEntries: SyncEntry[]) {
   const waitingEntries = unsentEntries.filter((entry) => !entry.is_dismissed);
   const count = waitingEntries.length;
   const failedCount = waitingEntries.filter((entry) => entry.state === 'failed').length;
+  const hasMissingFile = waitingEntries.some((entry) => entry.last_error === 'file_missing');
   const remainingBytes = waitingEntries.reduce(
     (total, { id, size_bytes }) => total + (size_bytes ?? 0) * (1 - (progressByItemId[id] ?? 0)),
     0,
@@ -54,7 +55,7 @@ function useSummary(unsentEntries: SyncEntry[]) {
       icon: 'cloud-alert-outline',
       tone: 'error',
       title: t('summary.failed', { count: failedCount }),
-      subtitle: t('summary.savedDetail'),
+      subtitle: t(hasMissingFile ? 'summary.missingFileDetail' : 'summary.savedDetail'),
     } as const;
   return {
     icon: isOnline ? 'cloud-clock-outline' : 'cloud-off-outline',

@@ -68,6 +68,7 @@ export function TodayScreen() {
     return (
       <EmptyState
         icon="filter-outline"
+        tone="muted"
         title={t('filter.noMatch')}
         action={{ label: t('filter.showAll'), onPress: () => setFilter('all') }}
       />

@@ -3,6 +3,7 @@ import { toCoordinates } from '@shelfroute/core/geo';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../components/base/Header';
+import { preventLineBreaks } from '../../components/base/preventLineBreaks';
 import { Label } from '../../components/base/StatusLabel';
 import { useElapsedText } from '../../hooks/useElapsedText';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -15,7 +16,8 @@ export function VisitHeader({ visit }: { visit: LocalVisit }) {
   const distanceM = getOutletDistanceM(toCoordinates(visit.start_lat, visit.start_lon), visit);
   const details = [
     t('startedAt', { time: formatTime(visit.started_at) }),
-    distanceM !== null && t('distanceFromOutlet', { distance: formatDistance(distanceM) }),
+    distanceM !== null &&
+      preventLineBreaks(t('distanceFromOutlet', { distance: formatDistance(distanceM) })),
     visit.start_lat === null && t('noPosition'),
   ];
 
