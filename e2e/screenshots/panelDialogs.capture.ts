@@ -35,7 +35,7 @@ test('panel dialogs that fail or are in progress', async ({
     // A confirmation keeps the language in which it was opened.
     await screens.captureState('discard-confirmation', {
       enter: () => clickControl(panel, /^(Cancel|Отмена)$/),
-      leave: () => clickControl(panel, /^(Keep editing|Продолжить)$/),
+      leave: () => clickControl(panel, /^(Keep editing|Вернуться)$/),
     });
     await clickControl(panel, 'Cancel');
     await clickControl(panel, 'Discard');

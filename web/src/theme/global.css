@@ -23,7 +23,7 @@ body {
 }
 
 /* A locked form still has to show what it is saving. */
-.mantine-Input-input:is(:disabled, [data-disabled]) {
+.mantine-Input-input:is(:disabled, [data-disabled], :has(input:disabled)) {
   background: var(--color-background);
   opacity: 1;
 }

@@ -55,7 +55,7 @@ export function VisitsByWorker({
     {
       key: 'worker',
       header: t('common:filter.worker'),
-      width: '16%',
+
       render: (worker) => (
         <TwoLineText
           primary={worker.worker_name}
@@ -70,12 +70,13 @@ export function VisitsByWorker({
       render: ({ totals: { done_count, planned_count } }) => (
         <Group gap="xs" wrap="nowrap">
           <Progress
+            visibleFrom="lg"
             flex={1}
             size={6}
             aria-label={t('figure.visits_done')}
             value={(done_count / (planned_count || 1)) * 100}
           />
-          <Text size="sm" miw={68} ta="right" className="tabular">
+          <Text size="sm" miw={68} ta={{ lg: 'right' }} className="tabular">
             {formatNumber(done_count)} / {formatNumber(planned_count)}
           </Text>
         </Group>

@@ -47,7 +47,7 @@ export function usePlanColumns(onEdit: (plan: Plan) => void): Column<Plan>[] {
     {
       key: 'schedule',
       header: t('schedule'),
-      width: 208,
+      width: 256,
       render: ({ weekdays, interval_weeks, time_from, time_to }) => (
         <TwoLineText
           primary={weekdays.toSorted().map(formatWeekday).join(', ')}

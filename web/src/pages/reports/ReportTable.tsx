@@ -64,7 +64,12 @@ export function ReportTable<Row extends { id: string; visit: ReportVisit }>({
       function renderValue(row: Row) {
         const value = getValue(row);
         if (value === null) return '–';
-        if (typeof value === 'string') return <span title={value}>{value}</span>;
+        if (typeof value === 'string')
+          return (
+            <Text inherit lineClamp={3} title={value} style={{ whiteSpace: 'normal' }}>
+              {value}
+            </Text>
+          );
         return type === 'money' ? formatMoney(value) : formatNumber(value);
       }
       const align = type === 'number' || type === 'money' ? 'right' : 'left';
