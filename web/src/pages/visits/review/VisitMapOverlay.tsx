@@ -1,5 +1,10 @@
 import { Box } from '@mantine/core';
-import { type Coordinates, MAX_VISIT_DISTANCE_M, offsetCoordinates } from '@shelfroute/core/geo';
+import {
+  type Coordinates,
+  getDistanceM,
+  MAX_VISIT_DISTANCE_M,
+  offsetCoordinates,
+} from '@shelfroute/core/geo';
 import { colors, type Tone } from '@shelfroute/core/theme';
 import type { Geometry } from 'geojson';
 import type { AddLayerObject } from 'maplibre-gl';
@@ -11,6 +16,8 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import classes from './Review.module.css';
 
 const CIRCLE_SEGMENT_COUNT = 64;
+/** With a fix farther away, the circle is so small that its label would cover the outlet's pin. */
+const MAX_LABELLED_DISTANCE_M = 3 * MAX_VISIT_DISTANCE_M;
 const CIRCLE_LAYERS: AddLayerObject[] = [
   {
     id: 'circle-fill',
@@ -65,6 +72,10 @@ export function VisitMapOverlay({ outletName, outlet, start, finish }: VisitMapO
     DISTANCE_LAYERS,
   );
 
+  const isCircleLabelled = [start, finish].every(
+    (fix) => !fix || !outlet || getDistanceM(outlet, fix) <= MAX_LABELLED_DISTANCE_M,
+  );
+
   // The two fixes are often metres apart, so their labels point away from each other.
   const isStartWest = (start?.lon ?? 0) <= (finish?.lon ?? 0);
   const renderFix = (position: Coordinates, label: string, tone: Tone, isLabelLeft: boolean) => (
@@ -77,19 +88,17 @@ export function VisitMapOverlay({ outletName, outlet, start, finish }: VisitMapO
 
   return (
     <>
-      {outlet && (
-        <>
-          <MapMarker position={outlet} label={outletName} />
-          <MapMarker
-            position={offsetCoordinates(outlet, MAX_VISIT_DISTANCE_M, 0)}
-            label={radiusLabel}
-            anchor="bottom"
-          >
-            <Box c="primary" mb={2} className={classes.mapLabel}>
-              {radiusLabel}
-            </Box>
-          </MapMarker>
-        </>
+      {outlet && <MapMarker position={outlet} label={outletName} />}
+      {outlet && isCircleLabelled && (
+        <MapMarker
+          position={offsetCoordinates(outlet, MAX_VISIT_DISTANCE_M, 0)}
+          label={radiusLabel}
+          anchor="bottom"
+        >
+          <Box c="primary" mb={2} className={classes.mapLabel}>
+            {radiusLabel}
+          </Box>
+        </MapMarker>
       )}
       {finish && renderFix(finish, t('map.finish'), 'success', !isStartWest)}
       {start && renderFix(start, t('map.start'), 'warning', isStartWest)}
