@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getDay } from '@shelfroute/core/days';
+import { addDays, getDay } from '@shelfroute/core/days';
 import { buildOrganisation } from '@shelfroute/dev/testing/builders';
 
 import { AssignmentForm } from './AssignmentForm';
@@ -42,13 +42,16 @@ export class TasksPage {
     return this.page.getByRole('row').filter({ hasText: text });
   }
 
-  /** Fills in the New task form, due for all of today, and leaves it open. */
+  /** Fills in the New task form, due today and tomorrow, and leaves it open. */
   async fillTask(task: NewTask) {
     const { timeZone = buildOrganisation().time_zone, steps = ['Media'] } = task;
     await this.page.getByRole('button', { name: 'New task' }).click();
     await this.form.chooseOption('Worker', task.worker);
     await this.form.addOutlets(task.outlet, task.isEveryMatch);
-    await this.form.setDay('Start date', getDay(Date.now(), timeZone));
+    const today = getDay(Date.now(), timeZone);
+    await this.form.setDay('Start date', today);
+    // The form would refuse a deadline of today during the day's last minute.
+    await this.form.setDay('End date', addDays(today, 1));
     await this.form.setTime('Start time', '00:00');
     await this.form.setTime('End time', '23:59');
     await this.form.setSteps(steps);
