@@ -15,8 +15,9 @@ import { awaitResponse } from './request';
 /** The cursor that precedes every document. */
 export const INITIAL_CURSOR: ChangeCursor = { seconds: 0, nanoseconds: 0, id: '' };
 
-const PAGE_CONCURRENCY = 4;
-const PAGE_TIMEOUT_MS = 60_000;
+const PAGE_CONCURRENCY = 3;
+/** Three concurrent pages of a usual 330 kB arrive within this time at 70 kbit/s. */
+const PAGE_TIMEOUT_MS = 120_000;
 
 async function fetchCatalogueDocument<Data>(
   liteFirestore: Firestore,

@@ -19,9 +19,11 @@ export type Topic =
 
 type Work<Result> = (sql: SqlExecutor) => Promise<Result>;
 
+/** At the default `wal_autocheckpoint` of 1,000, a catalogue download checkpoints at most commits. */
 const CONNECTION_SETTINGS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA wal_autocheckpoint = 4000;
   PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -32000;
 `;

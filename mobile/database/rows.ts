@@ -4,6 +4,8 @@ import type { SqlExecutor, SqlValue } from '../types/sql';
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
 const MAX_ROWS_PER_STATEMENT = 1000;
+/** OFFSET prevents SQLite from inlining the subquery, which would render `value` for each column. */
+const JSON_ROWS = '(SELECT value FROM json_each(?) LIMIT -1 OFFSET 0)';
 
 /** Inserts or replaces `rows`, which share their keys. Each statement binds many rows as JSON. */
 export async function upsertRows(
@@ -16,7 +18,7 @@ export async function upsertRows(
   for (let start = 0; start < rows.length; start += MAX_ROWS_PER_STATEMENT) {
     const chunk = rows.slice(start, start + MAX_ROWS_PER_STATEMENT);
     await sql.run(
-      `INSERT OR REPLACE INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM json_each(?)`,
+      `INSERT OR REPLACE INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM ${JSON_ROWS}`,
       [JSON.stringify(chunk.map((row) => Object.values(row)))],
     );
   }

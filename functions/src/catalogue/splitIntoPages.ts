@@ -2,7 +2,8 @@ import { packProducts } from '@shelfroute/core/records/catalogue';
 import type { Product } from '@shelfroute/core/records/product';
 import { chunk } from 'es-toolkit';
 
-const MAX_PAGE_PRODUCT_COUNT = 1000;
+/** A phone stores a page in one transaction, whose commit rewrites most of the search index. */
+const MAX_PAGE_PRODUCT_COUNT = 2500;
 /** Leaves room for the other fields below Firestore's 1 MiB document limit. */
 export const MAX_PAGE_BYTES = 900_000;
 
