@@ -25,11 +25,15 @@ import { FaultySqlDriver } from './FaultySqlDriver';
 /** The adapters of one phone, on a temporary directory that outlives a restart of the app. */
 export class PhoneHardware {
   readonly directory = mkdtempSync(join(tmpdir(), 'shelfroute-phone-'));
-  readonly sqlDriver = new FaultySqlDriver(createNodeSqlDriver(this.directory));
+  readonly sqlDriver: FaultySqlDriver;
   readonly fileStore = new NodeFileStore(join(this.directory, 'documents'));
   readonly mediaStore = new FakeMediaStore(new NodeFileStore(this.directory));
   readonly deviceEvents = new FakeDeviceEvents();
   readonly notifier = new FakeNotifier();
+
+  constructor(createSqlDriver = createNodeSqlDriver) {
+    this.sqlDriver = new FaultySqlDriver(createSqlDriver(this.directory));
+  }
 
   getDependencies(firebase: FirebaseClients): DataDependencies {
     const { sqlDriver, fileStore, mediaStore, deviceEvents, notifier } = this;
