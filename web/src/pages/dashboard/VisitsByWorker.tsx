@@ -55,7 +55,6 @@ export function VisitsByWorker({
     {
       key: 'worker',
       header: t('common:filter.worker'),
-
       render: (worker) => (
         <TwoLineText
           primary={worker.worker_name}

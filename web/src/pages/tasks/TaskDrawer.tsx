@@ -71,7 +71,6 @@ export function TaskDrawer({ taskId, onClose }: { taskId: string; onClose: () =>
   return (
     <Drawer
       {...dialogProps}
-
       title={taskQuery.data?.[0]?.outlet_name ?? t('details.title')}
       onClose={onClose}
     >

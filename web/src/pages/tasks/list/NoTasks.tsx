@@ -10,7 +10,6 @@ const FILTER_NAMES = ['search', 'region', 'worker', 'outlet', 'status', 'result'
 
 export function NoTasks({ filters }: { filters: TaskFilters }) {
   const { t } = useTranslation('tasks');
-
   const { search, region, workerId, outletId, status, result } = filters;
 
   return [search, region, workerId, outletId, status, result].some(Boolean) ? (

@@ -50,7 +50,6 @@ export function BulkApproveButton({ visits, onApprove }: BulkApproveButtonProps)
     <Button
       variant="light"
       leftSection={<Icon path={mdiCheckAll} size={18} />}
-
       onClick={() =>
         confirm({
           title: t('bulk.title', { count: visitIds.length }),
