@@ -16,7 +16,12 @@ test('phone outlets, census and profile', async ({
   const device = new PreviewDevice(phone);
   const census = new CensusPage(phone);
   const searchField = phone.getByRole('searchbox');
-  await screens.signIn(await organisation.addUser({ org_id: DEMO_ORG_ID, region: 'Centre' }));
+  const worker = await organisation.addUser({
+    org_id: DEMO_ORG_ID,
+    region: 'Centre',
+    full_name: 'Zoe Winter',
+  });
+  await screens.signIn(worker);
 
   await test.step('outlets', async () => {
     await clickControl(phone, 'Outlets', 'tab');
