@@ -1,8 +1,6 @@
 import { defaultExclude, defineConfig } from 'vitest/config';
 
 const EMULATOR_TESTS = '**/*.emulator.test.ts';
-/** These replace Expo's native modules, so each needs its own module registry. */
-const ADAPTER_TESTS = 'mobile/adapters/*.test.ts';
 
 export default defineConfig({
   test: {
@@ -13,12 +11,10 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{core,client,importers,functions,mobile,web,dev}/**/*.test.ts'],
-          exclude: [...defaultExclude, EMULATOR_TESTS, ADAPTER_TESTS],
-          isolate: false,
+          exclude: [...defaultExclude, EMULATOR_TESTS],
           testTimeout: 30_000,
         },
       },
-      { test: { name: 'adapters', include: [ADAPTER_TESTS] } },
       {
         test: {
           name: 'rules',
