@@ -1,16 +1,24 @@
+import type { Page } from '@playwright/test';
+
 import { OutletsPage } from './pages/panel/OutletsPage';
 import { expect, test } from './support/fixtures';
+import type { TestOrganisation } from './support/organisation';
 import { signIn } from './support/signIn';
 
-test('an approved census outlet joins the active outlets', async ({ organisation, panel }) => {
-  await organisation.addOutlet({
-    name: 'Quay Deli',
-    status: 'pending',
-    owner_id: organisation.worker.id,
-  });
+function addCensusOutlet(organisation: TestOrganisation, name: string) {
+  return organisation.addOutlet({ name, status: 'pending', owner_id: organisation.worker.id });
+}
+
+async function openOutlets(organisation: TestOrganisation, panel: Page) {
   const outlets = new OutletsPage(panel);
   await signIn(panel, organisation.manager);
   await outlets.open();
+  return outlets;
+}
+
+test('an approved census outlet joins the active outlets', async ({ organisation, panel }) => {
+  await addCensusOutlet(organisation, 'Quay Deli');
+  const outlets = await openOutlets(organisation, panel);
   await outlets.showList('To approve');
 
   await outlets.approveOutlet('Quay Deli');
@@ -21,14 +29,8 @@ test('an approved census outlet joins the active outlets', async ({ organisation
 });
 
 test('a census outlet is merged into its possible duplicate', async ({ organisation, panel }) => {
-  const censusOutlet = await organisation.addOutlet({
-    name: 'Corner Mkt',
-    status: 'pending',
-    owner_id: organisation.worker.id,
-  });
-  const outlets = new OutletsPage(panel);
-  await signIn(panel, organisation.manager);
-  await outlets.open();
+  const censusOutlet = await addCensusOutlet(organisation, 'Corner Mkt');
+  const outlets = await openOutlets(organisation, panel);
   await outlets.showList('To approve');
 
   await outlets.mergeIntoPossibleDuplicate('Corner Mkt');
@@ -48,9 +50,7 @@ test('the listed outlets without a region move to the chosen one', async ({
 }) => {
   await organisation.addOutlet({ name: 'Quay Deli', region: 'unassigned' });
   await organisation.addOutlet({ name: 'Station Kiosk', region: 'unassigned' });
-  const outlets = new OutletsPage(panel);
-  await signIn(panel, organisation.manager);
-  await outlets.open();
+  const outlets = await openOutlets(organisation, panel);
 
   await outlets.moveUnassignedOutlets();
 

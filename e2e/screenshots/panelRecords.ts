@@ -5,11 +5,7 @@ import { MAX_QUANTITY } from '@shelfroute/core/records/fields';
 import type { Plan } from '@shelfroute/core/records/plan';
 import type { Task } from '@shelfroute/core/records/task';
 import { getTaskAssigneeFields, getTaskOutletFields } from '@shelfroute/core/taskFields';
-import {
-  buildDeviceOrder,
-  buildDeviceStockCount,
-  buildQuestion,
-} from '@shelfroute/dev/testing/builders';
+import { buildQuestion } from '@shelfroute/dev/testing/builders';
 
 import { firestore, saveRecords } from '../support/backend';
 import type { TestOrganisation } from '../support/organisation';
@@ -61,19 +57,21 @@ async function addLongVisit(organisation: TestOrganisation, task: Task): Promise
   ];
   const photoIds = Array.from({ length: PHOTO_COUNT }, () => randomUUID());
 
-  await saveRecords(
-    'orders',
-    buildDeviceOrder({ ...fields, id, lines: orderLines, total_cents: MAX_QUANTITY * PRICE_CENTS }),
-  );
-  await saveRecords('stockCounts', buildDeviceStockCount({ ...fields, id, lines: stockLines }));
   // With its region already set, a photo is not written again, which would run its trigger twice.
   const photoFields = { ...fields, task_id: task.id, visit_id: id, region: task.region };
   for (const photoId of photoIds) await organisation.addPhoto({ ...photoFields, id: photoId });
-  await organisation.addFinishedVisit(task, {
-    id,
-    answers: { text: LONG_NAME, choice: LONG_NAME },
-    media_ids: photoIds,
-  });
+  await organisation.addFinishedVisit(
+    task,
+    {
+      id,
+      answers: { text: LONG_NAME, choice: LONG_NAME },
+      media_ids: photoIds,
+    },
+    {
+      order: { lines: orderLines, total_cents: MAX_QUANTITY * PRICE_CENTS },
+      stockCount: { lines: stockLines },
+    },
+  );
   await waitForStatistics(organisation);
 }
 
