@@ -213,8 +213,9 @@ describe('row errors', () => {
     'Итого по разделу;5',
     'Всего наименований 1, на сумму 5 руб.;',
   ])('does not make a product of the totals row %s', async (row) => {
-    const { errors } = await readFile(encodeUtf8('name;price', 'Tea;5', row));
+    const { values, errors } = await readFile(encodeUtf8('name;price', 'Tea;5', row));
 
+    expect(values).toHaveLength(1);
     expect(errors).toMatchObject([{ rowNumber: 3, code: 'total_row' }]);
   });
 

@@ -100,12 +100,16 @@ test('an order whose receipt was lost is marked as failed', async () => {
   expect(await scenario.listRecords('orders')).toMatchObject([{ status: 'export_failed' }]);
 });
 
-test('Retry marks an order whose receipt was lost as exported', async () => {
+test('Retry marks an order whose receipt was lost, and a newer one, as exported', async () => {
   await exportOrderWithLostReceipt();
+  await scenario.addApprovedOrder();
 
   await retryFailures();
 
-  expect(await scenario.listRecords('orders')).toMatchObject([{ status: 'exported' }]);
+  expect(await scenario.listRecords('orders')).toMatchObject([
+    { status: 'exported' },
+    { status: 'exported' },
+  ]);
 });
 
 test('Retry does not duplicate an order whose receipt was lost, even beside a newer one', async () => {
